@@ -1,0 +1,71 @@
+import { View } from 'react-native';
+import { createThemedStyles } from '../styles/createThemedStyles';
+import { useTheme } from '../styles/ThemeProvider';
+import type { ButtonAction } from './Button';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+import { useAnnouncement } from './useAnnouncement';
+
+const APPEARANCES = {
+  info: { colorTone: 'accent', defaultIcon: 'information-outline' },
+  success: { colorTone: 'success', defaultIcon: 'check-circle-outline' },
+  warning: { colorTone: 'warning', defaultIcon: 'alert-outline' },
+  danger: { colorTone: 'danger', defaultIcon: 'alert-circle-outline' },
+} as const;
+
+interface BannerProps {
+  message: string;
+  /** A 'danger' message is announced. */
+  tone?: keyof typeof APPEARANCES;
+  icon?: IconName;
+  action?: ButtonAction;
+  /** Rounded, for use among content. The default spans the screen's `banner` slot. */
+  isInline?: boolean;
+}
+
+export function Banner({ message, tone = 'info', icon, action, isInline }: BannerProps) {
+  const styles = useStyles();
+  const { colorTone, defaultIcon } = APPEARANCES[tone];
+  const backgroundColor = useTheme().tones[colorTone].background;
+  const isAlert = tone === 'danger';
+  useAnnouncement(isAlert ? message : undefined);
+  return (
+    <View style={[styles.banner, isInline && styles.inline, { backgroundColor }]}>
+      <Icon name={icon ?? defaultIcon} size={18} tone={colorTone} />
+      <Text
+        role={isAlert ? 'alert' : undefined}
+        variant="label"
+        tone={colorTone}
+        style={styles.message}
+      >
+        {message}
+      </Text>
+      {action && (
+        <Touchable
+          role="button"
+          aria-label={action.label}
+          onPress={action.onPress}
+          style={styles.action}
+        >
+          <Text variant="labelStrong" tone={colorTone} align="right" style={styles.actionLabel}>
+            {action.label}
+          </Text>
+        </Touchable>
+      )}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing, radii, sizes }) => ({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.lg,
+  },
+  inline: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, borderRadius: radii.md },
+  message: { flex: 1, paddingVertical: 9 },
+  action: { justifyContent: 'center', maxWidth: '40%' },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../styles/createThemedStyles';
+import { IconButton } from './IconButton';
+import { Overlay } from './Overlay';
+import { Text } from './Text';
+
+interface BottomSheetProps {
+  /** Defaults to true, for a sheet that is mounted only while open. */
+  isVisible?: boolean;
+  title: string;
+  onClose: () => void;
+  /** Pinned under the scrolling content, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Close it before asking for a confirmation or showing a toast: it covers both. */
+export function BottomSheet({
+  isVisible = true,
+  title,
+  onClose,
+  footer,
+  children,
+}: BottomSheetProps) {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  if (!isVisible) return null;
+  return (
+    <Overlay
+      label={title}
+      placement="bottom"
+      onDismiss={onClose}
+      style={[styles.sheet, { paddingBottom: insets.bottom }]}
+    >
+      <View style={styles.header}>
+        <Text role="heading" variant="subtitle" style={styles.title}>
+          {title}
+        </Text>
+        <IconButton icon="close" tone="secondary" label={t('actions.close')} onPress={onClose} />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        alwaysBounceVertical={false}
+        contentContainerStyle={styles.section}
+      >
+        {children}
+      </ScrollView>
+      {footer ? <View style={styles.section}>{footer}</View> : null}
+    </Overlay>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing, radii }) => ({
+  sheet: { marginTop: spacing.md, borderTopLeftRadius: radii.lg, borderTopRightRadius: radii.lg },
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    padding: spacing.sm,
+    paddingLeft: spacing.lg,
+  },
+  title: { flex: 1 },
+  section: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
+}));

@@ -1,0 +1,99 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { useContext, useState, type ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createThemedStyles } from '../styles/createThemedStyles';
+import { Header, type HeaderProps } from './Header';
+import { useToastOffset } from './ToastProvider';
+
+interface ScreenProps extends Pick<HeaderProps, 'title' | 'onBack' | 'onClose' | 'actions'> {
+  /** Replaces the header's buttons and title. */
+  headerContent?: ReactNode;
+  /** A `Banner`, pinned under the header. */
+  banner?: ReactNode;
+  /** Pinned at the bottom, above the keyboard. */
+  footer?: ReactNode;
+  /** 'background' is grey, for cards and lists; 'surface' is white, for forms. */
+  ground?: 'background' | 'surface';
+  /** 'scroll' pads and spaces its children. 'plain' does neither, for a list that scrolls itself. */
+  body?: 'scroll' | 'plain';
+  contentStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** The frame of every screen. Inside the tab navigator it leaves the bottom inset to the tab bar. */
+export function Screen({
+  headerContent,
+  banner,
+  footer,
+  ground = 'background',
+  body = 'scroll',
+  contentStyle,
+  children,
+  ...headerProps
+}: ScreenProps) {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const tabBarHeight = useContext(BottomTabBarHeightContext);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
+  const hasHeader = Boolean(headerContent) || Object.values(headerProps).some(Boolean);
+  useToastOffset((tabBarHeight ?? insets.bottom) + (footer ? footerHeight : 0));
+
+  return (
+    // The keyboard covers the bottom inset, so the offset removes that inset from its padding.
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-bottomInset}
+      style={[styles.fill, styles[ground]]}
+    >
+      {hasHeader ? (
+        <Header {...headerProps}>{headerContent}</Header>
+      ) : (
+        <View style={{ height: insets.top }} />
+      )}
+      {banner}
+      {body === 'scroll' ? (
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          style={styles.fill}
+          contentContainerStyle={[styles.content, contentStyle]}
+        >
+          {children}
+        </ScrollView>
+      ) : (
+        <View style={[styles.fill, contentStyle]}>{children}</View>
+      )}
+      {footer ? (
+        <View
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          style={styles.footer}
+        >
+          {footer}
+        </View>
+      ) : null}
+      <View style={[footer ? styles.surface : null, { height: bottomInset }]} />
+    </KeyboardAvoidingView>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
+  fill: { flex: 1 },
+  background: { backgroundColor: colors.background },
+  surface: { backgroundColor: colors.surface },
+  content: { flexGrow: 1, gap: spacing.md, padding: spacing.lg },
+  footer: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    backgroundColor: colors.surface,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+}));
