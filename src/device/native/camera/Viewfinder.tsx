@@ -1,0 +1,39 @@
+import { useRef, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { Camera, type CameraOutput, type CameraRef } from 'react-native-vision-camera';
+
+import type { CameraViewProps } from '../../camera';
+
+interface ViewfinderProps extends CameraViewProps {
+  output: CameraOutput;
+}
+
+/** The back camera's preview, feeding `output`. A missing camera arrives at `onError`. */
+export function Viewfinder({ output, isActive, isTorchOn, onReady, onError }: ViewfinderProps) {
+  const cameraRef = useRef<CameraRef>(null);
+  // Setting any torch mode is an error on an Android camera that is stopped or has no torch.
+  const [isTorchAvailable, setIsTorchAvailable] = useState(false);
+  const torchMode = isTorchOn ? 'on' : 'off';
+
+  function handlePreviewStarted() {
+    const hasTorch = cameraRef.current?.controller?.device.hasTorch ?? false;
+    setIsTorchAvailable(hasTorch);
+    onReady({ hasTorch });
+  }
+
+  return (
+    <Camera
+      ref={cameraRef}
+      style={StyleSheet.absoluteFill}
+      device="back"
+      outputs={[output]}
+      isActive={isActive}
+      torchMode={isActive && isTorchAvailable ? torchMode : undefined}
+      // Android's default SurfaceView ignores clipping and screen transitions.
+      implementationMode="compatible"
+      onPreviewStarted={handlePreviewStarted}
+      onPreviewStopped={() => setIsTorchAvailable(false)}
+      onError={onError}
+    />
+  );
+}

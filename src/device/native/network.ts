@@ -1,0 +1,54 @@
+import NetInfo from '@react-native-community/netinfo';
+import axios from 'axios';
+
+import type { Network, Socket, SocketListeners } from '../network';
+
+function subscribeToConnectivity(listener: (isOnline: boolean) => void): () => void {
+  let lastIsOnline: boolean | undefined;
+  function reportChange(isOnline: boolean): void {
+    if (isOnline !== lastIsOnline) {
+      lastIsOnline = isOnline;
+      listener(isOnline);
+    }
+  }
+
+  const unsubscribe = NetInfo.addEventListener(({ isConnected, isInternetReachable }) => {
+    reportChange(isConnected !== false && isInternetReachable !== false);
+  });
+  // NetInfo calls back synchronously only once it has a state.
+  reportChange(lastIsOnline ?? true);
+  return unsubscribe;
+}
+
+function openSocket(url: string, protocols: string[], listeners: SocketListeners): Socket {
+  const webSocket = new WebSocket(url, protocols);
+  let isClosed = false;
+
+  webSocket.onmessage = ({ data }) => listeners.onMessage(String(data));
+  // A failed handshake raises an error event and then this one.
+  webSocket.onclose = close;
+
+  function close(): void {
+    if (isClosed) {
+      return;
+    }
+    isClosed = true;
+    webSocket.onmessage = null;
+    // Android ignores a close() during the handshake and opens the connection anyway.
+    webSocket.onopen = () => webSocket.close();
+    webSocket.close();
+    // On a dead connection the close event can take a minute, so the listener does not wait for it.
+    setTimeout(() => listeners.onClose(), 0);
+  }
+
+  return { send: (data) => webSocket.send(data), close };
+}
+
+/** Creates the network adapter. Reachability means that the server at `apiUrl` answers. */
+export function createNetwork(apiUrl: string): Network {
+  // Before any listener is added, or NetInfo probes its default Google address.
+  NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, useNativeReachability: false });
+
+  // XMLHttpRequest streams file parts from disk and reports upload progress.
+  return { subscribeToConnectivity, httpAdapter: axios.getAdapter('xhr'), openSocket };
+}
