@@ -1,4 +1,11 @@
-jest.mock(
-  'react-native-safe-area-context',
-  () => require('react-native-safe-area-context/jest/mock').default,
-);
+jest.mock('react-native-safe-area-context', () => {
+  const mock = require('react-native-safe-area-context/jest/mock');
+  return mock.default ?? mock;
+});
+
+// React Navigation's stack causes this warning on import, in every test file that renders the app.
+const printWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (String(message).startsWith('InteractionManager has been deprecated')) return;
+  printWarning(message, ...details);
+};

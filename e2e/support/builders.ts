@@ -1,0 +1,4 @@
+export * from './api';
+export * from './records';
+export { getServerAddresses } from './serverLauncher';
+export * from './teams';

@@ -1,0 +1,3 @@
+export * from '../../../dev/fakes/interceptors';
+export * from '../builders';
+export * from './launchApp';
