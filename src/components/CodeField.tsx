@@ -78,7 +78,6 @@ export function CodeField({
           inputMode="numeric"
           autoComplete="one-time-code"
           textContentType="oneTimeCode"
-          caretHidden
           style={[StyleSheet.absoluteFill, styles.input]}
         />
       </View>
@@ -92,5 +91,5 @@ const styles = StyleSheet.create({
   cells: { flexDirection: 'row', gap: 8 },
   cell: { flex: 1, justifyContent: 'center', minHeight: 60, paddingHorizontal: 0 },
   // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { opacity: 0.02, color: 'transparent' },
+  input: { opacity: 0.011 },
 });

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -23,13 +23,15 @@ export function Header({ title, onBack, onClose, actions, isTransparent, childre
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  // The leading side matches the width of the actions, which keeps the title centred.
+  const [actionsWidth, setActionsWidth] = useState(0);
   return (
     <View style={[!isTransparent && styles.opaque, { paddingTop: insets.top }]}>
       {children ? (
         <View style={[styles.bar, styles.customBar]}>{children}</View>
       ) : (
         <View style={styles.bar}>
-          <View style={styles.side}>
+          <View style={[styles.side, { width: actionsWidth }]}>
             {onBack && <IconButton icon="arrow-left" label={t('actions.back')} onPress={onBack} />}
             {onClose && <IconButton icon="close" label={t('actions.close')} onPress={onClose} />}
           </View>
@@ -45,7 +47,12 @@ export function Header({ title, onBack, onClose, actions, isTransparent, childre
               {title}
             </Text>
           )}
-          <View style={[styles.side, styles.trailing]}>{actions}</View>
+          <View
+            onLayout={(event) => setActionsWidth(event.nativeEvent.layout.width)}
+            style={styles.side}
+          >
+            {actions}
+          </View>
         </View>
       )}
     </View>
@@ -61,11 +68,11 @@ const useStyles = createThemedStyles(({ colors, spacing, sizes }) => ({
   bar: {
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'space-between',
     minHeight: sizes.header - 1,
     paddingHorizontal: spacing.xs,
   },
-  customBar: { justifyContent: 'space-between', gap: spacing.md, paddingHorizontal: spacing.lg },
-  side: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', minWidth: sizes.touchTarget },
-  trailing: { justifyContent: 'flex-end' },
-  title: { flexShrink: 1 },
+  customBar: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  side: { flexDirection: 'row', alignItems: 'center', minWidth: sizes.touchTarget },
+  title: { flex: 1 },
 }));

@@ -43,7 +43,7 @@ export function FacilityScene() {
         strokeLinecap="butt"
         strokeDasharray="10 6"
       />
-      <Rect x={112} y={59} width={10} height={10} fill={tones.warning.foreground} />
+      <Rect x={112} y={59} width={10} height={10} fill={ink} />
       <Path d="M145 86h12M145 100h12M145 114h12" stroke={ink} />
       <Panel x={89} y={108} width={24} height={30} radius={3} fill={fill} />
       <Rect

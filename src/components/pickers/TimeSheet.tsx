@@ -8,7 +8,7 @@ import { Text } from '../Text';
 import { TimeInput } from './TimeInput';
 import { useTimeDraft, type TimeSheetProps } from './useTimeDraft';
 
-const STEPS_IN_MINUTES = [-30, -5, 5, 30];
+const STEPS_IN_MINUTES = [-30, -5, 5];
 
 /** Picks a time; the day follows from `minMs` and `maxMs`. Mount it to open it. */
 export function TimeSheet(props: TimeSheetProps) {
