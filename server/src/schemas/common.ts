@@ -1,0 +1,58 @@
+import { z } from '@hono/zod-openapi';
+import { ERROR_DEFINITIONS, type ErrorCode } from '../errors.js';
+import { MAX_NAME_LENGTH } from '../limits.js';
+
+const MIN_INSTANT_MS = Date.parse('1900-01-01T00:00:00Z');
+const MAX_INSTANT_MS = Date.parse('9999-01-01T00:00:00Z');
+const MAX_EMAIL_LENGTH = 254;
+
+export const idSchema = z.guid().toLowerCase().openapi({ format: 'uuid' });
+
+export const instantSchema = z.iso.datetime();
+
+/** Accepts any UTC offset and outputs the `toISOString()` form. */
+export const instantInputSchema = z.iso
+  .datetime({ offset: true, abort: true })
+  .refine((value) => Date.parse(value) >= MIN_INSTANT_MS && Date.parse(value) < MAX_INSTANT_MS, {
+    message: 'must be between the years 1900 and 9998',
+    abort: true,
+  })
+  .overwrite((value) => new Date(value).toISOString());
+
+/** A string that PostgreSQL can store in both `text` and `jsonb`. */
+export const storableStringSchema = z
+  .string()
+  .refine(
+    (value) => value.isWellFormed() && !value.includes('\0'),
+    'must not contain NUL or a lone surrogate',
+  );
+
+/** Trimmed text of 1 to `maxLength` code points. */
+export function createTextSchema(maxLength: number) {
+  return storableStringSchema.trim().min(1, 'must not be empty').max(maxLength);
+}
+
+/** Trimmed text of at most `maxLength` code points. Absent and blank values become null. */
+export function createOptionalTextSchema(maxLength: number) {
+  return storableStringSchema
+    .trim()
+    .max(maxLength)
+    .nullish()
+    .transform((value) => value || null);
+}
+
+export const nameSchema = createTextSchema(MAX_NAME_LENGTH);
+
+export const emailSchema = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .max(MAX_EMAIL_LENGTH, { abort: true })
+  .regex(z.regexes.html5Email, { message: 'must be an e-mail address', abort: true })
+  .refine((value) => /@.+\./.test(value), 'must be an e-mail address with a full domain');
+
+export const idParamsSchema = z.object({ id: idSchema });
+
+export const apiErrorSchema = z
+  .object({ code: z.enum(Object.keys(ERROR_DEFINITIONS) as ErrorCode[]), message: z.string() })
+  .openapi('ApiError');
