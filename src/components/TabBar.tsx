@@ -56,13 +56,6 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
           >
             <View style={[styles.pill, isFocused && styles.focusedPill]}>
               {options?.tabBarIcon?.({ focused: isFocused, color, size: ICON_SIZE })}
-              {count > 0 && (
-                <View style={styles.badge}>
-                  <Text variant="captionStrong" tone="onPrimary" allowFontScaling={false}>
-                    {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
-                  </Text>
-                </View>
-              )}
             </View>
             <Text
               variant="captionStrong"
@@ -73,6 +66,13 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
             >
               {label}
             </Text>
+            {count > 0 && (
+              <View style={styles.badge}>
+                <Text variant="captionStrong" tone="onPrimary" allowFontScaling={false}>
+                  {count > MAX_BADGE_COUNT ? `${MAX_BADGE_COUNT}+` : count}
+                </Text>
+              </View>
+            )}
           </Touchable>
         );
       })}
@@ -101,8 +101,8 @@ const useStyles = createThemedStyles(({ colors, fonts, spacing, radii }) => ({
   inactiveLabel: { fontFamily: fonts.medium },
   badge: {
     position: 'absolute',
-    top: -4,
-    left: 30,
+    top: spacing.xs,
+    left: '52%',
     alignItems: 'center',
     minWidth: 20,
     paddingHorizontal: spacing.xs,

@@ -30,26 +30,22 @@ export function TimeSheet(props: TimeSheetProps) {
       <TimeInput draft={draft} onChange={updateDraft} />
       <ErrorText message={error} />
       <View style={styles.steps}>
-        {STEPS_IN_MINUTES.map((step) => {
-          const minutes = Math.abs(step);
-          return (
-            <Button
-              key={step}
-              variant="tinted"
-              isCompact
-              label={`${step < 0 ? '−' : '+'}${t('duration.minutes', { minutes })}`}
-              aria-label={t(step < 0 ? 'picker.earlier' : 'picker.later', { minutes })}
-              onPress={() => stepMinutes(step)}
-              style={styles.step}
-            />
-          );
-        })}
+        {STEPS_IN_MINUTES.map((step) => (
+          <Button
+            key={step}
+            variant="tinted"
+            isCompact
+            label={`${step < 0 ? '−' : '+'}${t('duration.minutes', { minutes: Math.abs(step) })}`}
+            onPress={() => stepMinutes(step)}
+            style={styles.step}
+          />
+        ))}
       </View>
     </BottomSheet>
   );
 }
 
 const styles = StyleSheet.create({
-  steps: { flexDirection: 'row', gap: 6 },
+  steps: { flexDirection: 'row', gap: 8 },
   step: { flex: 1, paddingHorizontal: 0 },
 });

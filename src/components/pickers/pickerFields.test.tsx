@@ -26,7 +26,7 @@ function typeTime(hourText: string, minuteText: string) {
 test('steps a time back with one tap', () => {
   const onChange = openPicker(TimeField, { valueMs: NOW_MS });
 
-  pressButtons('30 minutes earlier', 'Done');
+  pressButtons('−30 min', 'Done');
 
   expect(onChange).toHaveBeenCalledWith(parseLocalMs('2026-03-11T22:11'));
 });
