@@ -1,0 +1,50 @@
+/** NUL and unpaired surrogates, which PostgreSQL cannot store. */
+// eslint-disable-next-line no-control-regex -- NUL is one of the characters to match.
+const UNSTORABLE_CHARACTERS = /[\u0000\uD800-\uDFFF]/gu;
+const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
+const NEITHER_LETTER_NOR_DIGIT = /[^\p{L}\p{N}]/gu;
+
+/** Letters whose accent is not a combining mark, and what people type in their place. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ı: 'i',
+  ς: 'σ',
+  '’': "'",
+};
+const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, 'g');
+
+/** Returns typed or pasted `text` in the form that is stored. */
+export function cleanText(text: string): string {
+  return text.replace(UNSTORABLE_CHARACTERS, '').normalize('NFC').trim();
+}
+
+/** Counts as the server does: an emoji outside the basic plane is one character, not two. */
+export function countCodePoints(text: string): number {
+  return Array.from(text).length;
+}
+
+/** Returns a plate in the form that is stored: upper case, without spaces. */
+export function normalizePlate(plate: string): string {
+  return cleanText(plate).replace(/\s/g, '').toUpperCase().normalize('NFC');
+}
+
+/** Returns `text` for comparison only: without case, accents and repeated spaces. */
+export function foldText(text: string): string {
+  return text
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(COMBINING_ACCENTS, '')
+    .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Returns a plate or document id for comparison only: folded, and without separators. */
+export function foldIdentifier(identifier: string): string {
+  return foldText(identifier).replace(NEITHER_LETTER_NOR_DIGIT, '');
+}

@@ -1,0 +1,55 @@
+import type { Device } from '../../device';
+import { createJsonStore } from './jsonStore';
+
+const STORE_NAME = 'dutybook-device';
+const ACTIVE_USER_KEY = 'active-user';
+const DISPLAY_SETTINGS_KEY = 'display-settings';
+
+/** Settings that apply before sign-in too, so they belong to the phone and not to a user. */
+export interface DisplaySettings {
+  theme: 'system' | 'light' | 'dark';
+  language: 'system' | 'en' | 'es' | 'pt-BR';
+}
+
+export const DEFAULT_DISPLAY_SETTINGS: DisplaySettings = { theme: 'system', language: 'system' };
+
+interface Credentials {
+  userId: string;
+  token: string;
+}
+
+/**
+ * Holds what belongs to the phone: who is signed in, and the display settings.
+ * The active user is kept outside the keychain, whose entries survive a reinstall on iOS.
+ */
+export function createDeviceStore({ storage, keychain }: Pick<Device, 'storage' | 'keychain'>) {
+  const store = createJsonStore(storage.openStore(STORE_NAME));
+
+  return {
+    readActiveUserId: () => store.readValue<string>(ACTIVE_USER_KEY),
+
+    /** Resolves with null unless the keychain holds a token of this very `userId`. */
+    async readToken(userId: string): Promise<string | null> {
+      const credentials: Credentials | null = JSON.parse((await keychain.getToken()) ?? 'null');
+      return credentials?.userId === userId ? credentials.token : null;
+    },
+
+    async saveCredentials(credentials: Credentials): Promise<void> {
+      await keychain.setToken(JSON.stringify(credentials));
+      await store.writeValues({ [ACTIVE_USER_KEY]: credentials.userId });
+    },
+
+    async clearCredentials(): Promise<void> {
+      await store.removeValues([ACTIVE_USER_KEY]);
+      await keychain.clearToken();
+    },
+
+    async readDisplaySettings(): Promise<DisplaySettings> {
+      const settings = await store.readValue<DisplaySettings>(DISPLAY_SETTINGS_KEY);
+      return settings ?? DEFAULT_DISPLAY_SETTINGS;
+    },
+
+    saveDisplaySettings: (settings: DisplaySettings) =>
+      store.writeValues({ [DISPLAY_SETTINGS_KEY]: settings }),
+  };
+}

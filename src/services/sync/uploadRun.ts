@@ -1,0 +1,152 @@
+import { getItemKey, type OutboxItem } from '../../domain/outbox';
+import type { StoredRecord } from '../../domain/types';
+import { planUploads } from '../../domain/uploadPlan';
+import { isRequestError } from '../api/errors';
+import type { HistoryStore } from '../storage/historyStore';
+import type { OutboxStore } from '../storage/outboxStore';
+import type { UploadPhotos } from './photoUpload';
+import { MAX_BATCH_SIZE, type SendRecords } from './recordTransport';
+
+/** Small enough that a record saved during a long backlog does not wait for all of it. */
+const PHOTOS_PER_STEP = 24;
+/** Enough to halve a full batch down to its one failing item, and then to try the others. */
+const MAX_CONSECUTIVE_FAILURES = 12;
+
+export interface UploadRunOptions {
+  outbox: OutboxStore;
+  history: HistoryStore;
+  sendRecords: SendRecords;
+  uploadPhotos: UploadPhotos;
+  signal: AbortSignal;
+}
+
+/** Tells whether `error` would hit any other item too, so that trying the next one is pointless. */
+function affectsEveryItem(error: unknown): boolean {
+  return !isRequestError(error) || [null, 401, 429].includes(error.status);
+}
+
+function markQueued(item: OutboxItem): OutboxItem {
+  return item.state === 'uploading' ? { ...item, state: 'queued' } : item;
+}
+
+/**
+ * Returns the function that uploads the outbox until nothing more can be sent. An item that fails
+ * alone is added to its `deferredKeys`. It rejects when the connection or the storage fails.
+ */
+export function createUploadRun(options: UploadRunOptions) {
+  const { outbox, history, sendRecords, uploadPhotos, signal } = options;
+  // Halved by each failed batch, which isolates a failing item and suits a weak connection.
+  let batchSize = MAX_BATCH_SIZE;
+
+  function markUploading(items: readonly OutboxItem[]): Promise<void> {
+    return outbox.updateProgress(items, (item) => ({ ...item, state: 'uploading' }));
+  }
+
+  function rejectItem(target: OutboxItem, errorCode: string): Promise<void> {
+    return outbox.updateItems([target], (item) => ({
+      ...item,
+      state: 'rejected',
+      lastError: errorCode,
+    }));
+  }
+
+  function deferItems(items: readonly OutboxItem[], error: unknown, deferredKeys: Set<string>) {
+    items.forEach((item) => deferredKeys.add(getItemKey(item)));
+    return outbox.updateProgress(items, (item) => ({
+      ...item,
+      attempts: item.attempts + 1,
+      lastError: isRequestError(error) ? error.code : null,
+    }));
+  }
+
+  /** History is written before the items go, so a kill in between only repeats an upload. */
+  async function acknowledgeItems(recordByItem: Map<OutboxItem, StoredRecord>): Promise<void> {
+    await history.saveRecords([...recordByItem.values()]);
+    if (signal.aborted) {
+      return;
+    }
+    const acceptedItems = [...recordByItem.keys()];
+    const revisionById = new Map(
+      acceptedItems.map(({ payload }) => [payload.id, payload.revision]),
+    );
+    const supersededItems = outbox
+      .getItems()
+      .filter(
+        ({ state, payload }) =>
+          state === 'rejected' && payload.revision < (revisionById.get(payload.id) ?? 0),
+      );
+    await outbox.removeItems([...acceptedItems, ...supersededItems]);
+  }
+
+  async function sendBatch(items: OutboxItem[], deferredKeys: Set<string>): Promise<void> {
+    const results = await sendRecords(items.map((item) => item.payload)).catch(async (error) => {
+      batchSize = items.length > 1 ? Math.ceil(items.length / 2) : MAX_BATCH_SIZE;
+      await deferItems(items.length > 1 ? [] : items, error, deferredKeys);
+      throw error;
+    });
+    batchSize = MAX_BATCH_SIZE;
+
+    const recordByItem = new Map<OutboxItem, StoredRecord>();
+    for (const [index, item] of items.entries()) {
+      const result = results[index];
+      if (result && 'record' in result) {
+        recordByItem.set(item, result.record);
+      } else if (result) {
+        await rejectItem(item, result.errorCode);
+      }
+    }
+    await acknowledgeItems(recordByItem);
+  }
+
+  async function sendPhotos(items: OutboxItem[], deferredKeys: Set<string>): Promise<void> {
+    const photoKeyById = new Map<string, string>();
+    const failures: unknown[] = [];
+    for (const [item, result] of await uploadPhotos(items)) {
+      if ('photoKey' in result) {
+        photoKeyById.set(item.payload.id, result.photoKey);
+      } else if ('errorCode' in result) {
+        await rejectItem(item, result.errorCode);
+      } else {
+        failures.push(result.failure);
+        await deferItems([item], result.failure, deferredKeys);
+      }
+    }
+    await outbox.updateItems(
+      items.filter((item) => photoKeyById.has(item.payload.id)),
+      (item) => ({
+        ...item,
+        payload: { ...item.payload, photoKey: photoKeyById.get(item.payload.id) ?? null },
+      }),
+    );
+    // One photo that fails among others says nothing about the connection.
+    if (failures.length > 1 && failures.length === items.length) {
+      throw failures[0];
+    }
+  }
+
+  return async function uploadOutbox(deferredKeys: Set<string>): Promise<void> {
+    let failureCount = 0;
+    while (!signal.aborted) {
+      const { recordItems, photoItems } = planUploads(outbox.getItems(), deferredKeys);
+      const hasRecords = recordItems.length > 0;
+      const items = hasRecords
+        ? recordItems.slice(0, batchSize)
+        : photoItems.slice(0, PHOTOS_PER_STEP);
+      if (items.length === 0) {
+        return;
+      }
+      try {
+        await markUploading(items);
+        await (hasRecords ? sendBatch(items, deferredKeys) : sendPhotos(items, deferredKeys));
+        failureCount = 0;
+      } catch (error) {
+        failureCount += 1;
+        if (affectsEveryItem(error) || failureCount >= MAX_CONSECUTIVE_FAILURES) {
+          throw error;
+        }
+      } finally {
+        await outbox.updateProgress(items, markQueued);
+      }
+    }
+  };
+}
