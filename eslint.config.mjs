@@ -59,7 +59,7 @@ function restrictLayer(layer, forbiddenLayers, extraPatterns = []) {
 }
 
 const MISSING_IN_HERMES = 'Missing or incomplete in Hermes, although Node and Chromium have it.';
-const MISSING_GLOBALS = ['structuredClone', 'TextDecoder', 'crypto', 'Buffer', 'WeakRef'];
+const MISSING_GLOBALS = ['structuredClone', 'TextDecoder', 'crypto', 'Buffer'];
 const MISSING_METHODS = ['toSorted', 'throwIfAborted', 'isWellFormed', 'toWellFormed'];
 const MISSING_STATIC_MEMBERS = {
   AbortSignal: ['abort', 'any', 'timeout'],

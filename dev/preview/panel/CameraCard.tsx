@@ -1,6 +1,7 @@
 import { toDataURL as renderQrCode } from 'qrcode';
 import { useEffect, useEffectEvent, useState } from 'react';
 import type { components } from '../../../src/services/api/schema.generated';
+import { createDeviceStore } from '../../../src/services/storage/deviceStore';
 import type { FakeDevice } from '../../fakes';
 import gateUrl from '../gate.svg';
 import { drawBlob, encodeDataUrl } from '../pictures';
@@ -15,7 +16,10 @@ const MAX_PICTURE_SIDE_PX = 2000;
 
 /** Loads the checkpoints that the phone's signed-in user can see. */
 async function fetchCheckpoints(device: FakeDevice): Promise<Schemas['Checkpoint'][]> {
-  const headers = { Authorization: `Bearer ${await device.keychain.getToken()}` };
+  const deviceStore = createDeviceStore(device);
+  const userId = await deviceStore.readActiveUserId();
+  if (!userId) return [];
+  const headers = { Authorization: `Bearer ${await deviceStore.readToken(userId)}` };
   async function fetchList<Item>(path: string, key: string): Promise<Item[]> {
     const response = await fetch(query.apiUrl + path, { headers });
     return response.ok ? (await response.json())[key] : [];

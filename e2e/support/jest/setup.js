@@ -9,3 +9,6 @@ console.warn = (message, ...details) => {
   if (String(message).startsWith('InteractionManager has been deprecated')) return;
   printWarning(message, ...details);
 };
+
+// Parallel requests share one AbortSignal, and Node reports a leak from its eleventh listener on.
+require('node:events').setMaxListeners(100);
