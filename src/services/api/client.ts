@@ -71,7 +71,10 @@ export function createApiClient(options: ApiClientOptions) {
   /** Uploads the photo in `form` for `facilityId`, and resolves with its photoKey. */
   async function uploadPhoto(facilityId: string, form: FormData): Promise<string> {
     const controller = new AbortController();
-    const abortUpload = () => controller.abort();
+    function abortUpload(): void {
+      clearTimeout(stallTimer);
+      controller.abort();
+    }
     let stallTimer = setTimeout(abortUpload, UPLOAD_STALL_TIMEOUT_MS);
     signal?.addEventListener('abort', abortUpload);
     try {

@@ -1,0 +1,97 @@
+import { createHold } from '../../dev/fakes/interceptors';
+import { selectOpenShift } from '../../src/store/selectors/records';
+import { retryItems } from '../../src/store/thunks/outbox';
+import { clockIn, clockOut } from '../../src/store/thunks/shifts';
+import { syncNow } from '../../src/store/thunks/sync';
+import { addMember, createTeam, getServerRecords, putRecord } from '../support/builders';
+import { openOfflinePhone, openPhone } from './openPhone';
+
+const CLOSED = { endAt: expect.any(String) };
+
+test('stores one closed shift when clock-out happens while clock-in uploads', async () => {
+  const team = await createTeam();
+  const phone = await openPhone(team.supervisor);
+  const hold = createHold('response');
+  phone.device.network.addInterceptor(hold.interceptor, { match: /^PUT/ });
+  await phone.session.store.dispatch(clockIn());
+  await hold.reached;
+
+  await phone.session.store.dispatch(clockOut(null));
+  hold.release();
+  await phone.waitUntilSynced();
+
+  expect(await getServerRecords(team)).toMatchObject([CLOSED]);
+});
+
+test('keeps a shift closed when its clock-in is replayed later', async () => {
+  const team = await createTeam();
+  const phone = await openPhone(team.supervisor);
+  const shift = await phone.session.store.dispatch(clockIn());
+  await phone.session.store.dispatch(clockOut(null));
+  await phone.waitUntilSynced();
+
+  await putRecord(team.supervisor, 'shift', shift);
+
+  expect(await getServerRecords(team)).toMatchObject([CLOSED]);
+});
+
+test('closes a shift that a supervisor corrected twice while the guard was offline', async () => {
+  const team = await createTeam();
+  const guard = await addMember(team);
+  const shift = await putRecord(guard, 'shift');
+  const phone = await openPhone(guard, { isOnline: false });
+  await phone.session.store.dispatch(clockOut(null));
+  await putRecord(team.supervisor, 'shift', { ...shift, revision: 3, correctionReason: 'Late' });
+
+  phone.device.network.setOnline(true);
+  await phone.waitUntilSynced();
+
+  expect(await getServerRecords(team)).toMatchObject([CLOSED]);
+});
+
+test('syncs two offline shifts in order', async () => {
+  const { team, phone } = await openOfflinePhone();
+  await phone.session.store.dispatch(clockIn());
+  await phone.session.store.dispatch(clockOut(null));
+  await phone.session.store.dispatch(clockIn());
+
+  phone.device.network.setOnline(true);
+  await phone.waitUntilSynced();
+
+  expect(await getServerRecords(team)).toMatchObject([CLOSED, { endAt: null }]);
+});
+
+test('accepts the clock-out of a shift that was rejected as a second open one', async () => {
+  const { team, phone } = await openOfflinePhone();
+  await putRecord(team.supervisor, 'shift', { startAt: '2026-01-01T08:00:00Z' });
+  await phone.session.store.dispatch(clockIn());
+  phone.device.network.setOnline(true);
+  await phone.session.store.dispatch(retryItems());
+  const [{ lastError }] = phone.getOutboxItems();
+
+  await phone.session.store.dispatch(clockOut(null));
+  await phone.waitUntilSynced();
+
+  expect(lastError).toBe('shift_already_open');
+  expect(await getServerRecords(team)).toMatchObject([{ endAt: null }, CLOSED]);
+});
+
+test('knows a weeks-old open shift after an offline restart', async () => {
+  const team = await createTeam();
+  const shift = await putRecord(team.supervisor, 'shift', { startAt: '2026-01-01T08:00:00Z' });
+
+  const phone = await openPhone(team.supervisor, { isOnline: false });
+
+  expect(selectOpenShift(phone.getState())?.id).toBe(shift.id);
+});
+
+test('forgets the open shift once another phone has closed it', async () => {
+  const team = await createTeam();
+  const shift = await putRecord(team.supervisor, 'shift');
+  const phone = await openPhone(team.supervisor);
+
+  await putRecord(team.supervisor, 'shift', { ...shift, revision: 2, endAt: shift.startAt });
+  await phone.session.store.dispatch(syncNow());
+
+  expect(selectOpenShift(phone.getState())).toBeUndefined();
+});

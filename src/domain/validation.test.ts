@@ -1,0 +1,67 @@
+import openApi from '../../server/openapi.json';
+import { accessSchema, chatTextSchema, emailSchema, MAX_LENGTH } from './validation';
+
+function parseAccess(fields) {
+  const emptyFields = { plate: '', name: '', docId: '', destination: '', note: '' };
+  return accessSchema.safeParse({ direction: 'in', subject: 'vehicle', ...emptyFields, ...fields });
+}
+
+test.each([
+  ['ab 12 cde', 'AB12CDE'],
+  ['ABC-123', 'ABC-123'],
+  ['MÜ-AB 12', 'MÜ-AB12'],
+  ['mu\u0308-ab\u00a012', 'MÜ-AB12'],
+  ['А123ВС77', 'А123ВС77'],
+  ['12가3456', '12가3456'],
+])('stores the plate %s as %s', (plate, expected) => {
+  expect(parseAccess({ plate }).data.plate).toBe(expected);
+});
+
+test.each([
+  [' ', 'plateRequired'],
+  ['A', 'plateLength'],
+  ['ABCDEFGHIJKLM', 'plateLength'],
+])('refuses the plate "%s" with %s', (plate, message) => {
+  expect(parseAccess({ plate }).error.issues).toMatchObject([{ path: ['plate'], message }]);
+});
+
+test.each(["O'Neill", '李', 'Müller', 'عائشة', '🚚 Courier'])(
+  'stores the name %s whole',
+  (name) => {
+    expect(parseAccess({ subject: 'person', name }).data.name).toBe(name);
+  },
+);
+
+test('asks for a name when it is only spaces', () => {
+  const { error } = parseAccess({ subject: 'person', name: '   ' });
+
+  expect(error.issues).toMatchObject([{ path: ['name'], message: 'nameRequired' }]);
+});
+
+test('drops a plate that was typed before switching to a person', () => {
+  expect(parseAccess({ subject: 'person', name: 'Courier', plate: 'A' }).data.plate).toBeNull();
+});
+
+test('removes characters that the server cannot store', () => {
+  expect(chatTextSchema.parse('a\u0000b\ud83d')).toBe('ab');
+});
+
+test('counts an emoji as one character', () => {
+  expect(chatTextSchema.safeParse('🚚'.repeat(2_000)).success).toBe(true);
+});
+
+test('ignores case and surrounding spaces in an e-mail address', () => {
+  expect(emailSchema.parse(' Gate.One@Example.COM ')).toBe('gate.one@example.com');
+});
+
+test('has the length limits of the server', () => {
+  const { AccessRecordInput, ChatMessageInput } = openApi.components.schemas;
+
+  expect(MAX_LENGTH).toEqual({
+    plate: AccessRecordInput.properties.plate.maxLength,
+    name: AccessRecordInput.properties.name.maxLength,
+    correctionReason: AccessRecordInput.properties.correctionReason.maxLength,
+    chatMessage: ChatMessageInput.properties.text.maxLength,
+    note: AccessRecordInput.properties.note.maxLength,
+  });
+});
