@@ -1,0 +1,41 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { SegmentedControl } from '../../components/SegmentedControl';
+import type { AccessFormValues } from '../../domain/validation';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+
+const DIRECTIONS = ['in', 'out'] as const;
+const SUBJECTS = ['person', 'vehicle'] as const;
+
+/** Entry or exit, and person or vehicle. */
+export function AccessTypeControls() {
+  const { t } = useTranslation('access');
+  const styles = useStyles();
+  const direction = useController<AccessFormValues, 'direction'>({ name: 'direction' }).field;
+  const subject = useController<AccessFormValues, 'subject'>({ name: 'subject' }).field;
+  return (
+    <View style={styles.row}>
+      <SegmentedControl
+        label={t('direction.label')}
+        options={DIRECTIONS.map((value) => ({ value, label: t(`direction.${value}`) }))}
+        value={direction.value}
+        onChange={direction.onChange}
+        style={styles.control}
+      />
+      <SegmentedControl
+        label={t('subject.label')}
+        options={SUBJECTS.map((value) => ({ value, label: t(`subject.${value}`) }))}
+        value={subject.value}
+        onChange={subject.onChange}
+        style={styles.control}
+      />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  control: { flexGrow: 1, minWidth: '45%' },
+}));

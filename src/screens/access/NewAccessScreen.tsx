@@ -1,0 +1,3 @@
+export function NewAccessScreen() {
+  return null;
+}

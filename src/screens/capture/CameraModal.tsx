@@ -1,0 +1,45 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Header } from '../../components/Header';
+import type { PermissionStatus } from '../../device/permissions';
+import { ThemeProvider } from '../../styles/ThemeProvider';
+import { CameraProblem } from './CameraProblem';
+import { FullScreenModal } from './FullScreenModal';
+import { PhotoCamera } from './PhotoCamera';
+
+interface CameraModalProps {
+  permissionStatus: PermissionStatus | null;
+  onUsePhoto: (uri: string) => Promise<void>;
+  onClose: () => void;
+}
+
+/** The camera, or the reason why it cannot start. It starts once Settings grants the permission. */
+export function CameraModal({ permissionStatus, onUsePhoto, onClose }: CameraModalProps) {
+  const { t } = useTranslation('capture');
+  const [hasFailed, setHasFailed] = useState(false);
+  const deniedCause = permissionStatus === 'unavailable' ? 'unavailable' : 'blocked';
+  const isGranted = permissionStatus === 'granted';
+  return (
+    <ThemeProvider preference="dark">
+      <FullScreenModal label={t('camera.title')} onClose={onClose}>
+        {isGranted && !hasFailed ? (
+          <PhotoCamera
+            onUsePhoto={onUsePhoto}
+            onCameraError={() => setHasFailed(true)}
+            onClose={onClose}
+          />
+        ) : (
+          <>
+            <Header title={t('camera.title')} onClose={onClose} isTransparent />
+            <CameraProblem
+              cause={isGranted ? 'failed' : deniedCause}
+              onRetry={() => setHasFailed(false)}
+              onClose={onClose}
+            />
+          </>
+        )}
+      </FullScreenModal>
+    </ThemeProvider>
+  );
+}

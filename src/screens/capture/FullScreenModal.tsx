@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { Modal, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { createThemedStyles } from '../../styles/createThemedStyles';
+
+interface FullScreenModalProps {
+  /** Names the modal for screen readers. */
+  label: string;
+  /** Called by Android's back button and VoiceOver's escape gesture. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** Covers the app while mounted. `children` start with a `Header`, which takes the top inset. */
+export function FullScreenModal({ label, onClose, children }: FullScreenModalProps) {
+  const styles = useStyles();
+  const paddingBottom = useSafeAreaInsets().bottom;
+  return (
+    <Modal
+      aria-label={label}
+      statusBarTranslucent
+      navigationBarTranslucent
+      onRequestClose={onClose}
+    >
+      <View onAccessibilityEscape={onClose} style={[styles.page, { paddingBottom }]}>
+        {children}
+      </View>
+    </Modal>
+  );
+}
+
+const useStyles = createThemedStyles(({ colors }) => ({
+  page: { flex: 1, backgroundColor: colors.surface },
+}));

@@ -1,0 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useAppSelector } from '../../hooks/useStore';
+
+/** Returns the function that opens Sign in with the user's address, after the token has expired. */
+export function useSignInAgain() {
+  const navigation = useNavigation();
+  const email = useAppSelector((state) => state.account.email);
+  return () => navigation.navigate('SignIn', { email });
+}
