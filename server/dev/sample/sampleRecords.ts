@@ -1,0 +1,116 @@
+import { randomUUID } from 'node:crypto';
+import type { RecordKind } from '../../src/schemas/storedRecords.js';
+
+const MINUTE_MS = 60_000;
+const HOUR_MS = 60 * MINUTE_MS;
+const SHIFT_MINUTES = 8 * 60;
+const ROUND_START_MINUTES = [60, 330];
+const MINUTES_BETWEEN_SCANS = 3;
+
+export type Author = 'supervisor' | 'guard' | 'nightGuard';
+
+export interface SampleRecord {
+  author: Author;
+  kind: RecordKind;
+  id: string;
+  timeMs: number;
+  fields: object;
+}
+
+const VISITORS = [
+  { subject: 'vehicle', plate: 'KX21 LMR', name: 'Parcel courier', destination: 'Mail room' },
+  { subject: 'person', name: 'Lift engineer', docId: '00482913', destination: 'Tower B' },
+  { subject: 'vehicle', plate: 'BD57-SMR', name: 'Grocery delivery', destination: 'Flat 1204' },
+  { subject: 'person', name: 'Window cleaner', docId: '77120455', destination: 'Tower A' },
+  { subject: 'vehicle', plate: 'LT70 VNE', name: 'Taxi', destination: 'Main lobby' },
+  { subject: 'person', name: 'Pool technician', destination: 'Pool deck', note: 'Key 14 lent' },
+  { subject: 'vehicle', plate: 'YH19 TZC', name: 'Waste collection', destination: 'Loading dock' },
+];
+
+const NOTES = [
+  'Loading dock light is flickering. Reported to maintenance.',
+  'Car left across bays 12 and 13 on level B1. Owner called and moved it.',
+  'Fire door on Tower A, floor 6, found wedged open. Closed and checked.',
+  'Noise complaint from flat 803. Quiet after a visit.',
+];
+
+const HANDOVER_NOTES = [
+  'The north gate barrier is slow to close. Watch it until the engineer comes.',
+  'Two parcels for flat 1204 are behind the desk. Key 14 is still out.',
+  'All quiet. The loading dock light is still waiting for maintenance.',
+];
+
+const CHAT: [author: Author, minutesAgo: number, text: string][] = [
+  ['supervisor', 1560, 'The lift engineer is due tomorrow morning. Please check the ID.'],
+  ['guard', 1552, 'Understood. I will log it at the gate.'],
+  ['nightGuard', 190, 'North gate barrier is sticking again.'],
+  ['supervisor', 175, 'Thanks. Maintenance is booked. Keep an eye on it until then.'],
+  ['nightGuard', 170, 'Will do 👍'],
+];
+
+const formatTime = (timeMs: number) => new Date(timeMs).toISOString();
+const pickInTurn = <Item>(items: Item[], index: number) => items[index % items.length];
+
+function buildLoc(timeMs: number) {
+  return { lat: 51.50512, lng: -0.02154, accuracyM: 8, capturedAt: formatTime(timeMs) };
+}
+
+/** One finished shift with its visits, two patrol rounds and a note. */
+function buildShift(index: number, startMs: number, checkpointIds: string[], isLatest: boolean) {
+  const author: Author = index % 2 === 0 ? 'guard' : 'nightGuard';
+  const shiftId = randomUUID();
+  const endMs = startMs + SHIFT_MINUTES * MINUTE_MS;
+  const records: SampleRecord[] = [];
+
+  function addObservation(kind: RecordKind, minute: number, fields: object): string {
+    const id = randomUUID();
+    const timeMs = startMs + minute * MINUTE_MS;
+    const observation = { shiftId, occurredAt: formatTime(timeMs), loc: buildLoc(timeMs) };
+    records.push({ author, kind, id, timeMs, fields: { ...observation, ...fields } });
+    return id;
+  }
+
+  for (const [visitIndex, minute] of [22, 147, 268, 395, 436].entries()) {
+    const visitor = pickInTurn(VISITORS, index * 3 + visitIndex);
+    const entryId = addObservation('access', minute, { ...visitor, direction: 'in' });
+    const isStillOnSite = isLatest && visitIndex >= 2;
+    if (!isStillOnSite) {
+      addObservation('access', minute + 34, { ...visitor, direction: 'out', entryId });
+    }
+  }
+  for (const roundMinute of ROUND_START_MINUTES) {
+    for (const [scanIndex, checkpointId] of checkpointIds.entries()) {
+      const minute = roundMinute + scanIndex * MINUTES_BETWEEN_SCANS;
+      addObservation('patrol-scan', minute, { checkpointId, method: 'qr' });
+    }
+  }
+  addObservation('log-note', 412, { text: pickInTurn(NOTES, index) });
+
+  const fields = {
+    startAt: formatTime(startMs),
+    endAt: formatTime(endMs),
+    startLoc: buildLoc(startMs),
+    endLoc: buildLoc(endMs),
+    handoverNote: pickInTurn(HANDOVER_NOTES, index + 1),
+  };
+  return [...records, { author, kind: 'shift' as const, id: shiftId, timeMs: startMs, fields }];
+}
+
+/** Three days of shifts that ended shortly before `nowMs`, and a short chat, oldest first. */
+export function buildSampleRecords(checkpointIds: string[], nowMs: number): SampleRecord[] {
+  const startHoursAgo = [68.25, 56.25, 44.25, 32.25, 20.25, 8.25];
+  const shifts = startHoursAgo.flatMap((hoursAgo, index) =>
+    buildShift(
+      index,
+      nowMs - hoursAgo * HOUR_MS,
+      checkpointIds,
+      index === startHoursAgo.length - 1,
+    ),
+  );
+  const chat = CHAT.map(([author, minutesAgo, text]): SampleRecord => {
+    const timeMs = nowMs - minutesAgo * MINUTE_MS;
+    const fields = { text, sentAt: formatTime(timeMs) };
+    return { author, kind: 'chat-message', id: randomUUID(), timeMs, fields };
+  });
+  return [...shifts, ...chat].sort((first, second) => first.timeMs - second.timeMs);
+}

@@ -1,0 +1,36 @@
+import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import pg from 'pg';
+import type { Logger } from 'pino';
+
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** The database or a transaction on it. */
+export type Queryable = Omit<NodePgDatabase, 'transaction'>;
+
+export type Database = NodePgDatabase & { $client: pg.Pool };
+
+export function getConnectionOptions(databaseUrl: string): pg.ClientConfig {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: CONNECTION_TIMEOUT_MS,
+  };
+}
+
+/** Creates a pool that replaces lost connections on demand. End it with `$client.end()`. */
+export function createDatabase(databaseUrl: string, logger: Logger): Database {
+  const pool = new pg.Pool(getConnectionOptions(databaseUrl));
+  // An `error` event with no listener ends the process. The pool emits it for an idle connection,
+  // and the client itself while it is checked out.
+  const logLostConnection = (error: Error) => logger.warn({ error }, 'Database connection lost');
+  pool.on('error', logLostConnection);
+  pool.on('connect', (client) => client.on('error', logLostConnection));
+  return drizzle({ client: pool, casing: 'snake_case' });
+}
+
+/** Returns the first row of a statement that always yields one. */
+export function getOnlyRow<Row>([row]: Row[]): Row {
+  if (row === undefined) throw new Error('Expected one row, received none');
+  return row;
+}

@@ -1,0 +1,35 @@
+import type { App, Dependencies } from '../dependencies.js';
+import { deleteAccount, getMe, listDeletionEffects, setDisplayName } from '../services/account.js';
+import { startOwnOrganization } from '../services/organizations.js';
+import { endSession, loadCaller } from '../services/sessions.js';
+import * as routes from './definitions/account.js';
+import { signOut } from './definitions/auth.js';
+
+export function addAccountRoutes(app: App, { database, mediaDirectory }: Dependencies): void {
+  app.openapi(signOut, async (c) => {
+    await endSession(database, c.get('caller'));
+    return c.body(null, 204);
+  });
+
+  app.openapi(routes.getMe, async (c) => c.json(await getMe(database, c.get('caller')), 200));
+
+  app.openapi(routes.updateMe, async (c) => {
+    const { userId, tokenHash } = c.get('caller');
+    await setDisplayName(database, userId, c.req.valid('json').displayName);
+    return c.json(await getMe(database, await loadCaller(database, tokenHash)), 200);
+  });
+
+  app.openapi(routes.previewDeletion, async (c) =>
+    c.json({ organizations: await listDeletionEffects(database, c.get('caller').userId) }, 200),
+  );
+
+  app.openapi(routes.deleteMe, async (c) => {
+    const { successors = [] } = c.req.valid('json');
+    await deleteAccount(database, mediaDirectory, c.get('caller'), successors);
+    return c.body(null, 204);
+  });
+
+  app.openapi(routes.createOrganization, async (c) =>
+    c.json(await startOwnOrganization(database, c.get('caller'), c.req.valid('json').name), 200),
+  );
+}

@@ -1,0 +1,38 @@
+import type { App, Dependencies } from '../dependencies.js';
+import { getLanguage } from '../mail/getLanguage.js';
+import { renderInvitationMail } from '../mail/templates.js';
+import { authorizeOrganization, SUPERVISOR_ROLES } from '../services/authorization.js';
+import { inviteMember, listMembers, updateMember } from '../services/members.js';
+import * as routes from './definitions/members.js';
+
+export function addMemberRoutes(app: App, { database, mailer, rateLimiter }: Dependencies): void {
+  app.openapi(routes.listMembers, async (c) => {
+    const { orgId } = c.req.valid('param');
+    authorizeOrganization(c.get('caller'), orgId, SUPERVISOR_ROLES);
+    return c.json({ members: await listMembers(database, orgId) }, 200);
+  });
+
+  app.openapi(routes.inviteMember, async (c) => {
+    const caller = c.get('caller');
+    const supervisor = authorizeOrganization(caller, c.req.valid('param').orgId, SUPERVISOR_ROLES);
+    const invitation = c.req.valid('json');
+    const member = await inviteMember(database, supervisor, invitation, async () => {
+      await rateLimiter.consume('invitationsPerUser', caller.userId);
+      const mail = await renderInvitationMail(getLanguage(c), {
+        ...invitation,
+        inviterName: supervisor.displayName,
+        organizationName: supervisor.organizationName,
+      });
+      await mailer.send(invitation.email, mail);
+    });
+    return c.json(member, 200);
+  });
+
+  app.openapi(routes.updateMember, async (c) => {
+    const caller = c.get('caller');
+    const { orgId, userId } = c.req.valid('param');
+    const supervisor = authorizeOrganization(caller, orgId, SUPERVISOR_ROLES);
+    const member = await updateMember(database, caller, supervisor, userId, c.req.valid('json'));
+    return c.json(member, 200);
+  });
+}
