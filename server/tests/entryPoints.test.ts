@@ -1,0 +1,119 @@
+import { once } from 'node:events';
+import { readFile } from 'node:fs/promises';
+import { request } from 'node:http';
+import pg from 'pg';
+import { describe, expect, test } from 'vitest';
+import { migrateDatabase } from '../src/db/migrate.js';
+import { ApiClient } from './support/apiClient.js';
+import { buildEmail } from './support/builders.js';
+import { openChat } from './support/chatSocket.js';
+import { runScript, startScript, startServerProcess } from './support/processes.js';
+import { startTcpProxy } from './support/tcpProxy.js';
+import { useTestServer } from './support/testServer.js';
+
+const server = useTestServer();
+
+describe('the production entry', () => {
+  test('names each missing setting and exits', () => {
+    const result = runScript(['src/main.ts'], {
+      DATABASE_URL: server.databaseUrl,
+      MAIL_FROM: 'a@example.test',
+    });
+
+    expect(result).toMatchObject({
+      status: 1,
+      stderr: 'SMTP_URL is not set\nMEDIA_DIRECTORY is not set\nPORT is not set\n',
+    });
+  });
+
+  test('allows no browser origin by default', async () => {
+    const { apiUrl } = await startServerProcess(server);
+
+    const { headers } = await fetch(`${apiUrl}/health`, {
+      headers: { origin: 'https://example.test' },
+    });
+
+    expect(headers.get('access-control-allow-origin')).toBeNull();
+  });
+
+  test('on SIGTERM closes its sockets, finishes a request under way and exits with 0', async () => {
+    const { supervisor, facilityId } = await server.createTeam();
+    const { apiUrl, child, exited } = await startServerProcess(server);
+    const chat = await openChat(new ApiClient(apiUrl, supervisor.token), facilityId);
+    const headers = { 'content-type': 'application/json', expect: '100-continue' };
+    const unfinished = request(`${apiUrl}/auth/code`, { method: 'POST', headers });
+    await once(unfinished, 'continue');
+
+    child.kill('SIGTERM');
+    expect(await chat.closed).toBe(1001);
+    const [response] = await once(
+      unfinished.end(JSON.stringify({ email: buildEmail() })),
+      'response',
+    );
+
+    expect(response.statusCode).toBe(204);
+    expect(await exited).toBe(0);
+  });
+});
+
+test('the dev entry says in one line what to set when PostgreSQL is unreachable', async () => {
+  const proxy = await startTcpProxy(server.databaseUrl);
+  await proxy.close();
+
+  const { status, stderr } = runScript(['dev/main.ts'], { DATABASE_URL: proxy.url });
+
+  expect(status).toBe(1);
+  expect(stderr).toMatch(/^.*set DATABASE_URL.*\n$/);
+});
+
+describe('the test entry', () => {
+  test('seeds a team whose guard signs in with the code from the inbox', async () => {
+    const { apiUrl, inboxUrl } = (await startScript(['dev/testServer.ts', '--seed'], process.env))
+      .readyLine;
+    const email = 'guard@dutybook.test';
+
+    await new ApiClient(apiUrl).post('/auth/code', { email });
+    const [{ code }] = (await new ApiClient(inboxUrl).get(`/messages?to=${email}`)).body.messages;
+    const { token } = (await new ApiClient(apiUrl).post('/auth/verify', { email, code })).body;
+
+    expect((await new ApiClient(apiUrl, token).get('/facilities')).body.facilities).toMatchObject([
+      { name: 'Harbour View Towers' },
+    ]);
+  });
+
+  test('drops its database when stdin closes', async () => {
+    const { child, exited, readyLine } = await startScript(['dev/testServer.ts'], process.env);
+
+    child.stdin.end();
+    await exited;
+
+    await expect(new pg.Client(readyLine.databaseUrl).connect()).rejects.toThrow('does not exist');
+  });
+});
+
+test('migrating an up-to-date database changes nothing', async () => {
+  const listMigrations = () => server.query('SELECT hash FROM drizzle.__drizzle_migrations');
+  const applied = await listMigrations();
+
+  await migrateDatabase(server.databaseUrl);
+
+  expect(await listMigrations()).toEqual(applied);
+});
+
+describe('the API docs', () => {
+  test('match the committed openapi.json', async () => {
+    const committed = JSON.parse(
+      await readFile(new URL('../openapi.json', import.meta.url), 'utf8'),
+    );
+
+    expect((await server.anonymous.get('/openapi.json')).body).toEqual(committed);
+  });
+
+  test('load every asset from this server', async () => {
+    const page = String((await server.anonymous.get('/docs')).body);
+
+    const paths = [...page.matchAll(/(?:src|href)="(?!data:)(.+?)"/g)].map(([, path]) => path);
+
+    expect(paths).toEqual(['docs/swagger-ui.css', 'docs/swagger-ui-bundle.js']);
+  });
+});

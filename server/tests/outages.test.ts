@@ -1,0 +1,100 @@
+import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
+import { startTemporaryServer } from '../dev/temporaryServer.js';
+import { createLogger } from '../src/logger.js';
+import { createMailer } from '../src/mail/mailer.js';
+import type { ServerOptions } from '../src/server.js';
+import { ApiClient } from './support/apiClient.js';
+import { buildChatMessage, buildEmail, buildLogNote } from './support/builders.js';
+import { openChat } from './support/chatSocket.js';
+import { startTcpProxy } from './support/tcpProxy.js';
+import { matchRefusal, useTestServer, type Team } from './support/testServer.js';
+
+const server = useTestServer();
+let team: Team;
+let proxy: Awaited<ReturnType<typeof startTcpProxy>>;
+let client: ApiClient;
+
+/** Starts a second server on the same database, and returns the supervisor's client for it. */
+async function startSecondServer(overrides: Partial<ServerOptions>) {
+  const second = await startTemporaryServer(server.databaseUrl, {
+    logger: createLogger('silent'),
+    ...overrides,
+  });
+  onTestFinished(() => second.close());
+  return new ApiClient(second.apiUrl, team.supervisor.token);
+}
+
+beforeEach(async () => {
+  team = await server.createTeam();
+});
+
+describe('a PostgreSQL outage', () => {
+  beforeEach(async () => {
+    proxy = await startTcpProxy(server.databaseUrl);
+    client = await startSecondServer({ databaseUrl: proxy.url });
+  });
+
+  test('turns the health check from 204 to 503', async () => {
+    expect((await client.get('/health')).status).toBe(204);
+
+    proxy.interrupt();
+
+    expect(await client.get('/health')).toMatchObject(matchRefusal(503, 'unavailable'));
+  });
+
+  test('gives a write a status that the phone retries, and the retry succeeds', async () => {
+    const note = buildLogNote(team.facilityId);
+    proxy.interrupt();
+    expect(await client.putRecord(note)).toMatchObject(matchRefusal(503, 'unavailable'));
+
+    proxy.restore();
+
+    expect((await client.putRecord(note)).status).toBe(200);
+  });
+
+  test('ends with sockets told to catch up, and chat resumes', async () => {
+    const chat = await openChat(client, team.facilityId);
+    proxy.interrupt();
+
+    proxy.restore();
+    await chat.waitForFrames('records-changed');
+    await team.supervisor.putRecord(buildChatMessage(team.facilityId, { text: 'Back' }));
+
+    expect(await chat.waitForFrames('message')).toMatchObject([{ text: 'Back' }]);
+  });
+
+  test('ends with the sockets of a session that was signed out meanwhile closed', async () => {
+    const chat = await openChat(client, team.facilityId);
+    proxy.interrupt();
+    await team.supervisor.post('/auth/sign-out');
+
+    proxy.restore();
+
+    expect(await chat.closed).toBe(1008);
+  });
+});
+
+describe('an SMTP outage', () => {
+  beforeEach(async () => {
+    proxy = await startTcpProxy(server.instance.inbox.smtpUrl);
+    client = await startSecondServer({ mailer: createMailer(proxy.url, 'no-reply@example.test') });
+    proxy.interrupt();
+  });
+
+  test('gives sign-in a clear error', async () => {
+    expect(await client.post('/auth/code', { email: buildEmail() })).toMatchObject(
+      matchRefusal(503, 'mail_unavailable'),
+    );
+  });
+
+  test('leaves an invitation unsaved, so that it can be sent again', async () => {
+    const invitation = { email: buildEmail(), displayName: 'Desk', role: 'guard', facilityIds: [] };
+    expect(await client.post(team.membersPath, invitation)).toMatchObject(
+      matchRefusal(503, 'mail_unavailable'),
+    );
+
+    proxy.restore();
+
+    expect((await client.post(team.membersPath, invitation)).status).toBe(200);
+  });
+});

@@ -1,0 +1,140 @@
+import { randomUUID } from 'node:crypto';
+import { buildPhotoForm } from './apiClient.js';
+import { buildEmail, buildLogNote, buildPhoto, DAY_MS } from './builders.js';
+import type { TestServer } from './testServer.js';
+
+/**
+ * Who may call a route. `readers` are the supervisor, the assigned guard and the client; `staff`
+ * are those without the client; `employees` are every active guard and supervisor.
+ */
+export type Audience = 'public' | 'signedIn' | 'readers' | 'employees' | 'staff' | 'supervisors';
+
+export type RouteFixture = Awaited<ReturnType<typeof createRouteFixture>>;
+
+interface RouteCase {
+  audience: Audience;
+  /** Returns the path and body of a valid request. */
+  buildRequest(fixture: RouteFixture): [path: string, body?: unknown];
+}
+
+/** A team with one of everything that a route can address. */
+export async function createRouteFixture(server: TestServer) {
+  const team = await server.createTeam();
+  const photo = await buildPhoto();
+  const note = buildLogNote(team.facilityId);
+  await team.supervisor.putRecord(note);
+  return {
+    ...team,
+    photo,
+    note,
+    facilityPath: `/facilities/${team.facilityId}`,
+    guard: await team.addMember(),
+    checkpoint: await team.addCheckpoint(),
+    photoKey: (await team.supervisor.uploadPhoto(team.facilityId, photo)).body.photoKey,
+  };
+}
+
+function allow(audience: Audience, buildRequest: RouteCase['buildRequest']): RouteCase {
+  return { audience, buildRequest };
+}
+
+const name = 'New name';
+const buildCredentials = () => ({ email: buildEmail(), code: '000000' });
+
+export const ROUTE_TABLE: Record<string, RouteCase> = {
+  'GET /health': allow('public', () => ['/health']),
+  'GET /docs': allow('public', () => ['/docs']),
+  'GET /docs/swagger-ui.css': allow('public', () => ['/docs/swagger-ui.css']),
+  'GET /docs/swagger-ui-bundle.js': allow('public', () => ['/docs/swagger-ui-bundle.js']),
+  'GET /openapi.json': allow('public', () => ['/openapi.json']),
+  'POST /auth/code': allow('public', () => ['/auth/code', { email: buildEmail() }]),
+  'POST /auth/verify': allow('public', () => ['/auth/verify', buildCredentials()]),
+  'POST /auth/register': allow('public', () => [
+    '/auth/register',
+    { ...buildCredentials(), displayName: name, organizationName: name },
+  ]),
+
+  'POST /auth/sign-out': allow('signedIn', () => ['/auth/sign-out']),
+  'GET /me': allow('signedIn', () => ['/me']),
+  'PATCH /me': allow('signedIn', () => ['/me', { displayName: name }]),
+  'GET /me/deletion': allow('signedIn', () => ['/me/deletion']),
+  'DELETE /me': allow('signedIn', ({ orgId, guard }) => [
+    '/me',
+    { successors: [{ orgId, userId: guard.userId }] },
+  ]),
+  'POST /organizations': allow('signedIn', () => ['/organizations', { name }]),
+  'GET /facilities': allow('signedIn', () => ['/facilities']),
+
+  'GET /facilities/:id/records': allow('readers', ({ facilityPath }) => [
+    `${facilityPath}/records`,
+  ]),
+  'GET /facilities/:id/history': allow('readers', ({ facilityPath }) => [
+    `${facilityPath}/history`,
+  ]),
+  'GET /facilities/:id/checkpoint-names': allow('readers', ({ facilityPath }) => [
+    `${facilityPath}/checkpoint-names`,
+  ]),
+  'GET /records/:kind/:id/revisions': allow('readers', ({ note }) => [
+    `/records/log-note/${note.id}/revisions`,
+  ]),
+  'GET /media/:photoKey': allow('readers', ({ photoKey }) => [`/media/${photoKey}`]),
+
+  'GET /subscription': allow('employees', ({ orgId }) => [`/subscription?orgId=${orgId}`]),
+
+  'GET /ws/chat': allow('staff', ({ facilityId }) => [`/ws/chat?facility=${facilityId}`]),
+  'GET /facilities/:id/checkpoints': allow('staff', ({ facilityPath }) => [
+    `${facilityPath}/checkpoints`,
+  ]),
+  'PUT /records/:kind/:id': allow('staff', ({ facilityId }) => [
+    `/records/log-note/${randomUUID()}`,
+    buildLogNote(facilityId),
+  ]),
+  'POST /records/batch': allow('staff', ({ facilityId }) => [
+    '/records/batch',
+    { records: [buildLogNote(facilityId)] },
+  ]),
+  'POST /media': allow('staff', ({ facilityId, photo }) => [
+    `/media?facility=${facilityId}`,
+    buildPhotoForm(photo),
+  ]),
+
+  'POST /facilities': allow('supervisors', ({ orgId }) => ['/facilities', { orgId, name }]),
+  'PATCH /facilities/:id': allow('supervisors', ({ facilityPath }) => [
+    facilityPath,
+    { name, instructions: name },
+  ]),
+  'POST /facilities/:id/checkpoints': allow('supervisors', ({ facilityPath }) => [
+    `${facilityPath}/checkpoints`,
+    { name },
+  ]),
+  'POST /facilities/:id/checkpoints/batch': allow('supervisors', ({ facilityPath }) => [
+    `${facilityPath}/checkpoints/batch`,
+    { names: [name] },
+  ]),
+  'PUT /facilities/:id/checkpoints/order': allow('supervisors', ({ facilityPath, checkpoint }) => [
+    `${facilityPath}/checkpoints/order`,
+    { checkpointIds: [checkpoint.id] },
+  ]),
+  'PATCH /checkpoints/:id': allow('supervisors', ({ checkpoint }) => [
+    `/checkpoints/${checkpoint.id}`,
+    { name, order: 1, active: true },
+  ]),
+  'GET /organizations/:orgId/members': allow('supervisors', ({ membersPath }) => [membersPath]),
+  'POST /organizations/:orgId/members': allow('supervisors', ({ membersPath }) => [
+    membersPath,
+    { email: buildEmail(), displayName: name, role: 'guard', facilityIds: [] },
+  ]),
+  'PATCH /organizations/:orgId/members/:userId': allow(
+    'supervisors',
+    ({ membersPath, guard, facilityId }) => [
+      `${membersPath}/${guard.userId}`,
+      { displayName: name, facilityIds: [facilityId] },
+    ],
+  ),
+  'POST /subscription/receipt': allow('supervisors', ({ orgId }) => [
+    '/subscription/receipt',
+    { orgId, receipt: `fake-receipt:${orgId}:${Date.now() + DAY_MS}` },
+  ]),
+};
+
+export const getMethod = (route: string) => route.slice(0, route.indexOf(' '));
