@@ -1,0 +1,19 @@
+import { ListGroup } from '../../components/ListGroup';
+import { useAppSelector } from '../../hooks/useStore';
+import { selectUnsyncedCount } from '../../store/selectors/profile';
+import { LinkRow } from '../more/LinkRow';
+import { PendingSyncRow } from '../more/PendingSyncRow';
+import { SignOutRow } from './SignOutRow';
+
+/** Replaces the More tab on the screens that come before a facility is selected. */
+export function AccountLinks({ canStartOrganization = false }: { canStartOrganization?: boolean }) {
+  const hasUnsynced = useAppSelector((state) => selectUnsyncedCount(state) > 0);
+  return (
+    <ListGroup>
+      {hasUnsynced && <PendingSyncRow />}
+      {canStartOrganization && <LinkRow routeName="CreateOrganization" />}
+      <LinkRow routeName="Account" />
+      <SignOutRow />
+    </ListGroup>
+  );
+}

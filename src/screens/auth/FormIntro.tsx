@@ -1,0 +1,34 @@
+import { View } from 'react-native';
+
+import type { IconName } from '../../components/Icon';
+import { IconTile } from '../../components/IconTile';
+import { Text } from '../../components/Text';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+
+interface FormIntroProps {
+  icon: IconName;
+  title: string;
+  message: string;
+}
+
+/** The heading of a short form. It is compact, so that the fields stay above the keyboard. */
+export function FormIntro({ icon, title, message }: FormIntroProps) {
+  const styles = useStyles();
+  return (
+    <View style={styles.intro}>
+      <View style={styles.titleRow}>
+        <IconTile icon={icon} />
+        <Text role="heading" variant="subtitle" style={styles.title}>
+          {title}
+        </Text>
+      </View>
+      <Text tone="secondary">{message}</Text>
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  intro: { gap: spacing.md, marginVertical: spacing.sm },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flex: 1 },
+}));

@@ -1,0 +1,43 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/ErrorText';
+import { useToast } from '../../components/ToastProvider';
+import { useAction } from '../../hooks/useAction';
+import { useNow } from '../../hooks/useNow';
+
+const SECOND_MS = 1000;
+const COOLDOWN_MS = 30 * SECOND_MS;
+
+/** Offers a new code once the cooldown has passed. The cooldown starts at mount. */
+export function ResendButton({ onResend }: { onResend(): Promise<void> }) {
+  const { t } = useTranslation('auth');
+  const { showToast } = useToast();
+  const { runAction, isBusy, errorMessage } = useAction();
+  const nowMs = useNow(SECOND_MS);
+  const [sentAtMs, setSentAtMs] = useState(nowMs);
+  // The absolute value keeps a clock that was set back from extending the cooldown by that amount.
+  const remainingSeconds = Math.ceil((COOLDOWN_MS - Math.abs(nowMs - sentAtMs)) / SECOND_MS);
+  const isCoolingDown = remainingSeconds > 0;
+
+  async function resendCode(): Promise<void> {
+    await onResend();
+    setSentAtMs(nowMs);
+    showToast({ message: t('code.resent'), tone: 'success' });
+  }
+
+  return (
+    <>
+      <Button
+        variant="tinted"
+        isCompact
+        label={isCoolingDown ? t('code.resendIn', { seconds: remainingSeconds }) : t('code.resend')}
+        isDisabled={isCoolingDown}
+        isBusy={isBusy}
+        onPress={() => void runAction(resendCode)}
+      />
+      <ErrorText message={errorMessage ?? undefined} />
+    </>
+  );
+}

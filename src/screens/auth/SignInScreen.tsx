@@ -1,0 +1,58 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { FormTextField } from '../../components/FormTextField';
+import { Screen } from '../../components/Screen';
+import { signInSchema } from '../../domain/accountForms';
+import { useAction } from '../../hooks/useAction';
+import type { ScreenProps } from '../../navigation/routes';
+import { EMAIL_INPUT_PROPS } from './emailInputProps';
+import { FormIntro } from './FormIntro';
+import { SubmitFooter } from './SubmitFooter';
+import { useSignIn } from './useSignIn';
+
+export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
+  const { t } = useTranslation('auth');
+  const { sendCode } = useSignIn();
+  const { runAction, isBusy, errorMessage } = useAction();
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(signInSchema),
+    defaultValues: { email: route.params?.email ?? '' },
+  });
+
+  const submitForm = handleSubmit(({ email }) =>
+    runAction(async () => {
+      await sendCode(email);
+      navigation.navigate('Code', { email });
+    }),
+  );
+
+  return (
+    <Screen
+      title={t('signIn.title')}
+      ground="surface"
+      onBack={navigation.goBack}
+      footer={
+        <SubmitFooter
+          label={t('sendCode')}
+          errorMessage={errorMessage}
+          isBusy={isBusy}
+          onPress={() => void submitForm()}
+        />
+      }
+    >
+      <FormIntro icon="login" title={t('signIn.heading')} message={t('signIn.message')} />
+      <FormTextField
+        {...EMAIL_INPUT_PROPS}
+        control={control}
+        name="email"
+        label={t('email')}
+        hint={t('signIn.hint')}
+        autoFocus
+        enterKeyHint="send"
+        onSubmitEditing={() => void submitForm()}
+      />
+    </Screen>
+  );
+}

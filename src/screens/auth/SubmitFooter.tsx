@@ -1,0 +1,18 @@
+import type { ComponentProps } from 'react';
+
+import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/ErrorText';
+
+interface SubmitFooterProps extends ComponentProps<typeof Button> {
+  errorMessage: string | null;
+}
+
+/** A form's main button, under the cause of its last failure. */
+export function SubmitFooter({ errorMessage, ...buttonProps }: SubmitFooterProps) {
+  return (
+    <>
+      <ErrorText message={errorMessage ?? undefined} />
+      <Button {...buttonProps} />
+    </>
+  );
+}

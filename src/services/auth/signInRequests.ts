@@ -1,0 +1,38 @@
+import type { ApiClient } from '../api/client';
+import { ApiError } from '../api/errors';
+
+export interface Credentials {
+  email: string;
+  code: string;
+}
+
+export interface Registration {
+  displayName: string;
+  organizationName: string;
+}
+
+export function hasErrorCode(error: unknown, code: ApiError['code']): boolean {
+  return error instanceof ApiError && error.code === code;
+}
+
+/**
+ * Exchanges a one-time code for a session token. An existing account is signed in even with
+ * `registration`, so that an invited person joins their team and gets no organization of their own.
+ *
+ * @throws ApiError `account_not_found` without `registration`; the code then stays usable.
+ */
+export async function redeemCode(
+  api: ApiClient,
+  credentials: Credentials,
+  registration?: Registration,
+): Promise<string> {
+  try {
+    return (await api.sendJson('post', '/auth/verify', { body: credentials })).token;
+  } catch (error) {
+    if (!registration || !hasErrorCode(error, 'account_not_found')) {
+      throw error;
+    }
+    const body = { ...credentials, ...registration };
+    return (await api.sendJson('post', '/auth/register', { body })).token;
+  }
+}
