@@ -1,13 +1,12 @@
 import { useCallback, useState } from 'react';
 
 import { removeDraft, setDraft } from '../store/slices/drafts';
-import { useFacility } from './useFacility';
 import { useAppStore } from './useStore';
 
 /** Keeps the values of the form `formName` at the selected facility, across restarts too. */
 export function useDraft<Values extends object>(formName: string) {
   const store = useAppStore();
-  const key = `${useFacility().id}/${formName}`;
+  const key = `${store.getState().account.selectedFacilityId ?? 'account'}/${formName}`;
   const [initialDraft] = useState(() => store.getState().drafts.byKey[key] as Values | undefined);
 
   const saveDraft = useCallback(

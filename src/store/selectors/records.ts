@@ -83,8 +83,9 @@ export function selectLatestVersion<Current extends DutyRecord>(
   state: RootState,
   record: Current,
 ): Current {
-  const { openShift } = state.history;
-  const hasSameId = (candidate: DutyRecord) => candidate.id === record.id;
+  const { openShift, olderRevisions } = state.history;
+  const hasSameId = (candidate: DutyRecord | null) => candidate?.id === record.id;
   const loaded = selectRecords(state, record.facilityId, record.kind).find(hasSameId);
-  return (loaded ?? (openShift && hasSameId(openShift) ? openShift : record)) as Current;
+  const unloaded = hasSameId(openShift) ? openShift : olderRevisions[record.id];
+  return (loaded ?? unloaded ?? record) as Current;
 }

@@ -15,9 +15,11 @@ interface LoadedCollection {
 interface HistoryState {
   collections: Record<string, LoadedCollection>;
   openShift: Shift | null;
+  /** By id: revisions that arrived for records before the loaded period, which a search can show. */
+  olderRevisions: Record<string, StoredRecord>;
 }
 
-const initialState: HistoryState = { collections: {}, openShift: null };
+const initialState: HistoryState = { collections: {}, openShift: null, olderRevisions: {} };
 
 export const applyHistoryChange = createAction<HistoryChange>('history/applyHistoryChange');
 
@@ -38,6 +40,18 @@ function addRecords(loaded: LoadedCollection, addedRecords: StoredRecord[]): Loa
     : { ...loaded, records: mergeNewestFirst(keptRecords, recordsInRange) };
 }
 
+function addOlderRevisions(state: HistoryState, addedRecords: StoredRecord[]) {
+  const revisions = addedRecords.filter((record) => {
+    const loadedFromMs = state.collections[getCollectionKey(record)]?.loadedFromMs ?? Infinity;
+    const isOlder = record.revision > 1 && getEventTimeMs(record) < loadedFromMs;
+    return isOlder || record.id in state.olderRevisions;
+  });
+  const entries = revisions.map((record) => [record.id, record] as const);
+  return entries.length === 0
+    ? state.olderRevisions
+    : { ...state.olderRevisions, ...Object.fromEntries(entries) };
+}
+
 /**
  * Holds the part of the history that is in memory. It is a plain reducer because Immer would visit
  * each of several thousand records.
@@ -53,7 +67,7 @@ export function reduceHistory(state = initialState, action: UnknownAction): Hist
         collections[key] = addRecords(loaded, collectionRecords);
       }
     }
-    return { collections, openShift };
+    return { collections, openShift, olderRevisions: addOlderRevisions(state, addedRecords) };
   }
 
   if (appendOlderRecords.match(action)) {
