@@ -4,6 +4,7 @@ import type { IconName } from '../../components/Icon';
 import { getPhotoKey } from '../../domain/outbox';
 import type { AccessRecord, DutyRecord, Shift } from '../../domain/types';
 import { isCorrected } from '../../domain/versions';
+import { getVisitorLabel } from '../../domain/visitorKeys';
 import type { Formatters } from '../../i18n/createFormatters';
 import type { Tone } from '../../styles/theme';
 
@@ -37,7 +38,7 @@ function summarizeAccess(record: AccessRecord, context: DescriptionContext): Sum
   const { t, formatters, timeOnSiteMs } = context;
   const isVehicle = record.subject === 'vehicle';
   return {
-    title: (isVehicle ? record.plate : record.name) ?? '',
+    title: getVisitorLabel(record),
     details: [
       isVehicle && record.name,
       timeOnSiteMs === undefined

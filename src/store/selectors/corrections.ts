@@ -1,3 +1,4 @@
+import { isCorrectable } from '../../domain/corrections';
 import type { DutyRecord } from '../../domain/types';
 import type { RootState } from '../store';
 import { selectMembershipAt, selectUserId } from './account';
@@ -6,7 +7,7 @@ import { selectOutboxItems } from './outbox';
 /** Tells whether the user is the author of `record` or supervises its facility. Voiding is final. */
 export function selectCanCorrect(state: RootState, record: DutyRecord): boolean {
   const membership = selectMembershipAt(state, record.facilityId);
-  if (record.isVoided || !membership) {
+  if (!isCorrectable(record) || record.isVoided || !membership) {
     return false;
   }
   return record.userId === selectUserId(state) || membership.role === 'supervisor';

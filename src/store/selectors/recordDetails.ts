@@ -1,10 +1,12 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
 
 import { getPhotoKey } from '../../domain/outbox';
+import { getTimeOnSiteMs } from '../../domain/timeOnSite';
 import type { DutyRecord } from '../../domain/types';
 import type { RootState } from '../store';
 import { selectCheckpoints } from './account';
 import { selectOutboxItems } from './outbox';
+import { selectRecords } from './records';
 
 export function selectCheckpointName(state: RootState, record: DutyRecord): string | undefined {
   return record.kind === 'patrol-scan'
@@ -21,4 +23,11 @@ const selectIdsWithUnsentPhoto = createSelector(
 
 export function selectHasPhoto(state: RootState, record: DutyRecord): boolean {
   return getPhotoKey(record) !== null || selectIdsWithUnsentPhoto(state).has(record.id);
+}
+
+/** Returns the stay that an exit ended, when its entry is in memory. */
+export function selectTimeOnSiteMs(state: RootState, record: DutyRecord): number | undefined {
+  return record.kind === 'access'
+    ? getTimeOnSiteMs(record, selectRecords(state, record.facilityId, 'access'))
+    : undefined;
 }

@@ -1,0 +1,33 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { FormProvider } from 'react-hook-form';
+
+import { getCorrectedAccessFields } from '../../domain/corrections';
+import type { AccessRecord } from '../../domain/types';
+import { accessSchema } from '../../domain/validation';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { AccessFields } from '../access/AccessFields';
+import { getAccessFormValues } from '../access/accessFormValues';
+import { CorrectionForm } from './CorrectionForm';
+import { getDraftName } from './getDraftName';
+import { readValidValues } from './useCorrectionForm';
+
+export function AccessCorrection({ record }: { record: AccessRecord }) {
+  const { form, clearDraft } = useDraftForm(
+    getDraftName(record, 'fields'),
+    zodResolver(accessSchema),
+    getAccessFormValues(record),
+  );
+
+  async function readFields() {
+    const fields = await readValidValues(form);
+    return fields && getCorrectedAccessFields(record, fields);
+  }
+
+  return (
+    <CorrectionForm record={record} kindForm={{ readFields, clearDraft }}>
+      <FormProvider {...form}>
+        <AccessFields />
+      </FormProvider>
+    </CorrectionForm>
+  );
+}

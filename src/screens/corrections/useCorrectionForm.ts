@@ -1,0 +1,80 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import {
+  findChanges,
+  findTimeProblems,
+  getRecordTimes,
+  type CorrectableRecord,
+} from '../../domain/corrections';
+import { correctionReasonSchema } from '../../domain/validation';
+import { useDraftForm } from '../../hooks/useDraftForm';
+import { useDevice } from '../../hooks/useEnvironment';
+import { useFormSave } from '../../hooks/useFormSave';
+import { useAppDispatch } from '../../hooks/useStore';
+import { reviseRecord } from '../../store/thunks/records';
+import { getDraftName } from './getDraftName';
+
+const correctionSchema = z.object({
+  eventAtMs: z.number(),
+  endAtMs: z.number().nullable(),
+  correctionReason: correctionReasonSchema,
+});
+
+export type CorrectionValues = z.input<typeof correctionSchema>;
+
+/** The form of the fields that are particular to the record's kind. */
+export interface KindForm<Corrected> {
+  /** Resolves with null, after showing the errors, when a field is invalid. */
+  readFields(): Promise<Partial<Corrected> | null>;
+  clearDraft(): void;
+}
+
+/** Validates `form`. Resolves with its parsed values, or with null after showing its errors. */
+export function readValidValues<Values extends FieldValues, Output>(
+  form: UseFormReturn<Values, unknown, Output>,
+): Promise<Output | null> {
+  return new Promise((resolve) => void form.handleSubmit(resolve, () => resolve(null))());
+}
+
+/** Holds the times and the reason of a correction, and saves them with the fields of `kindForm`. */
+export function useCorrectionForm<Corrected extends CorrectableRecord>(
+  record: Corrected,
+  kindForm: KindForm<Corrected> | undefined,
+) {
+  const { t } = useTranslation('corrections');
+  const { clock } = useDevice();
+  const dispatch = useAppDispatch();
+  const { saveForm, isSaving, errorMessage } = useFormSave();
+  const [problem, setProblem] = useState<string | undefined>();
+  const { form, clearDraft } = useDraftForm(
+    getDraftName(record, 'times'),
+    zodResolver(correctionSchema),
+    { ...getRecordTimes(record), correctionReason: '' },
+  );
+
+  async function saveCorrection(): Promise<void> {
+    setProblem(undefined);
+    const fields = kindForm ? await kindForm.readFields() : {};
+    const values = fields && (await readValidValues(form));
+    if (!values || Object.keys(findTimeProblems(record, values, clock.getTimeMs())).length > 0) {
+      return;
+    }
+    const changes = findChanges(record, fields, values);
+    if (Object.keys(changes).length === 0) {
+      setProblem(t('problem.unchanged'));
+      return;
+    }
+    await saveForm(async () => {
+      const { correctionReason } = values;
+      await dispatch(reviseRecord(record, { ...changes, correctionReason }));
+      clearDraft();
+      kindForm?.clearDraft();
+    }, t('saved'));
+  }
+
+  return { form, saveCorrection, isSaving, errorMessage: problem ?? errorMessage ?? undefined };
+}

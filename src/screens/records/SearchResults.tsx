@@ -1,0 +1,104 @@
+import { endOfDay } from 'date-fns';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorText } from '../../components/ErrorText';
+import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { useFormat } from '../../i18n/FormatProvider';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { DayList } from './DayList';
+import type { RecordFilter } from './recordFilters';
+import { useRecordDays } from './useRecordDays';
+import { useRecordSearch, type SearchPeriodState } from './useRecordSearch';
+
+interface SearchResultsProps {
+  filter: RecordFilter;
+  query: string;
+}
+
+/** Memoized, so that a keystroke renders before the search for its deferred `query`. */
+export const SearchResults = memo(function SearchResults({ filter, query }: SearchResultsProps) {
+  const { t } = useTranslation('records');
+  const { formatDate } = useFormat();
+  const styles = useStyles();
+  const { matchLists, period } = useRecordSearch(filter, query);
+  const { days, isAtEnd, showMoreDays } = useRecordDays(matchLists, 0);
+  const matchCount = matchLists.reduce((count, matches) => count + matches.length, 0);
+
+  if (period.fromMs === Infinity) {
+    return (
+      <View style={styles.skeleton}>
+        <Skeleton />
+      </View>
+    );
+  }
+
+  // Names the first day that was searched from its start.
+  const periodText =
+    period.fromMs === 0
+      ? t('search.coveredAll')
+      : t('search.coveredSince', { date: formatDate(endOfDay(period.fromMs - 1).getTime() + 1) });
+
+  return (
+    <DayList
+      days={days}
+      onEndReached={showMoreDays}
+      header={
+        matchCount > 0 ? (
+          <Text aria-live="polite" variant="secondary" tone="secondary" style={styles.summary}>
+            {`${t('search.matchCount', { count: matchCount })} · ${periodText}`}
+          </Text>
+        ) : null
+      }
+      placeholder={
+        <EmptyState illustration="search" title={t('search.noMatchTitle')} message={periodText}>
+          <SearchExtension period={period} />
+        </EmptyState>
+      }
+      footer={
+        matchCount > 0 && isAtEnd ? (
+          <View style={styles.footer}>
+            {period.fromMs > 0 && (
+              <Text variant="secondary" tone="secondary" align="center">
+                {periodText}
+              </Text>
+            )}
+            <SearchExtension period={period} />
+          </View>
+        ) : null
+      }
+    />
+  );
+});
+
+function SearchExtension({ period }: { period: SearchPeriodState }) {
+  const { t } = useTranslation('records');
+  return (
+    <>
+      {!period.isComplete && (
+        <Banner isInline icon="cloud-off-outline" message={t('search.incomplete')} />
+      )}
+      <ErrorText message={period.errorMessage ?? undefined} />
+      {period.fromMs > 0 && (
+        <Button
+          variant="secondary"
+          icon="history"
+          label={t('search.goBack')}
+          isBusy={period.isBusy}
+          onPress={period.searchFurtherBack}
+        />
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  skeleton: { padding: spacing.lg },
+  summary: { paddingTop: spacing.md },
+  footer: { gap: spacing.md, paddingTop: spacing.lg },
+}));

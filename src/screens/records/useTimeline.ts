@@ -1,0 +1,63 @@
+import { useIsFocused } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
+
+import { useFacility } from '../../hooks/useFacility';
+import { useAppDispatch, useAppSelector, useAppStore } from '../../hooks/useStore';
+import { selectLoadedFromMs } from '../../store/selectors/records';
+import { loadOlderRecords } from '../../store/thunks/history';
+import { listFilterKinds, type RecordFilter } from './recordFilters';
+import { useLoadedRecords } from './useLoadedRecords';
+import { useRecordDays } from './useRecordDays';
+
+const DAYS_PER_LOAD = 7;
+
+/** What lies below the last day. `incomplete`: the phone holds no more, but the server may. */
+export type TimelineEnd =
+  { status: 'loading' | 'complete' | 'incomplete' } | { status: 'failed'; error: unknown };
+
+/** A load that got no further. It is tried again once any of its conditions changes. */
+interface StoppedLoad {
+  conditions: string;
+  end: TimelineEnd;
+}
+
+/** Lists the days of `filter`, and loads older ones whenever the list reaches the end of memory. */
+export function useTimeline(filter: RecordFilter) {
+  const dispatch = useAppDispatch();
+  const store = useAppStore();
+  const facilityId = useFacility().id;
+  const isFocused = useIsFocused();
+  const { lists, loadedFromMs } = useLoadedRecords(filter);
+  const isOnline = useAppSelector((state) => state.connection.isOnline);
+  const [stoppedLoad, setStoppedLoad] = useState<StoppedLoad | null>(null);
+
+  const conditions = `${loadedFromMs}/${isOnline}`;
+  const isStopped = stoppedLoad?.conditions === conditions;
+  // With nothing more to load, a partly loaded day is all that there is to show.
+  const { days, isAtEnd, showMoreDays } = useRecordDays(lists, isStopped ? 0 : loadedFromMs);
+  const shouldLoad = isFocused && isAtEnd && loadedFromMs > 0 && !isStopped;
+
+  useEffect(() => {
+    if (!shouldLoad) {
+      return;
+    }
+    const kinds = listFilterKinds(filter);
+    dispatch(loadOlderRecords(facilityId, kinds, DAYS_PER_LOAD)).then(
+      () => {
+        if (selectLoadedFromMs(store.getState(), facilityId, kinds) === loadedFromMs) {
+          setStoppedLoad({ conditions, end: { status: 'incomplete' } });
+        }
+      },
+      (error: unknown) => setStoppedLoad({ conditions, end: { status: 'failed', error } }),
+    );
+  }, [conditions, dispatch, facilityId, filter, loadedFromMs, shouldLoad, store]);
+
+  function getEnd(): TimelineEnd {
+    if (isAtEnd && isStopped) {
+      return stoppedLoad.end;
+    }
+    return { status: isAtEnd && loadedFromMs === 0 ? 'complete' : 'loading' };
+  }
+
+  return { days, end: getEnd(), showMoreDays, retryLoading: () => setStoppedLoad(null) };
+}
