@@ -1,3 +1,100 @@
-export function NewAccessScreen() {
-  return null;
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/ErrorText';
+import { Screen } from '../../components/Screen';
+import type { AccessFields as ValidFields } from '../../domain/validation';
+import { getVisitorLabel } from '../../domain/visitorKeys';
+import { findExitedEntryId } from '../../domain/visitorSuggestions';
+import { useFormSave } from '../../hooks/useFormSave';
+import { useFormLocation } from '../../hooks/useLocation';
+import { useAppDispatch } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { updatePreferences } from '../../store/slices/preferences';
+import { saveAccess } from '../../store/thunks/access';
+import { LocationStatus } from '../capture/LocationStatus';
+import { PhotoField } from '../capture/PhotoField';
+import { useOnSiteNow } from '../onSite/useOnSiteNow';
+import { AccessFields } from './AccessFields';
+import { useAccessForm } from './useAccessForm';
+import { VisitorSuggestions } from './VisitorSuggestions';
+
+export function NewAccessScreen({ navigation, route }: ScreenProps<'NewAccess'>) {
+  const { t } = useTranslation('access');
+  const dispatch = useAppDispatch();
+  const access = useAccessForm(route.params.direction);
+  const { form, values, query, draftPhotoPath } = access;
+  const entriesOnSite = useOnSiteNow();
+  const { locationState, getLocation } = useFormLocation();
+  const { saveForm, isSaving, errorMessage } = useFormSave();
+
+  async function writeAccess(fields: ValidFields): Promise<void> {
+    const entryId =
+      fields.direction === 'out'
+        ? findExitedEntryId(entriesOnSite, fields, access.pickedEntryId)
+        : null;
+    await dispatch(saveAccess(fields, entryId, { draftPhotoPath, location: getLocation() }));
+    access.clearDraft();
+    dispatch(updatePreferences({ accessSubject: fields.subject }));
+  }
+
+  const submitForm = form.handleSubmit((fields) =>
+    saveForm(
+      () => writeAccess(fields),
+      t(`saved.${fields.direction}`, { visitor: getVisitorLabel(fields) }),
+    ),
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      onClose={navigation.goBack}
+      ground="surface"
+      banner={
+        access.isDraftRestored && (
+          <Banner
+            icon="history"
+            message={t('draft.restored')}
+            action={{ label: t('draft.clear'), onPress: access.clearForm }}
+          />
+        )
+      }
+      footer={
+        <>
+          {errorMessage ? (
+            <ErrorText message={errorMessage} />
+          ) : (
+            <LocationStatus state={locationState} />
+          )}
+          <Button
+            label={t(`save.${values.direction}`)}
+            isBusy={isSaving}
+            onPress={() => submitForm()}
+          />
+        </>
+      }
+    >
+      <FormProvider {...form}>
+        <AccessFields
+          autoFocus
+          suggestions={
+            query !== null && (
+              <VisitorSuggestions
+                direction={values.direction}
+                subject={values.subject}
+                query={query}
+                entriesOnSite={entriesOnSite}
+                onPick={access.pickSuggestion}
+              />
+            )
+          }
+          photoField={
+            <PhotoField draftPhotoPath={draftPhotoPath} onChange={access.setDraftPhotoPath} />
+          }
+        />
+      </FormProvider>
+    </Screen>
+  );
 }

@@ -1,3 +1,30 @@
+import { Screen } from '../../components/Screen';
+import { HandoverCard } from '../shifts/HandoverCard';
+import { StatusBanner } from '../sync/StatusBanner';
+import { SyncBadge } from '../sync/SyncBadge';
+import { FacilitySwitcher } from './FacilitySwitcher';
+import { LatestRecords } from './LatestRecords';
+import { QuickActions } from './QuickActions';
+import { ShiftCard } from './ShiftCard';
+import { SummaryCards } from './SummaryCards';
+
+/** Each part reads its own data, so a change re-renders only the part that shows it. */
 export function HomeScreen() {
-  return null;
+  return (
+    <Screen
+      headerContent={
+        <>
+          <FacilitySwitcher />
+          <SyncBadge />
+        </>
+      }
+      banner={<StatusBanner />}
+    >
+      <QuickActions />
+      <ShiftCard />
+      <HandoverCard />
+      <SummaryCards />
+      <LatestRecords />
+    </Screen>
+  );
 }

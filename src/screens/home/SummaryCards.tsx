@@ -1,0 +1,98 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+
+import { Card } from '../../components/Card';
+import { Icon } from '../../components/Icon';
+import { ProgressBar } from '../../components/ProgressBar';
+import { Text } from '../../components/Text';
+import { countBySubject } from '../../domain/onSite';
+import { useFormat } from '../../i18n/FormatProvider';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { useOnSiteNow } from '../onSite/useOnSiteNow';
+import { useCurrentRound } from '../patrol/useCurrentRound';
+import { CardRow } from './CardRow';
+
+interface SummaryCardProps {
+  title: string;
+  count: number;
+  /** Follows `count`, as in "6 of 9". */
+  countSuffix?: string;
+  detail?: string;
+  onPress: () => void;
+  children?: ReactNode;
+}
+
+function SummaryCard({ title, count, countSuffix, detail, onPress, children }: SummaryCardProps) {
+  const styles = useStyles();
+  const countText = useFormat().formatNumber(count);
+  const label = [title, countText, countSuffix, detail].filter(Boolean).join(' ');
+  return (
+    <Card label={label} onPress={onPress} style={styles.card}>
+      <Text variant="secondary" tone="secondary">
+        {title}
+      </Text>
+      <View style={styles.countRow}>
+        <Text variant="figure" isTabular style={styles.count}>
+          {countText}
+          {countSuffix && <Text variant="bodyMedium" tone="secondary">{` ${countSuffix}`}</Text>}
+        </Text>
+        <Icon name="chevron-right" size={20} tone="secondary" />
+      </View>
+      {detail && (
+        <Text variant="footnote" tone="secondary">
+          {detail}
+        </Text>
+      )}
+      {children && <View style={styles.progress}>{children}</View>}
+    </Card>
+  );
+}
+
+function OnSiteCard() {
+  const { t } = useTranslation('onSite');
+  const navigation = useNavigation();
+  const entries = useOnSiteNow();
+  const { person, vehicle } = countBySubject(entries);
+  return (
+    <SummaryCard
+      title={t('title')}
+      count={entries.length}
+      detail={`${t('personCount', { count: person })} · ${t('vehicleCount', { count: vehicle })}`}
+      onPress={() => navigation.navigate('OnSite')}
+    />
+  );
+}
+
+function CheckpointsCard() {
+  const { t } = useTranslation('home');
+  const navigation = useNavigation();
+  const { scannedCount, totalCount } = useCurrentRound();
+  const title = t('checkpoints.title');
+  const cardProps = { title, count: scannedCount, onPress: () => navigation.navigate('Patrol') };
+  if (totalCount === 0) {
+    return <SummaryCard {...cardProps} detail={t('checkpoints.none')} />;
+  }
+  return (
+    <SummaryCard {...cardProps} countSuffix={t('checkpoints.total', { total: totalCount })}>
+      <ProgressBar label={title} value={scannedCount} max={totalCount} />
+    </SummaryCard>
+  );
+}
+
+export function SummaryCards() {
+  return (
+    <CardRow>
+      <OnSiteCard />
+      <CheckpointsCard />
+    </CardRow>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  card: { flexGrow: 1, gap: 0, paddingVertical: spacing.md, paddingHorizontal: 14 },
+  countRow: { flexDirection: 'row', alignItems: 'center' },
+  count: { flex: 1 },
+  progress: { paddingVertical: 6 },
+}));

@@ -1,0 +1,39 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { useRecordingGuard } from '../../hooks/useRecordingGuard';
+
+interface OnSiteEmptyStateProps {
+  isPast: boolean;
+  onPickTime: () => void;
+}
+
+export function OnSiteEmptyState({ isPast, onPickTime }: OnSiteEmptyStateProps) {
+  const { t } = useTranslation(['onSite', 'home']);
+  const navigation = useNavigation();
+  const checkCanRecord = useRecordingGuard();
+
+  if (isPast) {
+    return (
+      <EmptyState
+        illustration="onSite"
+        title={t('empty.pastTitle')}
+        message={t('empty.pastMessage')}
+        action={{ label: t('empty.otherTime'), icon: 'history', onPress: onPickTime }}
+      />
+    );
+  }
+  return (
+    <EmptyState
+      illustration="onSite"
+      title={t('empty.nowTitle')}
+      message={t('empty.nowMessage')}
+      action={{
+        label: t('home:actions.entry'),
+        icon: 'login',
+        onPress: () => checkCanRecord() && navigation.navigate('NewAccess', { direction: 'in' }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,61 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Icon } from '../../components/Icon';
+import { ListRow } from '../../components/ListRow';
+import type { RowPosition } from '../../components/RowFrame';
+import { Text } from '../../components/Text';
+import type { OutboxItem, PendingReason } from '../../domain/outbox';
+import { useFormat } from '../../i18n/FormatProvider';
+import { useDescribeRecord } from '../records/useDescribeRecord';
+import { RejectedItemActions } from './RejectedItemActions';
+
+const ICON_BY_DIRECTION = { in: 'login', out: 'logout' } as const;
+
+interface PendingRowProps {
+  item: OutboxItem;
+  reason: PendingReason;
+  position: RowPosition;
+}
+
+export const PendingRow = memo(function PendingRow({ item, reason, position }: PendingRowProps) {
+  const { t } = useTranslation(['sync', 'errors']);
+  const { formatTime } = useFormat();
+  const record = item.payload;
+  const description = useDescribeRecord()(record);
+  const isRejected = item.state === 'rejected';
+
+  /** Names the change that the item carries, since one record can have several waiting. */
+  function getTitle(): string {
+    if (record.correctionReason !== null) {
+      return t(record.isVoided ? 'item.voided' : 'item.corrected', { title: description.title });
+    }
+    if (record.kind === 'shift') {
+      return t(record.endAt === null ? 'item.clockIn' : 'item.clockOut');
+    }
+    return description.title;
+  }
+
+  const title = getTitle();
+  const cause = t(`errors:code.${item.lastError}`, { defaultValue: item.lastError ?? '' });
+  return (
+    <ListRow
+      title={title}
+      subtitle={t(`reason.${reason}`, { cause })}
+      subtitleTone={isRejected ? 'danger' : 'secondary'}
+      icon={record.kind === 'access' ? ICON_BY_DIRECTION[record.direction] : description.icon}
+      tone={isRejected ? 'danger' : description.tone}
+      maxLineCount={isRejected ? 5 : 2}
+      position={position}
+      trailing={
+        <>
+          <Text variant="footnote" tone="secondary" isTabular>
+            {formatTime(record.revisedAt ?? record.createdAt)}
+          </Text>
+          {!isRejected && <Icon name="clock-outline" size={16} tone="warning" />}
+        </>
+      }
+      footer={isRejected && <RejectedItemActions item={item} title={title} />}
+    />
+  );
+});
