@@ -1,0 +1,40 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { Skeleton } from '../../components/Skeleton';
+import { useAppSelector } from '../../hooks/useStore';
+import { createThemedStyles } from '../../styles/createThemedStyles';
+import { useOlderMessages } from './useOlderMessages';
+
+/** Stands in for the list while no message is loaded, and looks for earlier ones. */
+export function EmptyChat() {
+  const { t } = useTranslation('chat');
+  const styles = useStyles();
+  const isOnline = useAppSelector((state) => state.connection.isOnline);
+  const { historyStatus, loadOlderMessages } = useOlderMessages();
+
+  useEffect(loadOlderMessages, [isOnline, loadOlderMessages]);
+
+  return (
+    <ScrollView contentContainerStyle={styles.content}>
+      {historyStatus === 'partial' && <Skeleton rowCount={4} />}
+      {historyStatus === 'failed' && (
+        <ErrorState
+          title={t('olderFailed')}
+          message={t('canStillWrite')}
+          onRetry={loadOlderMessages}
+        />
+      )}
+      {historyStatus === 'complete' && (
+        <EmptyState illustration="chat" title={t('empty.title')} message={t('empty.message')} />
+      )}
+    </ScrollView>
+  );
+}
+
+const useStyles = createThemedStyles(({ spacing }) => ({
+  content: { flexGrow: 1, padding: spacing.lg },
+}));

@@ -1,0 +1,103 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { ErrorText } from '../../components/ErrorText';
+import { IconButton } from '../../components/IconButton';
+import { ListGroup } from '../../components/ListGroup';
+import { getRowPosition } from '../../components/RowFrame';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import type { ScreenProps } from '../../navigation/routes';
+import { EmptyCheckpoints } from '../patrol/EmptyCheckpoints';
+import { useActiveCheckpoints } from '../patrol/useActiveCheckpoints';
+import { useListStyles } from '../patrol/useListStyles';
+import { useShareLabelSheet } from '../reports/useShareLabelSheet';
+import { CheckpointRow } from './CheckpointRow';
+import { OfflineBanner } from './OfflineBanner';
+import { ReorderCheckpoints } from './ReorderCheckpoints';
+import { useCheckpoints } from './useCheckpoints';
+
+export function CheckpointsScreen({ navigation }: ScreenProps<'Checkpoints'>) {
+  const { t } = useTranslation('checkpoints');
+  const styles = useListStyles();
+  const activeCheckpoints = useActiveCheckpoints();
+  const retiredCheckpoints = useCheckpoints().filter((checkpoint) => !checkpoint.active);
+  const { shareLabelSheet, isBusy, errorMessage } = useShareLabelSheet();
+  const [isReordering, setIsReordering] = useState(false);
+  const activeCount = activeCheckpoints.length;
+
+  if (isReordering) {
+    return (
+      <ReorderCheckpoints initialOrder={activeCheckpoints} onClose={() => setIsReordering(false)} />
+    );
+  }
+
+  const reorderAction = { label: t('reorder.action'), onPress: () => setIsReordering(true) };
+  return (
+    <Screen
+      title={t('title')}
+      onBack={navigation.goBack}
+      body="plain"
+      banner={<OfflineBanner />}
+      actions={
+        activeCount > 0 && (
+          <IconButton
+            icon="plus"
+            label={t('add.title')}
+            onPress={() => navigation.navigate('AddCheckpoints')}
+          />
+        )
+      }
+      footer={
+        activeCount > 0 && (
+          <>
+            <ErrorText message={errorMessage ?? undefined} />
+            <Button
+              label={t('list.shareLabels', { count: activeCount })}
+              icon="printer-outline"
+              isBusy={isBusy}
+              onPress={() => shareLabelSheet(activeCheckpoints)}
+            />
+          </>
+        )
+      }
+    >
+      <FlatList
+        data={activeCheckpoints}
+        contentContainerStyle={styles.content}
+        ListEmptyComponent={EmptyCheckpoints}
+        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponent={
+          activeCount > 0 ? (
+            <SectionHeader
+              title={t('list.order')}
+              action={activeCount > 1 ? reorderAction : undefined}
+            />
+          ) : null
+        }
+        renderItem={({ item, index }) => (
+          <CheckpointRow
+            checkpoint={item}
+            index={index}
+            position={getRowPosition(index, activeCount)}
+          />
+        )}
+        ListFooterComponentStyle={styles.footer}
+        ListFooterComponent={
+          retiredCheckpoints.length > 0 ? (
+            <>
+              <SectionHeader title={t('list.retired')} />
+              <ListGroup>
+                {retiredCheckpoints.map((checkpoint, index) => (
+                  <CheckpointRow key={checkpoint.id} checkpoint={checkpoint} index={index} />
+                ))}
+              </ListGroup>
+            </>
+          ) : null
+        }
+      />
+    </Screen>
+  );
+}

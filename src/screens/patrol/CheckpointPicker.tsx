@@ -1,0 +1,69 @@
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import type { Checkpoint } from '../../domain/types';
+import { useDevice } from '../../hooks/useEnvironment';
+import { reportError } from '../../services/reportError';
+import { RoundSummary } from './RoundSummary';
+import { RouteList } from './RouteList';
+import { ScanOutcomeHeading } from './ScanOutcomeHeading';
+import type { CameraProblem } from './useCameraAccess';
+import type { ScanOutcome } from './useScanRecorder';
+
+interface CheckpointPickerProps {
+  problem: CameraProblem;
+  outcome: ScanOutcome | null;
+  onSelect(checkpoint: Checkpoint): void;
+  onRetryCamera(): void;
+  onClose(): void;
+}
+
+/** Replaces the scanner when the camera cannot be used. */
+export function CheckpointPicker({
+  problem,
+  outcome,
+  onSelect,
+  onRetryCamera,
+  onClose,
+}: CheckpointPickerProps) {
+  const { t } = useTranslation(['patrol', 'common']);
+  const { permissions } = useDevice();
+  const actionByProblem = {
+    requestable: { label: t('manual.allowCamera'), onPress: onRetryCamera },
+    blocked: {
+      label: t('common:actions.openSettings'),
+      onPress: () => void permissions.openSettings().catch(reportError),
+    },
+    failed: { label: t('common:actions.retry'), onPress: onRetryCamera },
+    unavailable: undefined,
+  };
+
+  return (
+    <Screen
+      title={t('scan.title')}
+      onClose={onClose}
+      body="plain"
+      banner={
+        <Banner
+          icon="camera-off-outline"
+          message={t(`manual.problem.${problem}`)}
+          action={actionByProblem[problem]}
+        />
+      }
+      footer={
+        outcome && (
+          <>
+            <ScanOutcomeHeading outcome={outcome} />
+            <RoundSummary />
+            <Button label={t('common:actions.done')} onPress={onClose} />
+          </>
+        )
+      }
+    >
+      <RouteList header={<SectionHeader title={t('manual.prompt')} />} onSelect={onSelect} />
+    </Screen>
+  );
+}

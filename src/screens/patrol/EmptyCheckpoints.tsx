@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import { useCallback, useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorState } from '../../components/ErrorState';
+import { Skeleton } from '../../components/Skeleton';
+import { useAction } from '../../hooks/useAction';
+import { useFacility } from '../../hooks/useFacility';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectIsSupervisor } from '../../store/selectors/account';
+import { selectHasLoadedCheckpoints } from '../../store/selectors/checkpoints';
+import { refreshCheckpoints } from '../../store/thunks/account';
+
+/** Stands in for a list with no active checkpoint: loading, not downloaded, or none yet. */
+export function EmptyCheckpoints() {
+  const { t } = useTranslation('patrol');
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const facilityId = useFacility().id;
+  const isSupervisor = useAppSelector(selectIsSupervisor);
+  const isLoaded = useAppSelector((state) => selectHasLoadedCheckpoints(state, facilityId));
+  const { runAction, errorMessage } = useAction();
+
+  const loadCheckpoints = useCallback(
+    () => void runAction(() => dispatch(refreshCheckpoints(facilityId))),
+    [dispatch, facilityId, runAction],
+  );
+  useEffect(loadCheckpoints, [loadCheckpoints]);
+
+  if (!isLoaded) {
+    return errorMessage ? (
+      <ErrorState title={t('empty.notLoaded')} message={errorMessage} onRetry={loadCheckpoints} />
+    ) : (
+      <Skeleton />
+    );
+  }
+  const addAction = {
+    label: t('empty.add'),
+    icon: 'plus' as const,
+    onPress: () => navigation.navigate('AddCheckpoints'),
+  };
+  return (
+    <EmptyState
+      illustration="patrol"
+      title={t('empty.title')}
+      message={isSupervisor ? t('empty.supervisor') : t('empty.guard')}
+      action={isSupervisor ? addAction : undefined}
+    />
+  );
+}

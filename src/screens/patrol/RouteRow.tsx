@@ -1,0 +1,64 @@
+import { isSameDay } from 'date-fns';
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Badge } from '../../components/Badge';
+import { IconTile } from '../../components/IconTile';
+import { ListRow } from '../../components/ListRow';
+import type { RowPosition } from '../../components/RowFrame';
+import type { Checkpoint, PatrolScan } from '../../domain/types';
+import { useAppSelector } from '../../hooks/useStore';
+import { useFormat } from '../../i18n/FormatProvider';
+import { selectUserId } from '../../store/selectors/account';
+import { PositionTile } from './PositionTile';
+
+interface RouteRowProps {
+  checkpoint: Checkpoint;
+  index: number;
+  position: RowPosition;
+  /** The checkpoint's part in the user's current round. */
+  status: 'scanned' | 'next' | 'remaining';
+  latestScan: PatrolScan | undefined;
+  todayStartMs: number;
+  onSelect?(checkpoint: Checkpoint): void;
+}
+
+export const RouteRow = memo(function RouteRow({
+  checkpoint,
+  index,
+  position,
+  status,
+  latestScan,
+  todayStartMs,
+  onSelect,
+}: RouteRowProps) {
+  const { t } = useTranslation('patrol');
+  const { formatTime, formatDateTime } = useFormat();
+  const userId = useAppSelector(selectUserId);
+
+  function describeScan({ occurredAt, userId: authorId, authorName }: PatrolScan): string {
+    const time = (isSameDay(occurredAt, todayStartMs) ? formatTime : formatDateTime)(occurredAt);
+    if (authorId !== userId) {
+      return `${t('route.lastScan', { time })} · ${authorName}`;
+    }
+    return status === 'scanned' ? t('route.scanned', { time }) : t('route.lastScan', { time });
+  }
+
+  return (
+    <ListRow
+      title={checkpoint.name}
+      subtitle={latestScan ? describeScan(latestScan) : t('route.noRecentScan')}
+      subtitleTone={status === 'scanned' ? 'success' : 'secondary'}
+      leading={
+        status === 'scanned' ? (
+          <IconTile icon="check-bold" tone="success" />
+        ) : (
+          <PositionTile index={index} tone={status === 'next' ? 'patrol' : 'neutral'} />
+        )
+      }
+      trailing={status === 'next' && <Badge label={t('route.next')} tone="patrol" isCompact />}
+      position={position}
+      onPress={onSelect && (() => onSelect(checkpoint))}
+    />
+  );
+});

@@ -1,0 +1,78 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectIsSupervisor } from '../../store/selectors/account';
+import { ThemeProvider } from '../../styles/ThemeProvider';
+import { CheckpointPicker } from './CheckpointPicker';
+import { RoundSummary } from './RoundSummary';
+import { ScannerPrompt } from './ScannerPrompt';
+import { ScannerSheet } from './ScannerSheet';
+import { ScannerViewfinder } from './ScannerViewfinder';
+import { ScanOutcomeHeading } from './ScanOutcomeHeading';
+import { useActiveCheckpoints } from './useActiveCheckpoints';
+import { useCameraAccess } from './useCameraAccess';
+import { useScanRecorder } from './useScanRecorder';
+
+export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
+  const { t } = useTranslation(['patrol', 'common']);
+  const camera = useCameraAccess();
+  const { outcome, isBusy, recordQrCode, recordManually, clearOutcome } = useScanRecorder();
+  const hasCheckpoints = useActiveCheckpoints().length > 0;
+  const isSupervisor = useAppSelector(selectIsSupervisor);
+
+  if (camera.problem) {
+    return (
+      <CheckpointPicker
+        problem={camera.problem}
+        outcome={outcome}
+        onSelect={recordManually}
+        onRetryCamera={camera.retryCamera}
+        onClose={navigation.goBack}
+      />
+    );
+  }
+
+  const outcomeButtons = (
+    <>
+      <Button
+        label={outcome && 'scan' in outcome ? t('scan.next') : t('scan.again')}
+        onPress={clearOutcome}
+      />
+      <Button label={t('common:actions.done')} variant="secondary" onPress={navigation.goBack} />
+    </>
+  );
+  const addButton = !hasCheckpoints && isSupervisor && (
+    <Button
+      label={t('empty.add')}
+      icon="plus"
+      onPress={() => navigation.replace('AddCheckpoints')}
+    />
+  );
+
+  return (
+    <View style={styles.screen}>
+      <ThemeProvider preference="dark">
+        <ScannerViewfinder
+          isCameraGranted={camera.isGranted}
+          outcomeStatus={outcome?.status}
+          onCodeScanned={recordQrCode}
+          onCameraError={camera.reportCameraFailure}
+          onClose={navigation.goBack}
+        />
+      </ThemeProvider>
+      <ScannerSheet footer={outcome ? outcomeButtons : addButton}>
+        {outcome ? (
+          <ScanOutcomeHeading outcome={outcome} />
+        ) : (
+          <ScannerPrompt hasCheckpoints={hasCheckpoints} isBusy={isBusy} />
+        )}
+        {(!outcome || 'scan' in outcome) && <RoundSummary />}
+      </ScannerSheet>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ screen: { flex: 1 } });
