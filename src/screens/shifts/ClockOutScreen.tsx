@@ -1,0 +1,135 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { z } from 'zod';
+
+import { Button } from '../../components/Button';
+import { EmptyState } from '../../components/EmptyState';
+import { ErrorText } from '../../components/ErrorText';
+import { FormTextField } from '../../components/FormTextField';
+import { Screen } from '../../components/Screen';
+import { toIsoTime } from '../../domain/time';
+import type { Shift } from '../../domain/types';
+import { MAX_LENGTH, optionalNoteSchema } from '../../domain/validation';
+import { useDraft } from '../../hooks/useDraft';
+import { useFormSave } from '../../hooks/useFormSave';
+import { useLocationRequest } from '../../hooks/useLocation';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { selectOpenShift } from '../../store/selectors/records';
+import { reviseRecord } from '../../store/thunks/records';
+import { clockOut } from '../../store/thunks/shifts';
+import { HandoverSummary } from './HandoverSummary';
+import { LongShiftBanner } from './LongShiftBanner';
+import { ShiftCard } from './ShiftCard';
+
+const handoverSchema = z.object({ handoverNote: optionalNoteSchema });
+
+export function ClockOutScreen({ navigation }: ScreenProps<'ClockOut'>) {
+  const { t } = useTranslation('shifts');
+  const openShift = useAppSelector(selectOpenShift);
+  // Keeps the form drawn from the tap on Clock out until the screen has slid away.
+  const [closingShift, setClosingShift] = useState<Shift>();
+  const shift = openShift ?? closingShift;
+
+  if (shift) {
+    return (
+      <HandoverForm
+        key={shift.id}
+        shift={shift}
+        onSaveStart={() => setClosingShift(shift)}
+        onClose={navigation.goBack}
+      />
+    );
+  }
+  return (
+    <Screen title={t('handover.title')} onClose={navigation.goBack}>
+      <EmptyState
+        illustration="shifts"
+        title={t('clockOut.noShiftTitle')}
+        message={t('clockOut.noShiftMessage')}
+        action={{ label: t('history.title'), onPress: () => navigation.replace('ShiftHistory') }}
+      />
+    </Screen>
+  );
+}
+
+interface HandoverFormProps {
+  shift: Shift;
+  onSaveStart(): void;
+  onClose(): void;
+}
+
+function HandoverForm({ shift, onSaveStart, onClose }: HandoverFormProps) {
+  const { t } = useTranslation('shifts');
+  const dispatch = useAppDispatch();
+  const requestLocation = useLocationRequest();
+  const { saveForm, isSaving, errorMessage } = useFormSave();
+  const { initialDraft, saveDraft, clearDraft } = useDraft<z.input<typeof handoverSchema>>(
+    `handover/${shift.id}`,
+  );
+  const { control, handleSubmit } = useForm({
+    resolver: zodResolver(handoverSchema),
+    defaultValues: initialDraft ?? { handoverNote: '' },
+  });
+  const [correctedEndMs, setCorrectedEndMs] = useState<number | null>(null);
+  const correctedEnd = correctedEndMs !== null && { endAt: toIsoTime(correctedEndMs) };
+
+  async function endShift(handoverNote: string | null): Promise<void> {
+    onSaveStart();
+    if (correctedEnd) {
+      // No location: where the phone is now says nothing about where the shift ended.
+      const correctionReason = t('clockOut.correctionReason');
+      await dispatch(reviseRecord(shift, { ...correctedEnd, handoverNote, correctionReason }));
+    } else {
+      const { location } = await requestLocation();
+      await dispatch(clockOut(handoverNote, location));
+    }
+    clearDraft();
+  }
+
+  const submitForm = handleSubmit(({ handoverNote }) =>
+    saveForm(() => endShift(handoverNote), t('clockOut.saved')),
+  );
+
+  return (
+    <Screen
+      title={t('handover.title')}
+      onClose={onClose}
+      ground="surface"
+      banner={
+        <LongShiftBanner
+          shift={shift}
+          correctedEndMs={correctedEndMs}
+          onChange={setCorrectedEndMs}
+        />
+      }
+      footer={
+        <>
+          <ErrorText message={errorMessage ?? undefined} />
+          <Button
+            icon="clock-out"
+            label={t('clockOut.action')}
+            isBusy={isSaving}
+            onPress={() => void submitForm()}
+          />
+        </>
+      }
+    >
+      <ShiftCard shift={{ ...shift, ...correctedEnd }} />
+      <HandoverSummary shift={shift} />
+      <FormTextField
+        control={control}
+        name="handoverNote"
+        label={t('handover.note')}
+        isOptional
+        multiline
+        placeholder={t('clockOut.placeholder')}
+        hint={t('clockOut.hint')}
+        characterLimit={MAX_LENGTH.note}
+        onChangeText={(handoverNote) => saveDraft({ handoverNote })}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,134 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, View } from 'react-native';
+
+import { Button } from '../../components/Button';
+import { Card } from '../../components/Card';
+import { ErrorText } from '../../components/ErrorText';
+import { getRowPosition } from '../../components/RowFrame';
+import { Screen } from '../../components/Screen';
+import { SectionHeader } from '../../components/SectionHeader';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { Skeleton } from '../../components/Skeleton';
+import { Text } from '../../components/Text';
+import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
+import { renderShiftReport } from '../../services/reports/shiftReport';
+import { selectLatestVersion } from '../../store/selectors/records';
+import { loadShiftReport } from '../../store/thunks/reports';
+import { RecordRow } from '../records/RecordRow';
+import { useSharePdf } from '../reports/useSharePdf';
+import { NoteBlock } from './NoteBlock';
+import { QueryBanner } from './QueryBanner';
+import { RoundList } from './RoundList';
+import { ShiftCard } from './ShiftCard';
+import { ShiftRecordDetails } from './ShiftRecordDetails';
+import { SummaryGrid } from './SummaryGrid';
+import { useListStyles } from './useListStyles';
+import { useShiftActivity } from './useShiftActivity';
+
+const PANES = ['summary', 'timeline'] as const;
+
+export function ShiftDetailScreen({ navigation, route }: ScreenProps<'ShiftDetail'>) {
+  const { t } = useTranslation('shifts');
+  const styles = useListStyles();
+  const dispatch = useAppDispatch();
+  const shift = useAppSelector((state) => selectLatestVersion(state, route.params.shift));
+  const { activity, ...query } = useShiftActivity(shift);
+  const { sharePdf, isBusy, errorMessage } = useSharePdf();
+  const [pane, setPane] = useState<(typeof PANES)[number]>('summary');
+
+  const sections = useMemo(
+    () =>
+      [
+        { title: t('detail.records'), data: [...(activity?.records ?? [])].reverse() },
+        {
+          title: t('detail.elsewhere'),
+          data: [...(activity?.otherFacilityRecords ?? [])].reverse(),
+        },
+      ].filter(({ data }) => data.length > 0),
+    [activity, t],
+  );
+  // Zero counts would be wrong while an old shift's records are still downloading.
+  const isPending = sections.length === 0 && query.isLoading && !query.errorMessage;
+
+  function shareReport(): void {
+    void sharePdf(async (context) =>
+      renderShiftReport(context, await dispatch(loadShiftReport(shift))),
+    );
+  }
+
+  return (
+    <Screen
+      title={t('detail.title')}
+      onBack={navigation.goBack}
+      body="plain"
+      banner={<QueryBanner query={query} incompleteMessage={t('detail.incomplete')} />}
+      footer={
+        <>
+          <ErrorText message={errorMessage ?? undefined} />
+          <Button
+            icon="file-pdf-box"
+            label={t('detail.share')}
+            isBusy={isBusy}
+            onPress={shareReport}
+          />
+        </>
+      }
+    >
+      <SectionList
+        sections={pane === 'timeline' ? sections : []}
+        keyExtractor={(record) => record.id}
+        stickySectionHeadersEnabled={false}
+        contentContainerStyle={styles.content}
+        renderSectionHeader={({ section }) => (
+          <SectionHeader
+            isSubtle
+            title={section.title}
+            detail={String(section.data.length)}
+            style={styles.sectionHeader}
+          />
+        )}
+        renderItem={({ item, index, section }) => (
+          <RecordRow record={item} position={getRowPosition(index, section.data.length)} />
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <ShiftCard shift={shift} />
+            <SegmentedControl
+              label={t('detail.title')}
+              options={PANES.map((value) => ({ value, label: t(`detail.${value}`) }))}
+              value={pane}
+              onChange={setPane}
+            />
+            {isPending && <Skeleton rowCount={2} />}
+            {pane === 'summary' && (
+              <>
+                {activity && !isPending && <SummaryGrid summary={activity.summary} />}
+                {shift.handoverNote ? (
+                  <Card>
+                    <NoteBlock
+                      icon="swap-horizontal"
+                      tone="warning"
+                      title={t('handover.note')}
+                      text={shift.handoverNote}
+                    />
+                  </Card>
+                ) : null}
+                <RoundList rounds={activity?.summary.rounds ?? []} />
+                <ShiftRecordDetails shift={shift} />
+              </>
+            )}
+            {pane === 'timeline' && sections.length === 0 && activity && !isPending && (
+              <Card>
+                <Text tone="secondary" align="center">
+                  {t(query.isIncomplete ? 'detail.noStoredRecords' : 'detail.noRecords')}
+                </Text>
+              </Card>
+            )}
+          </View>
+        }
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,93 @@
+import { getPhotoKey } from '../../domain/outbox';
+import { getShiftEndMs, groupShifts, isCountedShift } from '../../domain/shiftHours';
+import type { Shift, TimeRange } from '../../domain/types';
+import type { HoursStatement } from '../../services/reports/hoursStatement';
+import { loadReportPhotos } from '../../services/reports/reportPhotos';
+import type { ShiftReport } from '../../services/reports/shiftReport';
+import {
+  selectCheckpoints,
+  selectFacilityById,
+  selectMembership,
+  selectMembershipAt,
+  selectUserId,
+} from '../selectors/account';
+import { selectOutboxItems } from '../selectors/outbox';
+import type { AppThunk, RootState } from '../store';
+import {
+  downloadShiftActivity,
+  downloadShifts,
+  readOwnShifts,
+  readShiftActivity,
+} from './shiftHistory';
+
+function selectUnsyncedIds(state: RootState): Set<string> {
+  return new Set(selectOutboxItems(state).map(({ payload }) => payload.id));
+}
+
+/** Tells whether a colleague may have added to `shift` since the phone last heard from the server. */
+function selectIsShiftOutdated(state: RootState, shift: Shift, nowMs: number): boolean {
+  const pulledAtMs = state.syncTimes.pulledAtMs[shift.facilityId] ?? 0;
+  return (
+    shift.userId !== selectUserId(state) &&
+    !state.connection.isOnline &&
+    pulledAtMs < getShiftEndMs(shift, nowMs)
+  );
+}
+
+/** Collects the data of a shift report. Offline, it uses what the phone holds. */
+export function loadShiftReport(shift: Shift): AppThunk<Promise<ShiftReport>> {
+  return async (dispatch, getState, services) => {
+    const { isComplete } = await dispatch(downloadShiftActivity(shift));
+    const records = (await dispatch(readShiftActivity(shift))).records.reverse();
+    const state = getState();
+    const unsentPhotoIds = new Set(
+      selectOutboxItems(state).flatMap((item) => (item.photoLocalPath ? [item.payload.id] : [])),
+    );
+    const recordsWithPhoto = records.filter(
+      (record) =>
+        !record.isVoided && (getPhotoKey(record) !== null || unsentPhotoIds.has(record.id)),
+    );
+    return {
+      shift,
+      records,
+      facilityName: selectFacilityById(state, shift.facilityId)?.name,
+      organizationName: selectMembershipAt(state, shift.facilityId)?.organizationName,
+      checkpoints: selectCheckpoints(state, shift.facilityId),
+      photosById: await loadReportPhotos(services, recordsWithPhoto),
+      unsyncedIds: selectUnsyncedIds(state),
+      isComplete:
+        isComplete && !selectIsShiftOutdated(state, shift, services.device.clock.getTimeMs()),
+    };
+  };
+}
+
+/** Collects the user's counted shifts that started in `range`, outside `excludedFacilityIds`. */
+export function loadHoursStatement(
+  range: TimeRange,
+  excludedFacilityIds: readonly string[],
+): AppThunk<Promise<HoursStatement>> {
+  return async (dispatch, getState) => {
+    const { isComplete } = await dispatch(downloadShifts(range.fromMs));
+    const shifts = (await dispatch(readOwnShifts(range))).shifts.filter(
+      (shift) => isCountedShift(shift) && !excludedFacilityIds.includes(shift.facilityId),
+    );
+    const state = getState();
+    const groups = groupShifts(shifts, (shift) => shift.facilityId);
+    const memberships = new Set(groups.map(({ key }) => selectMembershipAt(state, key)));
+    const [membership = selectMembership(state)] = memberships;
+    return {
+      workerName: membership?.displayName ?? state.account.email,
+      // Hours worked for several organizations are issued by none of them.
+      organizationName: memberships.size > 1 ? undefined : membership?.organizationName,
+      range,
+      facilities: groups
+        .map((group) => ({
+          name: selectFacilityById(state, group.key)?.name ?? '',
+          shifts: group.shifts,
+        }))
+        .sort((first, second) => first.name.localeCompare(second.name)),
+      unsyncedIds: selectUnsyncedIds(state),
+      isComplete,
+    };
+  };
+}

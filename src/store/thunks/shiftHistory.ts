@@ -1,0 +1,131 @@
+import pLimit from 'p-limit';
+
+import { compareNewestFirst } from '../../domain/records';
+import {
+  ACTIVITY_KINDS,
+  getActivityRange,
+  isRecordOfShift,
+  type ActivityRecord,
+} from '../../domain/shiftActivity';
+import { DAY_MS } from '../../domain/time';
+import type { RecordKind, Shift, TimeRange } from '../../domain/types';
+import { isRequestError } from '../../services/api/errors';
+import { selectUserId } from '../selectors/account';
+import type { AppThunk, RootState } from '../store';
+import { refreshCheckpoints } from './account';
+import { downloadRecords, readRecords, type LoadResult } from './history';
+
+const MAX_CONCURRENT_FACILITY_COUNT = 4;
+
+export interface OwnShifts {
+  /** Newest first, voided and open ones included. */
+  shifts: Shift[];
+  /** Whether the phone may hold shifts from before the range. */
+  hasOlder: boolean;
+}
+
+/** Both lists are newest first and include voided records. */
+export interface ShiftActivity {
+  records: ActivityRecord[];
+  /** Made at other facilities while the shift was open. They stay out of its counts and report. */
+  otherFacilityRecords: ActivityRecord[];
+}
+
+function listFacilityIds(state: RootState): string[] {
+  return state.account.facilities.map((facility) => facility.id);
+}
+
+/** Runs `request` while online. A failed request leaves the phone's own copy in use. */
+function refreshIfOnline(request: () => Promise<unknown>): AppThunk {
+  return async (_dispatch, getState) => {
+    try {
+      if (getState().connection.isOnline) {
+        await request();
+      }
+    } catch (error) {
+      if (!isRequestError(error)) {
+        throw error;
+      }
+    }
+  };
+}
+
+/** Pulls the feed too, because a supervisor's other facilities do not sync in the background. */
+function downloadCurrentRecords(
+  facilityId: string,
+  kinds: readonly RecordKind[],
+  range: TimeRange,
+): AppThunk<Promise<boolean>> {
+  return async (dispatch, _getState, { downloader }) => {
+    await dispatch(refreshIfOnline(() => downloader.pullFeed(facilityId)));
+    const results = await Promise.all(
+      kinds.map((kind) => dispatch(downloadRecords({ facilityId, kind }, range))),
+    );
+    return results.every((result) => result.isComplete);
+  };
+}
+
+/** Downloads the shifts of all the user's facilities from `fromMs` on. Being offline is no error. */
+export function downloadShifts(fromMs: number): AppThunk<Promise<LoadResult>> {
+  return async (dispatch, getState) => {
+    const runLimited = pLimit(MAX_CONCURRENT_FACILITY_COUNT);
+    const downloads = listFacilityIds(getState()).map((facilityId) =>
+      runLimited(() =>
+        dispatch(downloadCurrentRecords(facilityId, ['shift'], { fromMs, toMs: Infinity })),
+      ),
+    );
+    return { isComplete: (await Promise.all(downloads)).every(Boolean) };
+  };
+}
+
+/** Reads from the disk the user's shifts that started in `range`, at all of their facilities. */
+export function readOwnShifts(range: TimeRange): AppThunk<Promise<OwnShifts>> {
+  return async (dispatch, getState, { history }) => {
+    const facilityIds = listFacilityIds(getState());
+    const userId = selectUserId(getState());
+    const shifts = await Promise.all(
+      facilityIds.map((facilityId) => dispatch(readRecords(facilityId, 'shift', range))),
+    );
+    const indexes = await Promise.all(
+      facilityIds.map((facilityId) => history.readIndex({ facilityId, kind: 'shift' })),
+    );
+    return {
+      shifts: shifts
+        .flat()
+        .filter((shift) => shift.userId === userId)
+        .sort(compareNewestFirst),
+      hasOlder: indexes
+        .flatMap((index) => Object.values(index.pages))
+        .some((page) => page.firstEventDay * DAY_MS < range.fromMs),
+    };
+  };
+}
+
+/** Downloads the records and checkpoints that `shift` needs. Being offline is no error. */
+export function downloadShiftActivity(shift: Shift): AppThunk<Promise<LoadResult>> {
+  return async (dispatch) => {
+    const [isComplete] = await Promise.all([
+      dispatch(downloadCurrentRecords(shift.facilityId, ACTIVITY_KINDS, getActivityRange(shift))),
+      dispatch(refreshIfOnline(() => dispatch(refreshCheckpoints(shift.facilityId)))),
+    ]);
+    return { isComplete };
+  };
+}
+
+/** Reads from the disk what the author of `shift` recorded during it. */
+export function readShiftActivity(shift: Shift): AppThunk<Promise<ShiftActivity>> {
+  return async (dispatch, getState) => {
+    const range = getActivityRange(shift);
+    const reads = listFacilityIds(getState()).flatMap((facilityId) =>
+      ACTIVITY_KINDS.map((kind) => dispatch(readRecords(facilityId, kind, range))),
+    );
+    const records = (await Promise.all(reads))
+      .flat()
+      .filter((record) => isRecordOfShift(record, shift))
+      .sort(compareNewestFirst);
+    return {
+      records: records.filter((record) => record.facilityId === shift.facilityId),
+      otherFacilityRecords: records.filter((record) => record.facilityId !== shift.facilityId),
+    };
+  };
+}
