@@ -1,22 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { useAppSelector } from '../../hooks/useStore';
+import { useSignInAgain } from '../sync/useSignInAgain';
 
 /** Says why a change that needs the server would fail: an expired token or no connection. */
 export function ConnectionBanner() {
   const { t } = useTranslation(['account', 'errors']);
-  const navigation = useNavigation();
-  const email = useAppSelector((state) => state.account.email);
+  const signInAgain = useSignInAgain();
   const isOnline = useAppSelector((state) => state.connection.isOnline);
   const isTokenExpired = useAppSelector((state) => state.connection.isTokenExpired);
 
   if (isTokenExpired) {
-    const action = {
-      label: t('errors:code.unauthorized'),
-      onPress: () => navigation.navigate('SignIn', { email }),
-    };
+    const action = { label: t('errors:code.unauthorized'), onPress: signInAgain };
     return <Banner tone="warning" message={t('tokenExpired')} action={action} />;
   }
   return isOnline ? null : (

@@ -6,6 +6,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectIsSupervisor } from '../../store/selectors/account';
 import { SignOutRow } from '../account/SignOutRow';
+import { PlanCard } from '../subscription/PlanCard';
 import { LinkRow } from './LinkRow';
 import { PendingSyncRow } from './PendingSyncRow';
 import { VersionText } from './VersionText';
@@ -16,6 +17,7 @@ export function MoreScreen() {
 
   return (
     <Screen title={t('title')}>
+      <PlanCard />
       <SectionHeader isSubtle title={t('groups.work')} />
       <ListGroup>
         <LinkRow routeName="ShiftHistory" />
