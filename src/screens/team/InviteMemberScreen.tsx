@@ -1,0 +1,72 @@
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Banner } from '../../components/Banner';
+import { FormTextField } from '../../components/FormTextField';
+import { Screen } from '../../components/Screen';
+import { useAnnouncement } from '../../components/useAnnouncement';
+import type { ScreenProps } from '../../navigation/routes';
+import { ConnectionBanner } from '../account/ConnectionBanner';
+import { EMAIL_INPUT_PROPS } from '../auth/emailInputProps';
+import { SubmitFooter } from '../auth/SubmitFooter';
+import { AssignmentFields } from './AssignmentFields';
+import { useInvitationForm } from './useInvitationForm';
+
+export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>) {
+  const { t } = useTranslation('team');
+  const { form, submitForm, invitedEmails, isBusy, errorMessage } = useInvitationForm();
+  const lastEmail = invitedEmails.at(-1);
+  const sentMessage =
+    lastEmail && t('invite.sent', { count: invitedEmails.length, email: lastEmail });
+  useAnnouncement(sentMessage);
+
+  return (
+    <Screen
+      title={t('invite.title')}
+      onBack={navigation.goBack}
+      ground="surface"
+      banner={
+        <>
+          <ConnectionBanner />
+          {sentMessage ? <Banner tone="success" message={sentMessage} /> : null}
+        </>
+      }
+      footer={
+        <SubmitFooter
+          label={t('invite.send')}
+          icon="send-outline"
+          errorMessage={errorMessage}
+          isBusy={isBusy}
+          onPress={() => void submitForm()}
+        />
+      }
+    >
+      <FormProvider {...form}>
+        <FormTextField
+          {...EMAIL_INPUT_PROPS}
+          control={form.control}
+          name="email"
+          label={t('email')}
+          autoComplete="off"
+          autoFocus
+          enterKeyHint="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus('displayName')}
+        />
+        <FormTextField
+          control={form.control}
+          name="displayName"
+          label={t('name')}
+          hint={t('nameHint')}
+          icon="account-outline"
+          autoCapitalize="words"
+          autoComplete="off"
+          // For the first person, the key closes the keyboard to reveal the role and facilities.
+          enterKeyHint={lastEmail ? 'send' : 'done'}
+          onSubmitEditing={lastEmail ? () => void submitForm() : undefined}
+        />
+        <AssignmentFields />
+      </FormProvider>
+    </Screen>
+  );
+}

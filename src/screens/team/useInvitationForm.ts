@@ -1,0 +1,62 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useEffect, useState } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { invitationSchema, type Invitation } from '../../domain/members';
+import { useAction } from '../../hooks/useAction';
+import { useDraft } from '../../hooks/useDraft';
+import { useDevice } from '../../hooks/useEnvironment';
+import { useFacility } from '../../hooks/useFacility';
+import { useInviteMemberMutation } from '../../store/membersApi';
+
+/** After each invitation the form keeps its role and facilities, ready for the next person. */
+export function useInvitationForm() {
+  const { id: facilityId, orgId } = useFacility();
+  const { system } = useDevice();
+  const { initialDraft, saveDraft, clearDraft } = useDraft<Invitation>('invitation');
+  const [inviteMember] = useInviteMemberMutation();
+  const { runAction, isBusy, errorMessage } = useAction();
+  const [invitedEmails, setInvitedEmails] = useState<string[]>([]);
+  const form = useForm<Invitation>({
+    resolver: zodResolver(invitationSchema),
+    defaultValues: initialDraft ?? {
+      email: '',
+      displayName: '',
+      role: 'guard',
+      facilityIds: [facilityId],
+    },
+  });
+  const { handleSubmit, reset, setFocus, subscribe } = form;
+
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ values }) =>
+          values.email || values.displayName
+            ? saveDraft({ ...values, facilityIds: [...values.facilityIds] })
+            : clearDraft(),
+      }),
+    [clearDraft, saveDraft, subscribe],
+  );
+
+  // `reset` runs after `handleSubmit` has ended, or the emptied fields would validate while typing.
+  async function submitForm(): Promise<void> {
+    let sentInvitation: Invitation | undefined;
+    await handleSubmit((invitation) =>
+      runAction(async () => {
+        await inviteMember({ orgId, invitation }).unwrap();
+        sentInvitation = invitation;
+      }),
+    )();
+    if (sentInvitation) {
+      const { email } = sentInvitation;
+      setInvitedEmails((emails) => [...emails, email]);
+      system.vibrateBriefly();
+      reset({ ...sentInvitation, email: '', displayName: '' }, { keepFieldsRef: true });
+      setFocus('email');
+    }
+  }
+
+  return { form, submitForm, invitedEmails, isBusy, errorMessage };
+}
