@@ -8,7 +8,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { SectionHeader } from '../../components/SectionHeader';
 import { explainDeliveryGap, type DeliveryGap } from '../../domain/delivery';
-import type { OutboxItem } from '../../domain/outbox';
+import { getPendingReason, type OutboxItem } from '../../domain/outbox';
 import { isStoredRecord } from '../../domain/records';
 import type { DutyRecord } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useStore';
@@ -50,15 +50,17 @@ export function DeliveryDetails({ record }: { record: DutyRecord }) {
 }
 
 function UnsentRow({ item }: { item: OutboxItem }) {
-  const { t } = useTranslation('records');
+  const { t } = useTranslation(['records', 'sync', 'errors']);
   const navigation = useNavigation();
+  const reason = useAppSelector((state) => getPendingReason(item, state.connection));
+  const cause = t(`errors:code.${item.lastError}`, { defaultValue: item.lastError ?? '' });
   const isRejected = item.state === 'rejected';
   return (
     <ListRow
       icon={isRejected ? 'alert-circle-outline' : 'clock-outline'}
       tone={isRejected ? 'danger' : 'warning'}
       title={t(isRejected ? 'syncState.rejected' : 'syncState.pending')}
-      subtitle={t('delivery.savedOnPhone')}
+      subtitle={t(`sync:reason.${reason}`, { cause })}
       maxLineCount={0}
       trailing={<Icon name="chevron-right" tone="secondary" />}
       onPress={() => navigation.navigate('PendingSync')}
