@@ -17,11 +17,14 @@ export function useComposer(onSent: () => void) {
   const checkCanRecord = useRecordingGuard();
   const getErrorText = useErrorText();
   const { runAction, errorMessage } = useAction();
-  const { initialDraft, saveDraft } = useDraft<{ text: string }>('chat');
+  const { initialDraft, saveDraft, clearDraft } = useDraft<{ text: string }>('chat');
   const [text, setText] = useState(initialDraft?.text ?? '');
   const [wasSendRefused, setWasSendRefused] = useState(false);
 
-  useEffect(() => saveDraft({ text }), [saveDraft, text]);
+  useEffect(
+    () => (text === '' ? clearDraft() : saveDraft({ text })),
+    [clearDraft, saveDraft, text],
+  );
 
   const parsed = chatTextSchema.safeParse(text);
   // An over-long text is reported at once, and an empty one only after Send.

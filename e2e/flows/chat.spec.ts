@@ -1,0 +1,36 @@
+import { addMember, createTeam, expect, test, type Phone } from '../support/playwright';
+
+async function sendMessage({ page }: Phone, text: string) {
+  await page.getByRole('textbox', { name: 'Message the team' }).fill(text);
+  await page.getByRole('button', { name: 'Send' }).click();
+  await expect(page.getByRole('textbox', { name: 'Message the team' })).toBeEmpty();
+}
+
+test('two phones chat, across a loss of signal and a restart', async ({ openPhone }) => {
+  const team = await createTeam();
+  const supervisor = await openPhone({ member: team.supervisor });
+  const guard = await openPhone({ member: await addMember(team, 'guard') });
+
+  await test.step('a message raises the badge on the other phone', async () => {
+    await supervisor.page.getByRole('tab', { name: 'Chat' }).click();
+    await sendMessage(supervisor, 'Is the north gate locked?');
+    await guard.page.getByRole('tab', { name: 'Chat, 1 unread' }).click();
+    await expect(guard.page.getByText('Is the north gate locked?')).toBeVisible();
+  });
+
+  await test.step('an answer written offline survives a restart', async () => {
+    await guard.setOnline(false);
+    await sendMessage(guard, 'Locked and checked 🔒');
+    await guard.reload();
+    await guard.page.getByRole('tab', { name: 'Chat' }).click();
+    await expect(guard.page.getByRole('img', { name: 'Waiting to sync' })).toBeVisible();
+  });
+
+  await test.step('both phones catch up when the signal returns', async () => {
+    await sendMessage(supervisor, 'Please answer when you can.');
+    await guard.setOnline(true);
+    await expect(supervisor.page.getByText('Locked and checked 🔒')).toHaveCount(1);
+    await expect(guard.page.getByText('Please answer when you can.')).toHaveCount(1);
+    await expect(guard.page.getByRole('img', { name: 'Synced' })).toBeVisible();
+  });
+});
