@@ -1,0 +1,111 @@
+import {
+  addFacility,
+  addMember,
+  callApi,
+  captureScreen,
+  createTeam,
+  expect,
+  test,
+  type Phone,
+} from '../support/playwright';
+import { putNightShift, putShift } from '../support/shifts';
+
+const HANDOVER_NOTE = 'Lift 2 is out of order until Monday. The dock key is in the safe.';
+
+const setClock = (localTime: string) => (phone: Phone) => phone.setTime(new Date(localTime));
+
+async function openHistory({ page }: Phone) {
+  await page.getByRole('tab', { name: 'More' }).click();
+  await page.getByRole('button', { name: 'Shift history' }).click();
+}
+
+async function createTeamWithShifts() {
+  const team = await createTeam();
+  const { supervisor } = team;
+  const { id: facilityId } = await addFacility(team, 'Riverside Logistics Park, north entrance');
+  const loc = { lat: 52.52001, lng: 13.40495, accuracyM: 8, capturedAt: '2026-10-24T17:00:00Z' };
+  await putNightShift(team, supervisor, { handoverNote: HANDOVER_NOTE, startLoc: loc });
+  await putShift(supervisor, '2026-10-27T07:00', null);
+  await putShift(supervisor, '2026-10-26T07:02', '2026-10-26T15:10', { facilityId });
+  await putShift(supervisor, '2026-10-22T07:00', '2026-10-22T19:00', {
+    revision: 2,
+    correctionReason: 'Forgot to clock out',
+  });
+  await putShift(supervisor, '2026-10-21T09:00', '2026-10-21T09:02', {
+    revision: 2,
+    correctionReason: 'Wrong day',
+    isVoided: true,
+  });
+  return team;
+}
+
+test('history, detail and hours statement', async ({ openPhone }) => {
+  const team = await createTeamWithShifts();
+  const phone = await openPhone({
+    member: team.supervisor,
+    preparePhone: setClock('2026-10-27T12:00'),
+  });
+  const { page } = phone;
+  await openHistory(phone);
+  await expect(page.getByText('Riverside Logistics Park')).toBeVisible();
+  await captureScreen(phone, 'shift-history');
+
+  await page.getByRole('button', { name: /Saturday 24 October/ }).click();
+  await expect(page.getByText('Round 2')).toBeVisible();
+  await captureScreen(phone, 'shift-detail');
+  await page.getByRole('button', { name: 'Void' }).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'shift-detail-end');
+  await page.getByRole('radio', { name: 'Timeline' }).click();
+  await captureScreen(phone, 'shift-timeline');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Hours statement' }).click();
+  await expect(page.getByText('Total worked')).toBeVisible();
+  await captureScreen(phone, 'hours-statement');
+  await page.getByRole('radio', { name: 'Last month' }).click();
+  await expect(page.getByText('No hours in this period')).toBeVisible();
+  await captureScreen(phone, 'hours-statement-empty');
+});
+
+test('empty history while offline', async ({ openPhone }) => {
+  const team = await createTeam();
+  await addFacility(team, 'Depot');
+  const phone = await openPhone({ member: team.supervisor, isOnline: false });
+  await openHistory(phone);
+  await expect(phone.page.getByText('No shifts yet')).toBeVisible();
+  await captureScreen(phone, 'shift-history-empty-offline');
+});
+
+for (const [name, language, buttonName, localTime] of [
+  ['clock-out', 'en-GB', 'Clock out', '2026-10-25T07:00'],
+  ['clock-out-forgotten-pt', 'pt-BR', 'Encerrar turno', '2026-10-25T19:00'],
+] as const) {
+  test(name, async ({ openPhone }) => {
+    const team = await createTeam();
+    await putNightShift(team, team.supervisor, { endAt: null });
+    const phone = await openPhone({
+      member: team.supervisor,
+      language,
+      preparePhone: setClock(localTime),
+    });
+    await phone.page.getByRole('button', { name: buttonName }).click();
+    await expect(phone.page.getByText(/Loading dock · Roof door/)).toBeVisible();
+    await captureScreen(phone, name);
+  });
+}
+
+test('handover card', async ({ openPhone }) => {
+  const team = await createTeam();
+  const guard = await addMember(team);
+  const instructions =
+    '1. Lock the dock at 22:00.\n2. Check every visitor’s ID.\n3. Walk a round every two hours.';
+  await callApi(team.supervisor, `PATCH /facilities/${team.facilityId}`, { instructions });
+  await putShift(team.supervisor, '2026-10-24T07:00', '2026-10-24T18:58', {
+    handoverNote: HANDOVER_NOTE,
+  });
+  await putShift(guard, '2026-10-24T19:00', null);
+  const phone = await openPhone({ member: guard, preparePhone: setClock('2026-10-24T19:01') });
+  await expect(phone.page.getByText(HANDOVER_NOTE)).toBeVisible();
+  await phone.page.getByRole('button', { name: 'Show all' }).scrollIntoViewIfNeeded();
+  await captureScreen(phone, 'handover-card');
+});
