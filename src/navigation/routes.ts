@@ -1,7 +1,7 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { StackScreenProps } from '@react-navigation/stack';
 
-import type { AccessRecord, LogNote, LogRecord, Shift } from '../domain/types';
+import type { AccessRecord, LogNote, LogRecord, Member, Shift } from '../domain/types';
 
 export type TabRoutes = {
   Home: undefined;
@@ -45,7 +45,7 @@ export type StackRoutes = {
   /** Without `facilityId`, it creates a facility. */
   FacilityEditor: { facilityId: string } | undefined;
   Members: undefined;
-  MemberEditor: { userId: string };
+  MemberEditor: { member: Member };
   InviteMember: undefined;
 
   Subscription: undefined;
