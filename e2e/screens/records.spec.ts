@@ -111,6 +111,20 @@ test('search in a long history', async ({ openPhone }) => {
   await captureScreen(phone, 'records-search-empty-offline');
 });
 
+test('the end of a long history', async ({ openPhone }) => {
+  const { supervisor } = await createTeam();
+  for (let dayCount = 0; dayCount < 90; dayCount += 1) {
+    await putRecord(supervisor, 'log-note', { occurredAt: getTimeAgo(dayCount * 1_440) });
+  }
+  const phone = await openPhone({ member: supervisor });
+  await openTab(phone);
+  await expect(async () => {
+    await phone.page.getByTestId('record-list').evaluate((list) => list.scrollBy(0, 100_000));
+    await expect(phone.page.getByText('No earlier records')).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50] });
+  await captureScreen(phone, 'records-end');
+});
+
 test('record detail', async ({ openPhone }) => {
   const phone = await openPhone({ member: (await createBusyTeam()).supervisor });
   await openTab(phone);

@@ -45,6 +45,8 @@ function waitForServerNote(team: TestTeam) {
   });
 }
 
+afterEach(() => jest.restoreAllMocks());
+
 it('saves a note offline and syncs it with its location', async () => {
   const { device, team } = await openEditor('  Lift stuck\non floor 3 ', { isOnline: false });
 
@@ -90,7 +92,7 @@ it('refuses a time outside the shift', async () => {
 it('offers no time without a shift', async () => {
   await openEditor('Lift stuck');
 
-  expect(screen.getByText(/^Saved with the current time/)).toBeOnTheScreen();
+  expect(screen.getByText(/^The note gets the current time/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /^Time, / })).toBeNull();
 });
 
@@ -108,6 +110,8 @@ it.each([
 
 it('keeps the form filled and names the cause when the disk is full', async () => {
   const { device } = await openEditor('Lift stuck');
+  // The failed write of the draft is logged.
+  jest.spyOn(console, 'warn').mockImplementation();
   device.storage.setDiskFull(true);
 
   await pressButton('Save note');

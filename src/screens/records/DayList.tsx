@@ -33,9 +33,7 @@ function renderRow({ item, index, section }: SectionListRenderItemInfo<LogRecord
 }
 
 function renderDayHeader({ section }: { section: RecordDay }) {
-  return (
-    <DayHeader dayStartMs={section.dayStartMs} count={countUnvoidedRecords(section.records)} />
-  );
+  return <DayHeader day={section} />;
 }
 
 export function DayList({ days, onEndReached, header, footer, placeholder }: DayListProps) {
@@ -79,15 +77,16 @@ export function DayList({ days, onEndReached, header, footer, placeholder }: Day
   );
 }
 
-function DayHeader({ dayStartMs, count }: { dayStartMs: number; count: number }) {
+function DayHeader({ day: { dayStartMs, records } }: { day: RecordDay }) {
   const { t } = useTranslation('records');
   const { formatDayHeading } = useFormat();
   const styles = useStyles();
   const nowMs = useNow(MINUTE_MS);
+  const count = countUnvoidedRecords(records);
   return (
     <SectionHeader
       title={formatDayHeading(dayStartMs, nowMs)}
-      detail={t('recordCount', { count })}
+      detail={count > 0 ? t('recordCount', { count }) : t('voidedCount', { count: records.length })}
       style={styles.dayHeader}
     />
   );

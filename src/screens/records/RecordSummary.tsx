@@ -15,7 +15,6 @@ export function RecordSummary({ record }: { record: LogRecord }) {
   const { formatDateTime } = useFormat();
   const { title, icon, tone } = useRecordDescription(record);
   const timeText = formatDateTime(getEventTime(record));
-  const titleStyle = record.isVoided && styles.struckThrough;
 
   if (record.kind === 'log-note') {
     return (
@@ -26,7 +25,7 @@ export function RecordSummary({ record }: { record: LogRecord }) {
             {timeText}
           </Text>
         </View>
-        <Text selectable style={titleStyle}>
+        <Text selectable tone={record.isVoided ? 'secondary' : 'default'}>
           {title}
         </Text>
       </Card>
@@ -36,7 +35,12 @@ export function RecordSummary({ record }: { record: LogRecord }) {
     <Card style={styles.heading}>
       <IconTile icon={icon} tone={tone} size={52} />
       <View style={styles.texts}>
-        <Text selectable variant="title" maxFontSizeMultiplier={1.5} style={titleStyle}>
+        <Text
+          selectable
+          variant="title"
+          maxFontSizeMultiplier={1.5}
+          style={record.isVoided && styles.struckThrough}
+        >
           {title}
         </Text>
         <Text tone="secondary">{timeText}</Text>

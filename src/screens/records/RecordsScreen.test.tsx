@@ -272,7 +272,7 @@ describe('search', () => {
   it('goes further back on request', async () => {
     await searchForOldEntry();
 
-    fireEvent.press(screen.getByRole('button', { name: 'Search further back' }));
+    fireEvent.press(screen.getByRole('button', { name: /^Search before / }));
 
     expect(await screen.findByText('ABC-123')).toBeOnTheScreen();
     expect(screen.getByText('1 match · Searched all records')).toBeOnTheScreen();
@@ -280,7 +280,7 @@ describe('search', () => {
 
   it('shows the synced correction of a match from an older period', async () => {
     await searchForOldEntry();
-    fireEvent.press(screen.getByRole('button', { name: 'Search further back' }));
+    fireEvent.press(screen.getByRole('button', { name: /^Search before / }));
     fireEvent.press(await screen.findByText('ABC-123'));
     fireEvent.press(await screen.findByRole('button', { name: 'Void' }));
     fireEvent.changeText(screen.getByLabelText('Reason'), 'Recorded twice');

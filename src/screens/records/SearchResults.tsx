@@ -21,6 +21,11 @@ interface SearchResultsProps {
   query: string;
 }
 
+/** Returns the first midnight from `fromMs` on, so that no partly searched day is named. */
+function getFirstWholeDayMs(fromMs: number): number {
+  return endOfDay(fromMs - 1).getTime() + 1;
+}
+
 /** Memoized, so that a keystroke renders before the search for its deferred `query`. */
 export const SearchResults = memo(function SearchResults({ filter, query }: SearchResultsProps) {
   const { t } = useTranslation('records');
@@ -38,11 +43,10 @@ export const SearchResults = memo(function SearchResults({ filter, query }: Sear
     );
   }
 
-  // Names the first day that was searched from its start.
   const periodText =
     period.fromMs === 0
       ? t('search.coveredAll')
-      : t('search.coveredSince', { date: formatDate(endOfDay(period.fromMs - 1).getTime() + 1) });
+      : t('search.coveredSince', { date: formatDate(getFirstWholeDayMs(period.fromMs)) });
 
   return (
     <DayList
@@ -63,11 +67,6 @@ export const SearchResults = memo(function SearchResults({ filter, query }: Sear
       footer={
         matchCount > 0 && isAtEnd ? (
           <View style={styles.footer}>
-            {period.fromMs > 0 && (
-              <Text variant="secondary" tone="secondary" align="center">
-                {periodText}
-              </Text>
-            )}
             <SearchExtension period={period} />
           </View>
         ) : null
@@ -78,6 +77,7 @@ export const SearchResults = memo(function SearchResults({ filter, query }: Sear
 
 function SearchExtension({ period }: { period: SearchPeriodState }) {
   const { t } = useTranslation('records');
+  const { formatDate } = useFormat();
   return (
     <>
       {!period.isComplete && (
@@ -88,7 +88,7 @@ function SearchExtension({ period }: { period: SearchPeriodState }) {
         <Button
           variant="secondary"
           icon="history"
-          label={t('search.goBack')}
+          label={t('search.goBack', { date: formatDate(getFirstWholeDayMs(period.fromMs)) })}
           isBusy={period.isBusy}
           onPress={period.searchFurtherBack}
         />

@@ -94,10 +94,9 @@ export function describeRecord(record: DutyRecord, context: DescriptionContext):
   const { t } = context;
   const { title, details, icon, tone } = summarizeRecord(record, context);
   const subtitle = [
-    record.isVoided && t('row.voided'),
+    record.isVoided ? t('row.voided') : isCorrected(record) && t('row.corrected'),
     getTypeLabel(record, t),
     ...details,
-    !record.isVoided && isCorrected(record) && t('row.corrected'),
   ]
     .filter(Boolean)
     .join(' · ');
