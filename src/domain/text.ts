@@ -1,6 +1,9 @@
-/** NUL and unpaired surrogates, which PostgreSQL cannot store. */
+/**
+ * Matches NUL and unpaired surrogates, which PostgreSQL cannot store, and captures a surrogate pair
+ * in order to keep it. Babel's translation of the `u` flag would miss unpaired ones.
+ */
 // eslint-disable-next-line no-control-regex -- NUL is one of the characters to match.
-const UNSTORABLE_CHARACTERS = /[\u0000\uD800-\uDFFF]/gu;
+const UNSTORABLE_CHARACTERS = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\u0000\uD800-\uDFFF]/g;
 const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
 const NEITHER_LETTER_NOR_DIGIT = /[^\p{L}\p{N}]/gu;
 
@@ -20,7 +23,7 @@ const SPECIAL_LETTERS = new RegExp(`[${Object.keys(PLAIN_LETTERS).join('')}]`, '
 
 /** Returns typed or pasted `text` in the form that is stored. */
 export function cleanText(text: string): string {
-  return text.replace(UNSTORABLE_CHARACTERS, '').normalize('NFC').trim();
+  return text.replace(UNSTORABLE_CHARACTERS, '$1').normalize('NFC').trim();
 }
 
 /** Counts as the server does: an emoji outside the basic plane is one character, not two. */
