@@ -26,6 +26,7 @@ export function Badge({ label, tone = 'accent', icon, isCompact, onPress }: Badg
         variant={isCompact ? 'captionStrong' : 'footnoteStrong'}
         tone={tone}
         isTabular
+        maxFontSizeMultiplier={1.4}
         style={styles.label}
       >
         {label}

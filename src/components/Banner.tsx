@@ -27,6 +27,8 @@ interface BannerProps {
 export function Banner({ message, tone = 'info', icon, action, isInline }: BannerProps) {
   const styles = useStyles();
   const { colorTone, defaultIcon } = APPEARANCES[tone];
+  // A pinned banner does not scroll, so large text must not let it fill the screen.
+  const maxFontScale = isInline ? undefined : 1.4;
   const backgroundColor = useTheme().tones[colorTone].background;
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? message : undefined);
@@ -37,6 +39,7 @@ export function Banner({ message, tone = 'info', icon, action, isInline }: Banne
         role={isAlert ? 'alert' : undefined}
         variant="label"
         tone={colorTone}
+        maxFontSizeMultiplier={maxFontScale}
         style={styles.message}
       >
         {message}
@@ -48,7 +51,13 @@ export function Banner({ message, tone = 'info', icon, action, isInline }: Banne
           onPress={action.onPress}
           style={styles.action}
         >
-          <Text variant="labelStrong" tone={colorTone} align="right" style={styles.actionLabel}>
+          <Text
+            variant="labelStrong"
+            tone={colorTone}
+            align="right"
+            maxFontSizeMultiplier={maxFontScale}
+            style={styles.actionLabel}
+          >
             {action.label}
           </Text>
         </Touchable>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import type { ForegroundTone, Tone } from '../styles/theme';
-import type { IconName } from './Icon';
+import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { RowFrame, type RowPosition } from './RowFrame';
 import { Text } from './Text';
@@ -12,6 +12,8 @@ interface ListRowProps {
   title: string;
   subtitle?: string;
   subtitleTone?: ForegroundTone;
+  /** One line under the subtitle, such as the author. */
+  caption?: { icon: IconName; text: string };
   icon?: IconName;
   tone?: Tone;
   /** Replaces the icon tile, for example with an `Avatar`. */
@@ -35,6 +37,7 @@ export function ListRow({
   title,
   subtitle,
   subtitleTone = 'secondary',
+  caption,
   icon,
   tone,
   leading,
@@ -66,6 +69,14 @@ export function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {caption && (
+          <View style={styles.caption}>
+            <Icon name={caption.icon} size={14} tone="secondary" />
+            <Text variant="footnote" tone="secondary" numberOfLines={1} style={styles.texts}>
+              {caption.text}
+            </Text>
+          </View>
+        )}
       </View>
       {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </>
@@ -106,6 +117,7 @@ const useStyles = createThemedStyles(({ spacing, sizes }) => ({
     padding: spacing.md,
   },
   texts: { flex: 1 },
+  caption: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, marginTop: 2 },
   struckThrough: { textDecorationLine: 'line-through' },
   trailing: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
   action: { paddingRight: spacing.md },

@@ -18,7 +18,10 @@ export function useFormSave() {
         await writeForm();
         isSavedRef.current = true;
         confirmSaved(savedMessage);
-        navigation.goBack();
+        // The user may have left during a slow save.
+        if (navigation.isFocused()) {
+          navigation.goBack();
+        }
       }
     });
   }
