@@ -7,7 +7,7 @@ import { getEventTimeMs } from '../../domain/records';
 import type { AccessRecord } from '../../domain/types';
 import { getVisitorLabel } from '../../domain/visitorKeys';
 import { useFormat } from '../../i18n/FormatProvider';
-import { describeVisit, ICON_BY_SUBJECT } from '../onSite/describeVisit';
+import { describeVisit, ICON_BY_SUBJECT, preventWrapping } from '../onSite/describeVisit';
 
 interface SuggestionRowProps {
   entry: AccessRecord;
@@ -26,7 +26,9 @@ export function SuggestionRow({ entry, isOnSite, nowMs, onPress }: SuggestionRow
     }
     return isLongStay(entry, nowMs)
       ? t('suggestion.onSiteSince', { day: formatDayAndMonth(entry.occurredAt) })
-      : t('suggestion.onSiteFor', { duration: formatDuration(nowMs - getEventTimeMs(entry)) });
+      : t('suggestion.onSiteFor', {
+          duration: preventWrapping(formatDuration(nowMs - getEventTimeMs(entry))),
+        });
   }
 
   return (
@@ -35,6 +37,7 @@ export function SuggestionRow({ entry, isOnSite, nowMs, onPress }: SuggestionRow
       subtitle={describeVisit(entry, getTimeText())}
       icon={ICON_BY_SUBJECT[entry.subject]}
       tone={isOnSite ? 'success' : 'neutral'}
+      maxLineCount={3}
       trailing={<Icon name="arrow-top-left" size={20} tone="secondary" />}
       onPress={onPress}
     />

@@ -21,7 +21,7 @@ export function LocationStatus({ state }: { state: LocationState }) {
   return (
     <View style={styles.row}>
       <Icon name={ICON_BY_STATUS[state.status]} size={16} tone={tone} />
-      <Text variant="secondary" tone={tone} style={styles.text}>
+      <Text variant="secondary" tone={tone} maxFontSizeMultiplier={1.4} style={styles.text}>
         {state.status === 'found'
           ? t('location.found', { accuracy: formatNumber(Math.ceil(state.loc.accuracyM)) })
           : t(`location.${state.status}`)}

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Header } from '../../components/Header';
@@ -10,6 +10,8 @@ import type { PermissionName } from '../../device/permissions';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { FullScreenModal } from './FullScreenModal';
 
+/** In a shorter window, at the normal text size, the explanation needs the illustration's space. */
+const MIN_ILLUSTRATED_HEIGHT = 660;
 const POINTS = ['firstUse', 'secondUse', 'limit'] as const;
 const POINT_ICONS = {
   camera: { firstUse: 'qrcode-scan', secondUse: 'image-outline', limit: 'lock-outline' },
@@ -29,13 +31,14 @@ interface PrimerProps {
 export function Primer({ name, onAnswer }: PrimerProps) {
   const { t } = useTranslation(['capture', 'common']);
   const styles = useStyles();
+  const { height, fontScale } = useWindowDimensions();
   const title = t(`primer.${name}.title`);
   const declinePrimer = () => onAnswer(false);
   return (
     <FullScreenModal label={title} onClose={declinePrimer}>
       <Header onClose={declinePrimer} isTransparent />
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        <Illustration name={name} />
+        {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <Illustration name={name} />}
         <Text role="heading" variant="title" align="center" style={styles.title}>
           {title}
         </Text>
@@ -47,7 +50,7 @@ export function Primer({ name, onAnswer }: PrimerProps) {
         ))}
       </ScrollView>
       <View style={styles.footer}>
-        <Text variant="secondary" tone="secondary" align="center">
+        <Text variant="secondary" tone="secondary" align="center" maxFontSizeMultiplier={1.4}>
           {t('primer.optional')}
         </Text>
         <Button label={t('common:actions.continue')} onPress={() => onAnswer(true)} />

@@ -15,7 +15,6 @@ import { useFormat } from '../../i18n/FormatProvider';
 import { selectFacilityById } from '../../store/selectors/account';
 import { selectOpenShift } from '../../store/selectors/records';
 import { clockIn } from '../../store/thunks/shifts';
-import { useFormatRecentTime } from '../sync/useFormatRecentTime';
 import { ShiftCardFrame } from './ShiftCardFrame';
 import { ShiftTimer } from './ShiftTimer';
 
@@ -56,13 +55,13 @@ function OffShiftCard() {
 function OnShiftCard({ shift }: { shift: Shift }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const formatRecentTime = useFormatRecentTime();
+  const { formatTime } = useFormat();
   const isElsewhere = useFacility().id !== shift.facilityId;
   const facility = useAppSelector((state) => selectFacilityById(state, shift.facilityId)?.name);
   return (
     <ShiftCardFrame
       isOnShift
-      statusText={t('shift.since', { time: formatRecentTime(shift.startAt) })}
+      statusText={t('shift.since', { time: formatTime(shift.startAt) })}
       button={
         <Button
           label={t('shift.clockOut')}

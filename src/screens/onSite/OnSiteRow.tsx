@@ -10,7 +10,7 @@ import { getEventTimeMs } from '../../domain/records';
 import type { AccessRecord } from '../../domain/types';
 import { getVisitorLabel } from '../../domain/visitorKeys';
 import { useFormat } from '../../i18n/FormatProvider';
-import { describeVisit, ICON_BY_SUBJECT } from './describeVisit';
+import { describeVisit, ICON_BY_SUBJECT, preventWrapping } from './describeVisit';
 
 interface OnSiteRowProps {
   entry: AccessRecord;
@@ -31,17 +31,17 @@ export const OnSiteRow = memo(function OnSiteRow({
   const navigation = useNavigation();
   const visitor = getVisitorLabel(entry);
   const isLong = isLongStay(entry, atMs);
-  const timeText =
+  const subtitle =
     isLong || !onExit
-      ? t('entered', { time: formatDateTime(entry.occurredAt) })
-      : formatDuration(atMs - getEventTimeMs(entry));
+      ? describeVisit(entry, t('entered', { time: formatDateTime(entry.occurredAt) }), '\n')
+      : describeVisit(entry, preventWrapping(formatDuration(atMs - getEventTimeMs(entry))));
   return (
     <ListRow
       title={visitor}
-      subtitle={describeVisit(entry, timeText)}
+      subtitle={subtitle}
       icon={ICON_BY_SUBJECT[entry.subject]}
       tone={isLong ? 'warning' : 'success'}
-      maxLineCount={4}
+      maxLineCount={5}
       position={position}
       onPress={() => navigation.navigate('RecordDetail', { record: entry })}
       action={

@@ -1,9 +1,17 @@
 import type { AccessRecord } from '../../domain/types';
 
+const NO_BREAK_SPACE = '\u00A0';
+
 export const ICON_BY_SUBJECT = { person: 'account-outline', vehicle: 'car-outline' } as const;
 
 /** Joins what tells a visit from a similar one (driver or document, destination) and `timeText`. */
-export function describeVisit(entry: AccessRecord, timeText: string): string {
+export function describeVisit(entry: AccessRecord, timeText: string, separator = ' · '): string {
   const identity = entry.subject === 'vehicle' ? entry.name : entry.docId;
-  return [identity, entry.destination, timeText].filter(Boolean).join(' · ');
+  const details = [identity, entry.destination].filter(Boolean).join(' · ');
+  return details ? details + separator + timeText : timeText;
+}
+
+/** Keeps a short `text`, such as a duration, on one line. */
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', NO_BREAK_SPACE);
 }

@@ -33,7 +33,11 @@ export function useLogExit() {
         checkCanRecord() &&
         (await confirmAction({
           title: t('exit.confirmTitle', { visitor }),
-          message: describeVisit(entry, t('entered', { time: formatDateTime(entry.occurredAt) })),
+          message: describeVisit(
+            entry,
+            t('entered', { time: formatDateTime(entry.occurredAt) }),
+            '\n',
+          ),
           confirmLabel: t('access:save.out'),
         }));
       if (!isConfirmed) {

@@ -1,0 +1,223 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  createTeam,
+  getServerRecords,
+  launchApp,
+  putRecord,
+  type TestTeam,
+} from '../../../e2e/support/jest';
+import {
+  recordVehicleEntry,
+  saveAccessForm,
+  waitForHome,
+  waitForSyncedBadge,
+} from '../../../e2e/support/jest/accessSteps';
+import { fillField, pressButton } from '../../../e2e/support/jest/accountSteps';
+
+async function openEntryForm(options = {}) {
+  const team = await createTeam();
+  const app = await launchApp({ team, ...options });
+  await pressButton('New entry');
+  return { app, team };
+}
+
+async function selectOption(name: string) {
+  fireEvent.press(await screen.findByRole('radio', { name }));
+}
+
+async function getSyncedRecords(team: TestTeam) {
+  await waitForSyncedBadge();
+  return getServerRecords(team, 'access');
+}
+
+describe('fields', () => {
+  it('stores every field and the location', async () => {
+    const { team } = await openEntryForm();
+    await fillField('Plate', 'KLM4821');
+    await fillField('Driver name (optional)', 'Courier');
+    await fillField('Destination (optional)', 'Tower B');
+    await pressButton('ID and note');
+    await fillField('ID document (optional)', '00123');
+    await fillField('Note (optional)', 'Two parcels');
+
+    await saveAccessForm();
+
+    expect(await getSyncedRecords(team)).toMatchObject([
+      {
+        direction: 'in',
+        plate: 'KLM4821',
+        name: 'Courier',
+        destination: 'Tower B',
+        docId: '00123',
+        note: 'Two parcels',
+        loc: { accuracyM: 8 },
+      },
+    ]);
+  });
+
+  it.each([
+    ['ab 12 cde', 'AB12CDE'],
+    ['MÜ-AB 12', 'MÜ-AB12'],
+    ['А123ВС77', 'А123ВС77'],
+    ['12가3456', '12가3456'],
+  ])('stores the plate %s as %s', async (typedPlate, plate) => {
+    const { team } = await openEntryForm();
+    await fillField('Plate', typedPlate);
+
+    await saveAccessForm();
+
+    expect(await getSyncedRecords(team)).toMatchObject([{ plate }]);
+  });
+
+  it.each(["O'Neill", '李', 'Müller', 'عائشة'])('stores the name %s whole', async (name) => {
+    const { team } = await openEntryForm();
+    await selectOption('Person');
+    await fillField('Name', name);
+
+    await saveAccessForm();
+
+    expect(await getSyncedRecords(team)).toMatchObject([{ name }]);
+  });
+
+  it.each([
+    ['Person', 'Name', '   ', 'Enter a name'],
+    ['Vehicle', 'Plate', 'A', 'A plate has 2 to 12 characters'],
+  ])('refuses a %s whose %s is "%s"', async (subject, label, text, message) => {
+    await openEntryForm();
+    await selectOption(subject);
+    await fillField(label, text);
+
+    await pressButton('Save entry');
+
+    expect(await screen.findByText(message)).toBeOnTheScreen();
+  });
+
+  it('opens with the subject of the last saved access', async () => {
+    await openEntryForm({ isOnline: false });
+    await selectOption('Person');
+    await fillField('Name', 'Courier');
+    await saveAccessForm();
+
+    await pressButton('New entry');
+
+    expect(await screen.findByRole('radio', { name: 'Person' })).toBeChecked();
+  });
+});
+
+describe('saving', () => {
+  it('stores one record when Save is tapped twice', async () => {
+    const { team } = await openEntryForm();
+    await fillField('Plate', 'KLM4821');
+    const saveButton = screen.getByRole('button', { name: 'Save entry' });
+
+    fireEvent.press(saveButton);
+    fireEvent.press(saveButton);
+
+    await waitForHome();
+    expect(await getSyncedRecords(team)).toHaveLength(1);
+  });
+
+  it('keeps the form filled and names the cause when the disk is full', async () => {
+    const { app } = await openEntryForm({ isOnline: false });
+    await fillField('Plate', 'KLM4821');
+    app.device.storage.setDiskFull(true);
+
+    await pressButton('Save entry');
+
+    expect(await screen.findByText(/storage is full/)).toBeOnTheScreen();
+    expect(screen.getByLabelText('Plate')).toHaveDisplayValue('KLM4821');
+    expect(screen.queryByText(/Entry saved/)).toBeNull();
+  });
+
+  it('does not wait for the location', async () => {
+    await openEntryForm({ isOnline: false, fixDelayMs: 7_000 });
+    await fillField('Plate', 'KLM4821');
+    expect(screen.getByText('Finding location. No need to wait.')).toBeOnTheScreen();
+
+    await pressButton('Save entry');
+
+    await screen.findByText('Entry saved: KLM4821');
+    expect(screen.queryByText(/Location found/)).toBeNull();
+  });
+});
+
+describe('drafts', () => {
+  async function reopenWithDraft() {
+    await openEntryForm({ isOnline: false });
+    await fillField('Plate', 'KLM48');
+    await pressButton('Close');
+    await waitForHome();
+    await pressButton('New entry');
+  }
+
+  it('restores a form that was closed', async () => {
+    await reopenWithDraft();
+
+    expect(await screen.findByLabelText('Plate')).toHaveDisplayValue('KLM48');
+  });
+
+  it('clears a restored draft on request', async () => {
+    await reopenWithDraft();
+
+    await pressButton('Clear');
+
+    expect(screen.getByLabelText('Plate')).toHaveDisplayValue('');
+  });
+
+  it('starts empty after a save', async () => {
+    await launchApp({ isOnline: false });
+    await recordVehicleEntry('KLM4821');
+
+    await pressButton('New entry');
+
+    expect(await screen.findByLabelText('Plate')).toHaveDisplayValue('');
+  });
+});
+
+describe('suggestions', () => {
+  it('records a returning vehicle offline in three taps and three characters', async () => {
+    const team = await createTeam();
+    const visitor = { plate: 'KLM4821', name: 'Courier', destination: 'Tower B' };
+    await putRecord(team.supervisor, 'access', { ...visitor, note: 'Two parcels' });
+    const { device } = await launchApp({ team, isOnline: false });
+
+    await pressButton('New entry');
+    await fillField('Plate', 'klm');
+    await pressButton(/^KLM4821/);
+    await saveAccessForm();
+
+    device.network.setOnline(true);
+    expect((await getSyncedRecords(team))[1]).toMatchObject({ ...visitor, note: null });
+  });
+
+  it('links an exit to the entry picked from those on site', async () => {
+    const team = await createTeam();
+    const entry = await putRecord(team.supervisor, 'access', { destination: 'Tower A' });
+    await putRecord(team.supervisor, 'access', { destination: 'Tower B' });
+    await launchApp({ team });
+    await pressButton('New exit');
+
+    await pressButton(/Tower A · On site/);
+    await saveAccessForm();
+
+    expect((await getSyncedRecords(team))[2]).toMatchObject({
+      direction: 'out',
+      name: 'Courier',
+      entryId: entry.id,
+    });
+  });
+
+  it('clears the entry ABC-123 with the exit abc123, and stores each as typed', async () => {
+    const team = await createTeam();
+    await launchApp({ team });
+    await recordVehicleEntry('ABC-123');
+    await pressButton('New exit');
+    await fillField('Plate', 'abc123');
+
+    await saveAccessForm();
+
+    expect(await screen.findByText('0 people · 0 vehicles')).toBeOnTheScreen();
+    expect(await getSyncedRecords(team)).toMatchObject([{ plate: 'ABC-123' }, { plate: 'ABC123' }]);
+  });
+});

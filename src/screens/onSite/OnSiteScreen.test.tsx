@@ -1,0 +1,153 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+
+import {
+  addMember,
+  createTeam,
+  getServerRecords,
+  launchApp,
+  putRecord,
+} from '../../../e2e/support/jest';
+import { fillField, pressButton } from '../../../e2e/support/jest/accountSteps';
+import { HOUR_MS, toIsoTime } from '../../domain/time';
+
+/** Opens the list on a guard's phone, with `entries` recorded by a colleague. */
+async function openOnSite(entries: Record<string, unknown>[], options = {}) {
+  const team = await createTeam();
+  const storedEntries = [];
+  for (const entry of entries) {
+    storedEntries.push(await putRecord(team.supervisor, 'access', entry));
+  }
+  const member = await addMember(team, 'guard');
+  const { device } = await launchApp({ member, isOnline: false, ...options });
+  await pressButton(/^On site now/);
+  await screen.findByText(/^Includes the team's records up to/);
+  return { device, team, storedEntries };
+}
+
+const listExitButtons = () =>
+  screen
+    .queryAllByRole('button', { name: /^Exit \w/ })
+    .map((button) => button.props.accessibilityLabel);
+
+it('groups a stay of over 24 hours', async () => {
+  await openOnSite([{ plate: 'HJU2209', occurredAt: toIsoTime(Date.now() - 25 * HOUR_MS) }]);
+
+  expect(screen.getByRole('heading', { name: 'Over 24 hours' })).toBeOnTheScreen();
+});
+
+it('filters by subject', async () => {
+  await openOnSite([{ plate: 'KLM4821' }, { name: 'Courier' }]);
+
+  fireEvent.press(screen.getByRole('radio', { name: 'People 1' }));
+
+  expect(listExitButtons()).toEqual(['Exit Courier']);
+});
+
+it('searches a long list', async () => {
+  await openOnSite(Array.from({ length: 8 }, (_value, index) => ({ plate: `KLM-${index}` })));
+
+  await fillField('Plate or name', 'klm 5');
+
+  expect(listExitButtons()).toEqual(['Exit KLM-5']);
+});
+
+it('logs the exit of one of two namesakes offline, with its entryId', async () => {
+  const { device, team, storedEntries } = await openOnSite([
+    { destination: 'Tower A' },
+    { destination: 'Tower B' },
+  ]);
+
+  fireEvent.press(screen.getAllByRole('button', { name: 'Exit Courier' })[1]);
+  await pressButton('Save exit');
+
+  await waitFor(() => expect(listExitButtons()).toHaveLength(1));
+  device.network.setOnline(true);
+  await waitFor(async () =>
+    expect((await getServerRecords(team, 'access'))[2]).toMatchObject({
+      direction: 'out',
+      entryId: storedEntries[0].id,
+    }),
+  );
+});
+
+it('logs no exit when the confirmation is cancelled', async () => {
+  await openOnSite([{ plate: 'KLM4821' }]);
+  await pressButton('Exit KLM4821');
+
+  await pressButton('Cancel');
+
+  await pressButton('Back');
+  expect(await screen.findByText('0 people · 1 vehicle')).toBeOnTheScreen();
+});
+
+it('shares a roll call of everyone, without document ids', async () => {
+  const { device } = await openOnSite([
+    { plate: 'KLM4821' },
+    { name: 'Courier', docId: '99887766', destination: 'Lobby' },
+  ]);
+
+  await pressButton('Share roll call');
+
+  await waitFor(() => expect(device.shareSheet.getSharedItems()).toHaveLength(1));
+  const [{ text }] = device.shareSheet.getSharedItems();
+  expect(text).toMatch(
+    /^Roll call: Harbour View Towers\n.+\n\n1 person\n1\. Courier · Lobby · Entered .+\n\n1 vehicle\n1\. KLM4821/,
+  );
+});
+
+describe('a past instant', () => {
+  const DOWNLOAD_PAGE_SIZE = 500;
+  const getClockOffsetMs = () => Date.parse('2024-03-20T12:00:00+01:00') - Date.now();
+
+  async function pickThirdAtTwo() {
+    await pressButton('Who was here at…');
+    fireEvent.press(await screen.findByText('3'));
+    await fillField('Hour', '02');
+    await fillField('Minute', '00');
+    await pressButton('Done');
+  }
+
+  /** A full page of later records ends the first sync before it reaches the entry. */
+  async function launchWithUndownloadedEntry(isOnline: boolean) {
+    const team = await createTeam();
+    await putRecord(team.supervisor, 'access', {
+      plate: 'KLM4821',
+      occurredAt: '2024-02-10T09:00:00+01:00',
+    });
+    const laterExit = { direction: 'out', occurredAt: '2024-02-15T09:00:00+01:00' };
+    for (let index = 0; index < DOWNLOAD_PAGE_SIZE; index++) {
+      await putRecord(team.supervisor, 'access', laterExit);
+    }
+    await launchApp({ team, isOnline, clockOffsetMs: getClockOffsetMs() });
+    await pressButton(/^On site now/);
+  }
+
+  it('lists who was on site at 02:00 on the 3rd, with no Exit button', async () => {
+    const visit = [
+      { plate: 'KLM4821', occurredAt: '2024-03-03T00:30:00+01:00' },
+      { plate: 'KLM4821', direction: 'out', occurredAt: '2024-03-03T02:30:00+01:00' },
+    ];
+    await openOnSite(visit, { clockOffsetMs: getClockOffsetMs() });
+
+    await pickThirdAtTwo();
+
+    expect(await screen.findByText('Entered 3 Mar 2024, 00:30')).toBeOnTheScreen();
+    expect(listExitButtons()).toEqual([]);
+  });
+
+  it('downloads the 30 days before the instant', async () => {
+    await launchWithUndownloadedEntry(true);
+
+    await pickThirdAtTwo();
+
+    expect(await screen.findByText('Entered 10 Feb 2024, 09:00')).toBeOnTheScreen();
+  });
+
+  it('warns offline when those days are not on the phone', async () => {
+    await launchWithUndownloadedEntry(false);
+
+    await pickThirdAtTwo();
+
+    expect(await screen.findByText(/^This list may be incomplete/)).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,94 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  createHold,
+  createTeam,
+  getServerRecords,
+  launchApp,
+  respondWith,
+} from '../../../e2e/support/jest';
+import { recordVehicleEntry } from '../../../e2e/support/jest/accessSteps';
+import { pressButton } from '../../../e2e/support/jest/accountSteps';
+import type { Interceptor } from '../../../dev/fakes/interceptors';
+
+const RECORD_UPLOAD = /^(PUT|POST) \/records/;
+const PHOTO_UPLOAD = /^POST \/media/;
+
+const refuseWith = (status: number, code: string) => respondWith(status, { code, message: code });
+
+/** Saves one entry while `interceptor` answers the requests that match, and opens Pending sync. */
+async function openPendingEntry(interceptor: Interceptor, match = RECORD_UPLOAD) {
+  const team = await createTeam();
+  const { device } = await launchApp({ team });
+  const removeInterceptor = device.network.addInterceptor(interceptor, { match });
+  await recordVehicleEntry('KLM4821', { hasPhoto: match === PHOTO_UPLOAD });
+  await pressButton('1 pending');
+  return { device, team, removeInterceptor };
+}
+
+it.each([
+  ['No connection', respondWith(500)],
+  ['Server rejected: Account deactivated', refuseWith(403, 'account_deactivated')],
+  ['Subscription inactive', refuseWith(403, 'subscription_inactive')],
+  ['Sign in again', refuseWith(401, 'unauthorized')],
+])('shows the reason "%s"', async (reason, interceptor) => {
+  await openPendingEntry(interceptor);
+
+  expect(await screen.findByRole('group', { name: reason })).toHaveTextContent(/KLM4821/);
+});
+
+it('shows the reason "Photo uploading"', async () => {
+  await openPendingEntry(createHold('request').interceptor, PHOTO_UPLOAD);
+
+  expect(await screen.findByText('Photo uploading')).toBeOnTheScreen();
+});
+
+it('shows the time of the next attempt after a failure', async () => {
+  await openPendingEntry(respondWith(500));
+
+  expect(await screen.findByText(/^Next attempt at \d\d:\d\d$/)).toBeOnTheScreen();
+});
+
+it('offers no Discard for an item that is only waiting', async () => {
+  await openPendingEntry(respondWith(500));
+
+  await screen.findByText('No connection');
+  expect(screen.queryByRole('button', { name: /Discard/ })).toBeNull();
+});
+
+it.each(['Retry', 'Retry: KLM4821'])('sends a rejected item again on "%s"', async (label) => {
+  const { team, removeInterceptor } = await openPendingEntry(refuseWith(403, 'forbidden'));
+  await screen.findByText('Needs attention');
+  removeInterceptor();
+
+  await pressButton(new RegExp(`^${label}$`));
+
+  await screen.findByText('Everything is synced');
+  expect(await getServerRecords(team)).toHaveLength(1);
+});
+
+it('discards a rejected item after a confirmation', async () => {
+  await openPendingEntry(refuseWith(403, 'forbidden'));
+  await pressButton('Discard: KLM4821');
+
+  await pressButton('Discard');
+
+  expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
+});
+
+it('sends a record without its refused photo', async () => {
+  const { team } = await openPendingEntry(refuseWith(422, 'invalid_photo'), PHOTO_UPLOAD);
+
+  await pressButton('Send without photo: KLM4821');
+
+  await screen.findByText('Everything is synced');
+  expect(await getServerRecords(team)).toMatchObject([{ plate: 'KLM4821', photoKey: null }]);
+});
+
+it('opens Sign in with the user’s address after the token has expired', async () => {
+  const { team } = await openPendingEntry(refuseWith(401, 'unauthorized'));
+
+  await pressButton('Sign in again');
+
+  expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue(team.supervisor.email);
+});
