@@ -93,3 +93,16 @@ test('lists a record under its corrected time', async () => {
   const notes = await phone.session.store.dispatch(readRecords(team.facilityId, 'log-note', range));
   expect(notes).toMatchObject([{ id: note.id, revision: 2 }]);
 });
+
+test('lists recent records again after the clock was set back from a wrong year', async () => {
+  const team = await createTeam();
+  await putRecord(team.supervisor, 'log-note');
+  const phone = await openPhone(team.supervisor, { isOnline: false, clockOffsetMs: 400 * DAY_MS });
+
+  phone.device.system.setForeground(false);
+  phone.device.clock.setTimeMs(Date.now());
+  phone.device.system.setForeground(true);
+
+  await waitUntil(() => getNotes(phone, team).length > 0);
+  expect(getNotes(phone, team)).toHaveLength(1);
+});

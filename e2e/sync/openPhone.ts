@@ -1,4 +1,5 @@
 import type { FakeDeviceOptions } from '../../dev/fakes';
+import { retryItems } from '../../src/store/thunks/outbox';
 import { openHeadlessPhone, type HeadlessPhone } from '../support/headlessPhone';
 import { createTeam, type TestMember } from '../support/teams';
 
@@ -17,4 +18,10 @@ export async function openPhone(member: TestMember, options?: FakeDeviceOptions)
 export async function openOfflinePhone() {
   const team = await createTeam();
   return { team, phone: await openPhone(team.supervisor, { isOnline: false }) };
+}
+
+/** Goes online, and resolves once the outbox has been tried. */
+export async function connectAndUpload(phone: HeadlessPhone): Promise<void> {
+  phone.device.network.setOnline(true);
+  await phone.session.store.dispatch(retryItems());
 }

@@ -1,10 +1,10 @@
-import { createHold } from '../../dev/fakes/interceptors';
+import { createHold, dropRequest } from '../../dev/fakes/interceptors';
 import { selectOpenShift } from '../../src/store/selectors/records';
-import { retryItems } from '../../src/store/thunks/outbox';
+import { refreshAccount } from '../../src/store/thunks/account';
 import { clockIn, clockOut } from '../../src/store/thunks/shifts';
 import { syncNow } from '../../src/store/thunks/sync';
 import { addMember, createTeam, getServerRecords, putRecord } from '../support/builders';
-import { openOfflinePhone, openPhone } from './openPhone';
+import { connectAndUpload, openOfflinePhone, openPhone } from './openPhone';
 
 const CLOSED = { endAt: expect.any(String) };
 
@@ -65,8 +65,7 @@ test('accepts the clock-out of a shift that was rejected as a second open one', 
   const { team, phone } = await openOfflinePhone();
   await putRecord(team.supervisor, 'shift', { startAt: '2026-01-01T08:00:00Z' });
   await phone.session.store.dispatch(clockIn());
-  phone.device.network.setOnline(true);
-  await phone.session.store.dispatch(retryItems());
+  await connectAndUpload(phone);
   const [{ lastError }] = phone.getOutboxItems();
 
   await phone.session.store.dispatch(clockOut(null));
@@ -94,4 +93,53 @@ test('forgets the open shift once another phone has closed it', async () => {
   await phone.session.store.dispatch(syncNow());
 
   expect(selectOpenShift(phone.getState())).toBeUndefined();
+});
+
+test('opens one shift when clock-in is dispatched twice at once', async () => {
+  const { phone } = await openOfflinePhone();
+  const { dispatch } = phone.session.store;
+
+  await Promise.all([dispatch(clockIn()), dispatch(clockIn())]);
+
+  expect(phone.getOutboxItems()).toHaveLength(1);
+});
+
+test('does not reopen a shift when an older account response arrives after the clock-out', async () => {
+  const team = await createTeam();
+  const phone = await openPhone(team.supervisor);
+  const { dispatch } = phone.session.store;
+  await dispatch(syncNow());
+  const [requestHold, responseHold] = [createHold('request'), createHold('response')];
+  for (const { interceptor } of [requestHold, responseHold]) {
+    phone.device.network.addInterceptor(interceptor, { match: /^GET \/me/, maxCount: 1 });
+  }
+  const refresh = dispatch(refreshAccount());
+  await requestHold.reached;
+  await dispatch(clockIn());
+  await phone.waitUntilSynced();
+  requestHold.release();
+  await responseHold.reached;
+  await dispatch(clockOut(null));
+  await phone.waitUntilSynced();
+
+  responseHold.release();
+  await refresh;
+
+  expect(selectOpenShift(phone.getState())).toBeUndefined();
+});
+
+test('keeps a correction of the open shift that only the account has reported', async () => {
+  const team = await createTeam();
+  const shift = await putRecord(team.supervisor, 'shift');
+  const phone = await openPhone(team.supervisor, { isOnline: false });
+  const startAt = '2026-01-01T08:00:00.000Z';
+  await putRecord(team.supervisor, 'shift', { ...shift, revision: 2, startAt });
+  phone.device.network.addInterceptor(dropRequest, { match: /^GET .*\/records/ });
+  phone.device.network.setOnline(true);
+  await phone.session.store.dispatch(refreshAccount());
+
+  await phone.session.store.dispatch(clockOut(null));
+  await phone.waitUntilSynced();
+
+  expect(await getServerRecords(team)).toMatchObject([{ ...CLOSED, startAt }]);
 });

@@ -1,5 +1,6 @@
 import {
   createHold,
+  dropRequest,
   dropResponse,
   respondAsCaptivePortal,
   respondWith,
@@ -8,7 +9,7 @@ import { retryItems, sendWithoutPhoto } from '../../src/store/thunks/outbox';
 import { reviseRecord } from '../../src/store/thunks/records';
 import { callApi, getServerRecords, queryDatabase } from '../support/builders';
 import { waitUntil } from '../support/headlessPhone';
-import { openOfflinePhone } from './openPhone';
+import { connectAndUpload, openOfflinePhone } from './openPhone';
 
 const RECORD_UPLOAD = /^(PUT|POST) \/records/;
 const PHOTO_UPLOAD = /^POST \/media/;
@@ -19,11 +20,6 @@ async function saveEntries(phone, entryCount) {
     entries.push(await phone.saveEntry({ plate: `CAR${index}` }));
   }
   return entries;
-}
-
-async function connectAndUpload(phone) {
-  phone.device.network.setOnline(true);
-  await phone.session.store.dispatch(retryItems());
 }
 
 test.each([
@@ -221,4 +217,16 @@ test('syncs at once when the connection returns during the longest backoff', asy
 
   expect(backoffMs).toBeGreaterThan(3.5 * 60_000);
   await waitUntil(() => phone.getOutboxItems().length === 0);
+});
+
+test('retries an item that lost the connection as soon as a poll succeeds', async () => {
+  const { team, phone } = await openOfflinePhone();
+  await phone.saveEntry();
+  const removeInterceptor = phone.device.network.addInterceptor(dropRequest);
+  await connectAndUpload(phone);
+  removeInterceptor();
+
+  await phone.session.services.uploader.uploadDueItems();
+
+  expect(await getServerRecords(team)).toHaveLength(1);
 });

@@ -34,6 +34,13 @@ export interface ConnectionStatus {
 }
 
 const PHOTO_ERROR_CODES = ['photo_missing', 'invalid_photo', 'unknown_photo', 'too_large'];
+/** Refusals caused by the state of the account or of another shift, and not by the item's content. */
+const STATE_ERROR_CODES = [
+  'account_deactivated',
+  'forbidden',
+  'shift_already_open',
+  'subscription_inactive',
+];
 
 /** Identifies the item: an acknowledgement of one revision never removes a later one. */
 export function getItemKey({ payload }: OutboxItem): string {
@@ -51,6 +58,11 @@ export function needsPhotoUpload(item: OutboxItem): boolean {
 /** Tells whether the item was rejected for its photo, so that it could be sent without it. */
 export function isRejectedForPhoto(item: OutboxItem): boolean {
   return item.state === 'rejected' && PHOTO_ERROR_CODES.includes(item.lastError ?? '');
+}
+
+/** Tells whether the server would accept the rejected item unchanged once the state allows it. */
+export function isRejectedForState(item: OutboxItem): boolean {
+  return item.state === 'rejected' && STATE_ERROR_CODES.includes(item.lastError ?? '');
 }
 
 export function getPendingReason(item: OutboxItem, status: ConnectionStatus): PendingReason {

@@ -42,13 +42,24 @@ export function createSyncScheduler(store: AppStore, services: UserServices) {
     }
   });
 
+  /** Reads nothing once the period is loaded. It makes up for a failed read or a clock jump. */
+  function loadRecentRecords(): void {
+    if (loadedFacilityId) {
+      const fromMs = device.clock.getTimeMs() - RECENT_PERIOD_MS;
+      store.dispatch(loadStoredRecords(loadedFacilityId, RECORD_KINDS, fromMs)).catch(reportError);
+    }
+  }
+
   function syncAtOnce(): void {
+    loadRecentRecords();
     void uploader.uploadAllItems();
     void requestFullPull();
   }
 
   function pollServer(): void {
-    if (store.getState().connection.isOnline) {
+    loadRecentRecords();
+    const { isOnline, isTokenExpired } = store.getState().connection;
+    if (isOnline && !isTokenExpired) {
       void requestFullPull();
     }
   }
@@ -57,8 +68,6 @@ export function createSyncScheduler(store: AppStore, services: UserServices) {
     const facilityId = selectFacility(store.getState())?.id;
     if (facilityId && facilityId !== loadedFacilityId) {
       loadedFacilityId = facilityId;
-      const fromMs = device.clock.getTimeMs() - RECENT_PERIOD_MS;
-      store.dispatch(loadStoredRecords(facilityId, RECORD_KINDS, fromMs)).catch(reportError);
       pollServer();
     }
     chat.setFacility(selectChatFacilityId(store.getState()));

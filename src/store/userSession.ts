@@ -74,6 +74,7 @@ export async function openUserSession(environment: Environment, userId: string) 
   async function closeSession(): Promise<void> {
     scheduler.stopSync();
     await services.closeServices();
+    await services.outbox.close();
     await persistor.flush();
     persistor.pause();
   }

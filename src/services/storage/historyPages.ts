@@ -1,6 +1,6 @@
 import { getEventTimeMs } from '../../domain/records';
 import { DAY_MS } from '../../domain/time';
-import type { RecordKind, StoredRecord, TimeRange } from '../../domain/types';
+import type { DutyRecord, RecordKind, StoredRecord, TimeRange } from '../../domain/types';
 
 /** In UTF-16 code units. At most three bytes each, so a chunk stays under 256 KB. */
 const MAX_CHUNK_LENGTH = 64_000;
@@ -52,7 +52,7 @@ function toDayNumber(timeMs: number): number {
   return Math.floor(timeMs / DAY_MS);
 }
 
-export function getPageDay(record: StoredRecord): number {
+export function getPageDay(record: DutyRecord): number {
   return toDayNumber(Date.parse(record.createdAt));
 }
 

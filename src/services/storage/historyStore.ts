@@ -2,9 +2,15 @@ import pLimit from 'p-limit';
 
 import { compareNewestFirst, getEventTime } from '../../domain/records';
 import { toIsoTime } from '../../domain/time';
-import type { StoredRecord, TimeRange } from '../../domain/types';
+import type { DutyRecord, StoredRecord, TimeRange } from '../../domain/types';
 import { splitIntoChunks } from '../splitIntoChunks';
-import { findPageDays, getChunkKeys, getIndexKey, type Collection } from './historyPages';
+import {
+  findPageDays,
+  getChunkKeys,
+  getIndexKey,
+  getPageDay,
+  type Collection,
+} from './historyPages';
 import {
   getNextOpenShift,
   getVersionsKey,
@@ -88,19 +94,37 @@ export async function openHistoryStore({ store, userId, signal, onChange }: Hist
       .sort(compareNewestFirst);
   }
 
+  async function readStoredVersion(record: DutyRecord): Promise<StoredRecord | undefined> {
+    const keys = getChunkKeys(record, await readIndex(store, record), getPageDay(record));
+    const chunks = await store.readValues<StoredRecord[]>(keys);
+    return chunks.flatMap((chunk) => chunk ?? []).find(({ id }) => id === record.id);
+  }
+
+  async function isOutdated(record: StoredRecord): Promise<boolean> {
+    const stored = await readStoredVersion(record);
+    return stored !== undefined && stored.sequenceNumber > record.sequenceNumber;
+  }
+
   return {
     /** Returns the user's open shift, at any facility, as the server last reported it. */
     getOpenShift: () => openShift,
 
-    /** Takes the server's word on the open shift, unless it has changed since `expectedShift`. */
+    /**
+     * Stores `reportedShift` as the open shift, unless the report was overtaken: the open shift is
+     * no longer `expectedShift`, or the phone holds a later version of the reported one.
+     */
     replaceOpenShift: (expectedShift: StoredShift | null, reportedShift: StoredShift | null) =>
       runWrite(async () => {
         const isKnown = JSON.stringify(openShift) === JSON.stringify(reportedShift);
-        if (openShift === expectedShift && !isKnown) {
-          await store.writeValues({ [OPEN_SHIFT_KEY]: reportedShift });
-          openShift = reportedShift;
-          onChange({ addedRecords: [], openShift });
+        if (isKnown || openShift !== expectedShift) {
+          return;
         }
+        if (reportedShift && (await isOutdated(reportedShift))) {
+          return;
+        }
+        await store.writeValues({ [OPEN_SHIFT_KEY]: reportedShift });
+        openShift = reportedShift;
+        onChange({ addedRecords: [], openShift });
       }),
 
     saveRecords: (records: readonly StoredRecord[]) => saveRecords(records),
@@ -130,6 +154,9 @@ export async function openHistoryStore({ store, userId, signal, onChange }: Hist
       }),
 
     readIndex: (collection: Collection) => readIndex(store, collection),
+
+    /** Resolves with the synced version of `record` on the phone, whatever its event time. */
+    readStoredVersion: (record: DutyRecord) => runExclusively(() => readStoredVersion(record)),
 
     /** Resolves with the records whose event time is in `range`, newest first. */
     readRecords: (collection: Collection, range: TimeRange) =>

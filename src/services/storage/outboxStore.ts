@@ -69,14 +69,25 @@ export async function openOutboxStore(
   }
 
   let lastPosition = items.at(-1)?.position ?? 0;
+  let isClosed = false;
+
+  function runWrite(write: () => Promise<void>): Promise<void> {
+    return runExclusively(() => (isClosed ? undefined : write()));
+  }
 
   return {
     /** Returns the items in the order of saving. */
     getItems: () => items,
 
+    /** Runs edits that depend on a record's latest version in turn, so each sees the one before. */
+    runEdit: pLimit(1),
+
     /** Resolves once the item is on disk. */
     addItem: (newItem: NewItem) =>
       runExclusively(async () => {
+        if (isClosed) {
+          throw new Error(`Cannot save record ${newItem.payload.id}: the outbox is closed`);
+        }
         lastPosition += 1;
         const item: OutboxItem = {
           ...newItem,
@@ -92,7 +103,7 @@ export async function openOutboxStore(
 
     /** Applies `update` to the current form of each of `targets` that is still in the outbox. */
     updateItems: (targets: readonly OutboxItem[], update: ItemUpdate) =>
-      runExclusively(async () => {
+      runWrite(async () => {
         for (const chunk of splitIntoChunks(findItems(targets).map(update), MAX_ITEMS_PER_WRITE)) {
           await writeItems(chunk);
           replaceItems(chunk);
@@ -104,12 +115,18 @@ export async function openOutboxStore(
       runExclusively(() => replaceItems(findItems(targets).map(update))),
 
     removeItems: (targets: readonly OutboxItem[]) =>
-      runExclusively(async () => {
+      runWrite(async () => {
         const removedItems = new Set(findItems(targets));
         await store.removeValues([...removedItems].map(getStorageKey));
         publishItems(items.filter((item) => !removedItems.has(item)));
       }),
 
     waitUntilIdle: () => runExclusively(() => undefined),
+
+    /** Ends writing, so that a late location fix cannot restore an item that was since removed. */
+    close: () =>
+      runExclusively(() => {
+        isClosed = true;
+      }),
   };
 }

@@ -1,4 +1,4 @@
-import { getItemKey, type OutboxItem } from '../../domain/outbox';
+import { getItemKey, isRejectedForState, type OutboxItem } from '../../domain/outbox';
 import type { StoredRecord } from '../../domain/types';
 import { planUploads } from '../../domain/uploadPlan';
 import { isRequestError } from '../api/errors';
@@ -50,9 +50,8 @@ export function createUploadRun(options: UploadRunOptions) {
     }));
   }
 
-  function deferItems(items: readonly OutboxItem[], error: unknown, deferredKeys: Set<string>) {
-    items.forEach((item) => deferredKeys.add(getItemKey(item)));
-    return outbox.updateProgress(items, (item) => ({
+  function countFailure(target: OutboxItem, error: unknown): Promise<void> {
+    return outbox.updateProgress([target], (item) => ({
       ...item,
       attempts: item.attempts + 1,
       lastError: isRequestError(error) ? error.code : null,
@@ -75,13 +74,27 @@ export function createUploadRun(options: UploadRunOptions) {
         ({ state, payload }) =>
           state === 'rejected' && payload.revision < (revisionById.get(payload.id) ?? 0),
       );
-    await outbox.removeItems([...acceptedItems, ...supersededItems]);
+    // The server now has the record, so it takes such an earlier revision into its history.
+    await outbox.updateItems(supersededItems.filter(isRejectedForState), (item) => ({
+      ...item,
+      state: 'queued',
+      lastError: null,
+    }));
+    const invalidItems = supersededItems.filter((item) => !isRejectedForState(item));
+    await outbox.removeItems([...acceptedItems, ...invalidItems]);
   }
 
   async function sendBatch(items: OutboxItem[], deferredKeys: Set<string>): Promise<void> {
     const results = await sendRecords(items.map((item) => item.payload)).catch(async (error) => {
       batchSize = items.length > 1 ? Math.ceil(items.length / 2) : MAX_BATCH_SIZE;
-      await deferItems(items.length > 1 ? [] : items, error, deferredKeys);
+      const [loneItem] = items.length === 1 ? items : [];
+      if (loneItem) {
+        await countFailure(loneItem, error);
+      }
+      // After a lost connection, the item goes as soon as any other request succeeds.
+      if (loneItem && !affectsEveryItem(error)) {
+        deferredKeys.add(getItemKey(loneItem));
+      }
       throw error;
     });
     batchSize = MAX_BATCH_SIZE;
@@ -99,23 +112,25 @@ export function createUploadRun(options: UploadRunOptions) {
   }
 
   async function sendPhotos(items: OutboxItem[], deferredKeys: Set<string>): Promise<void> {
-    const photoKeyById = new Map<string, string>();
+    const photoKeyByPath = new Map<string | null, string>();
     const failures: unknown[] = [];
     for (const [item, result] of await uploadPhotos(items)) {
       if ('photoKey' in result) {
-        photoKeyById.set(item.payload.id, result.photoKey);
+        photoKeyByPath.set(item.photoLocalPath, result.photoKey);
       } else if ('errorCode' in result) {
         await rejectItem(item, result.errorCode);
       } else {
         failures.push(result.failure);
-        await deferItems([item], result.failure, deferredKeys);
+        deferredKeys.add(getItemKey(item));
+        await countFailure(item, result.failure);
       }
     }
+    // The revisions of one record share its photo, which is uploaded once for all of them.
     await outbox.updateItems(
-      items.filter((item) => photoKeyById.has(item.payload.id)),
+      outbox.getItems().filter((item) => photoKeyByPath.has(item.photoLocalPath)),
       (item) => ({
         ...item,
-        payload: { ...item.payload, photoKey: photoKeyById.get(item.payload.id) ?? null },
+        payload: { ...item.payload, photoKey: photoKeyByPath.get(item.photoLocalPath) ?? null },
       }),
     );
     // One photo that fails among others says nothing about the connection.

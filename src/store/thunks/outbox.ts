@@ -53,11 +53,11 @@ function isAcceptableNow(state: RootState, { lastError, payload }: OutboxItem): 
   const subscription = state.account.subscriptions.find(({ orgId }) => orgId === membership.orgId);
   return (
     lastError === 'account_deactivated' ||
-    (lastError === 'subscription_inactive' && subscription?.plan === 'active')
+    (lastError === 'subscription_inactive' && subscription?.plan !== 'lapsed')
   );
 }
 
-/** Queues again what was rejected for a plan or a membership that is now active. */
+/** Queues again what was rejected for a plan or a membership that is now usable. */
 export function requeueAcceptableItems(): AppThunk {
   return async (_dispatch, getState, { outbox, uploader }) => {
     const items = outbox

@@ -1,7 +1,7 @@
 import { v7 as createRecordId } from 'uuid';
 
 import { getPhotoKey, type OutboxItem } from '../../domain/outbox';
-import { isStoredRecord } from '../../domain/records';
+import { isNewerVersion, isStoredRecord } from '../../domain/records';
 import { toIsoTime } from '../../domain/time';
 import type { DutyRecord, Loc, RecordKind, RecordOfKind } from '../../domain/types';
 import { reportError } from '../../services/reportError';
@@ -78,15 +78,17 @@ function attachLocation(item: OutboxItem, location: Promise<Loc | null>): AppThu
     try {
       const loc = await location;
       const field = getLocationField(item.payload);
-      const revisions = outbox
-        .getItems()
-        .filter(
-          ({ payload, position }) => payload.id === item.payload.id && position >= item.position,
-        );
-      await outbox.updateItems(loc ? revisions : [], (revision) => ({
-        ...revision,
-        payload: { ...revision.payload, [field]: loc },
-      }));
+      await outbox.runEdit(() => {
+        const revisions = outbox
+          .getItems()
+          .filter(
+            ({ payload, position }) => payload.id === item.payload.id && position >= item.position,
+          );
+        return outbox.updateItems(loc ? revisions : [], (revision) => ({
+          ...revision,
+          payload: { ...revision.payload, [field]: loc },
+        }));
+      });
     } finally {
       await outbox.updateProgress([item], (current) => ({ ...current, isAwaitingLocation: false }));
       dispatch(startUpload());
@@ -163,6 +165,21 @@ function removeServerFields(record: DutyRecord): DutyRecord {
   return fields;
 }
 
+function pickNewerVersion(first: DutyRecord, second: DutyRecord | undefined): DutyRecord {
+  return second && isNewerVersion(second, first) ? second : first;
+}
+
+/**
+ * Resolves with the newest of `record`, its version on disk and its version in memory. Any of them
+ * can be ahead: the open shift comes with the account, and memory holds only the loaded period.
+ */
+function readLatestVersion(record: DutyRecord): AppThunk<Promise<DutyRecord>> {
+  return async (_dispatch, getState, { history }) => {
+    const known = pickNewerVersion(record, await history.readStoredVersion(record));
+    return pickNewerVersion(known, selectLatestVersion(getState(), known));
+  };
+}
+
 /**
  * Saves `changes` as the next revision of `record`, on top of its latest version, and resolves
  * once it is on disk. A correction or a void carries a `correctionReason`; a clock-out does not.
@@ -172,23 +189,23 @@ export function reviseRecord<Revised extends DutyRecord>(
   changes: Partial<Revised>,
   { location }: Pick<Attachments, 'location'> = {},
 ): AppThunk<Promise<Revised>> {
-  return async (dispatch, getState, { device, outbox }) => {
-    const state = getState();
-    const latest = selectLatestVersion(state, record);
-    const unsentItems = outbox.getItems().filter(({ payload }) => payload.id === record.id);
-    const unsentRevisions = unsentItems.map(({ payload }) => payload.revision);
+  return (dispatch, getState, { device, outbox }) =>
+    outbox.runEdit(async () => {
+      const latest = await dispatch(readLatestVersion(record));
+      const unsentItems = outbox.getItems().filter(({ payload }) => payload.id === record.id);
+      const unsentRevisions = unsentItems.map(({ payload }) => payload.revision);
 
-    const revised = {
-      ...removeServerFields(latest),
-      correctionReason: null,
-      ...changes,
-      revision: Math.max(latest.revision, ...unsentRevisions) + 1,
-      revisedAt: toIsoTime(device.clock.getTimeMs()),
-      editorName: selectMembershipAt(state, record.facilityId)?.displayName ?? null,
-    } as Revised;
+      const revised = {
+        ...removeServerFields(latest),
+        correctionReason: null,
+        ...changes,
+        revision: Math.max(record.revision, latest.revision, ...unsentRevisions) + 1,
+        revisedAt: toIsoTime(device.clock.getTimeMs()),
+        editorName: selectMembershipAt(getState(), record.facilityId)?.displayName ?? null,
+      } as Revised;
 
-    const photoPath = getPhotoKey(revised) === null ? unsentItems.at(-1)?.photoLocalPath : null;
-    await dispatch(enqueueRecord(revised, photoPath ?? null, location));
-    return revised;
-  };
+      const photoPath = getPhotoKey(revised) === null ? unsentItems.at(-1)?.photoLocalPath : null;
+      await dispatch(enqueueRecord(revised, photoPath ?? null, location));
+      return revised;
+    });
 }

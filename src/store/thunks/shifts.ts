@@ -6,10 +6,11 @@ import { createRecord, reviseRecord } from './records';
 
 /** Starts a shift at the selected facility. With a shift open, it resolves with that one instead. */
 export function clockIn(location?: Promise<Loc | null>): AppThunk<Promise<Shift>> {
-  return async (dispatch, getState, { device }) => {
+  return (dispatch, getState, { device, outbox }) => {
     const startAt = toIsoTime(device.clock.getTimeMs());
-    return (
-      selectOpenShift(getState()) ?? dispatch(createRecord('shift', { startAt }, { location }))
+    return outbox.runEdit(
+      () =>
+        selectOpenShift(getState()) ?? dispatch(createRecord('shift', { startAt }, { location })),
     );
   };
 }

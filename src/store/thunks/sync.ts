@@ -3,6 +3,7 @@ import { selectMembershipAt } from '../selectors/account';
 import { setPulledAt } from '../slices/syncTimes';
 import type { AppThunk, RootState } from '../store';
 import { refreshAccount, refreshCheckpoints } from './account';
+import { redeemSavedReceipts } from './purchases';
 
 /**
  * Lists the selected facility first, then the others that the user guards, so that switching needs
@@ -36,6 +37,7 @@ export function pullRecords(facilityId: string): AppThunk {
 export function pullEverything(): AppThunk {
   return async (dispatch, getState) => {
     await dispatch(refreshAccount());
+    await dispatch(redeemSavedReceipts());
     for (const facilityId of listSyncedFacilityIds(getState())) {
       await Promise.all([
         dispatch(refreshCheckpoints(facilityId)),
