@@ -66,6 +66,19 @@ test('consent and the first facility', async ({ openPhone }) => {
   await captureOnceVisible(phone, 'Where do you work?', 'facility-new');
 });
 
+test('an account that fails to download after sign-in', async ({ openPhone }) => {
+  const { email } = await registerSupervisor();
+  const phone = await openPhone();
+  await phone.page.route('**/facilities', (route) => route.abort());
+  await pressButton(phone, 'Sign in');
+  await fillField(phone, 'E-mail', email);
+  await pressButton(phone, 'Send code');
+  await expect(phone.page.getByText('Check your e-mail')).toBeVisible();
+  await fillField(phone, '6-digit code', await getLatestCode(email));
+  await pressButton(phone, 'Accept');
+  await captureOnceVisible(phone, "Couldn't load your facilities", 'facility-picker-error');
+});
+
 test('client notice', async ({ openPhone }) => {
   const phone = await openPhone({ member: 'client', facilityId: null });
   await captureOnceVisible(phone, 'through the web panel', 'auth-client-notice');
@@ -142,6 +155,10 @@ test('sign-out and deletion with an unsynced item', async ({ openPhone }) => {
   await pressButton(phone, 'Cancel');
   await openFromMore(phone, 'Account', 'Delete account');
   await captureOnceVisible(phone, "Couldn't check your account", 'account-deletion-offline');
+  await phone.page.route('**/records/**', (route) => route.abort());
+  await phone.setOnline(true);
+  await pressButton(phone, 'Retry');
+  await captureOnceVisible(phone, 'will be lost', 'account-deletion-unsynced');
 });
 
 test('a failed read at start-up', async ({ openPhone }) => {

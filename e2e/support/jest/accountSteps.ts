@@ -8,8 +8,10 @@ import { getLatestCode } from '../api';
 import { getServerAddresses } from '../serverLauncher';
 import { buildEnvironment } from '../signIn';
 
+/** Presses the last enabled button with `name`, which is the dialog's when one is open. */
 export async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name, disabled: false }));
+  const buttons = await screen.findAllByRole('button', { name, disabled: false });
+  fireEvent.press(buttons.at(-1)!);
 }
 
 export async function fillField(label: string, text: string) {

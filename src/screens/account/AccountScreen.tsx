@@ -52,6 +52,8 @@ export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
       )}
       <ListGroup>
         <SignOutRow />
+      </ListGroup>
+      <ListGroup>
         <SettingsRow
           icon="trash-can-outline"
           label={t('deletion.title')}

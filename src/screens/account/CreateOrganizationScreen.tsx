@@ -33,7 +33,7 @@ export function CreateOrganizationScreen({ navigation }: ScreenProps<'CreateOrga
       await dispatch(createOrganization(name));
       confirmSaved(t('organization.created'));
       // A client's stack has restarted by now, because its first screen changed.
-      if (!isClientOnly) {
+      if (!isClientOnly && navigation.isFocused()) {
         navigation.replace('FacilityEditor');
       }
     }),

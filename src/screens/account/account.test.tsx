@@ -9,6 +9,7 @@ import {
   launchApp,
   putRecord,
   queryDatabase,
+  updateMember,
   type Schemas,
   type TestMember,
 } from '../../../e2e/support/jest';
@@ -95,7 +96,7 @@ describe('Sign-out', () => {
 describe('Deletion', () => {
   async function openDeletion() {
     await openFromMore('Account', 'Delete account');
-    await screen.findByText('Your account is deleted for good');
+    await screen.findByText('Deleting is permanent');
   }
 
   async function confirmDeletion() {
@@ -210,6 +211,35 @@ describe('Deletion', () => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByText('Your account is deleted for good')).toBeOnTheScreen();
+    expect(await screen.findByText('Deleting is permanent')).toBeOnTheScreen();
+  });
+});
+
+describe('With no facility selected', () => {
+  it('lists the unsynced items of a guard who was unassigned', async () => {
+    const team = await createTeam();
+    const guard = await addMember(team);
+    await launchApp({
+      member: guard,
+      async prepareDevice(device) {
+        await queueNotes(device, 1);
+        await updateMember(team, guard, { facilityIds: [] });
+      },
+    });
+    await screen.findByText('Ask your supervisor to add you');
+
+    await pressButton('Pending sync, 1');
+
+    expect(await screen.findByText('Note 1')).toBeOnTheScreen();
+  });
+
+  it('opens the export from the deletion screen', async () => {
+    await launchApp({ facilityId: null });
+    await pressButton('Account');
+    await pressButton('Delete account');
+
+    await pressButton('Export records first');
+
+    expect(await screen.findByRole('heading', { name: 'Export' })).toBeOnTheScreen();
   });
 });

@@ -21,8 +21,6 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
   const { runAction, isBusy, errorMessage } = useAction();
   const [code, setCode] = useState('');
   const [isCodeRefused, setIsCodeRefused] = useState(false);
-  const isComplete = code.length === CODE_LENGTH;
-  const failureMessage = isComplete ? errorMessage : null;
 
   function changeCode(digits: string): void {
     setCode(digits);
@@ -55,19 +53,22 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
       ground="surface"
       onBack={navigation.goBack}
       footer={
-        <SubmitFooter
-          label={t(failureMessage ? 'common:actions.retry' : 'common:actions.continue')}
-          errorMessage={failureMessage}
-          isBusy={isBusy}
-          isDisabled={!isComplete}
-          onPress={() => void runAction(() => submitCode(code))}
-        />
+        // The sixth digit submits, so until then the space is left to the keyboard.
+        code.length === CODE_LENGTH && (
+          <SubmitFooter
+            label={t(errorMessage ? 'common:actions.retry' : 'common:actions.continue')}
+            errorMessage={errorMessage}
+            isBusy={isBusy}
+            onPress={() => void runAction(() => submitCode(code))}
+          />
+        )
       }
     >
       <FormIntro
         icon="email-open-outline"
         title={t('code.heading')}
-        message={t('code.message', { email })}
+        message={t('code.message')}
+        value={email}
       />
       <CodeField
         label={t('code.label')}

@@ -3,20 +3,22 @@ import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Illustration } from '../../components/illustrations/Illustration';
-import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { toIsoTime } from '../../domain/time';
 import { useDevice } from '../../hooks/useEnvironment';
 import { useAppDispatch } from '../../hooks/useStore';
+import type { ScreenProps } from '../../navigation/routes';
 import { setConsentAcceptedAt } from '../../store/slices/account';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { useSignOut } from '../account/useSignOut';
-import { LinkRow } from '../more/LinkRow';
 import { PrivacyFact } from '../more/PrivacyFact';
 
-export function ConsentScreen() {
-  const { t } = useTranslation('auth');
+/** Someone who does not consent can still read the details and delete the account. */
+const LINKED_ROUTE_NAMES = ['Privacy', 'Account'] as const;
+
+export function ConsentScreen({ navigation }: ScreenProps<'Consent'>) {
+  const { t } = useTranslation(['auth', 'more']);
   const styles = useStyles();
   const { clock } = useDevice();
   const dispatch = useAppDispatch();
@@ -48,10 +50,18 @@ export function ConsentScreen() {
       <PrivacyFact topic="stored" />
       <PrivacyFact topic="readers" />
       <PrivacyFact topic="scope" />
-      <ListGroup>
-        <LinkRow routeName="Privacy" />
-        <LinkRow routeName="Account" />
-      </ListGroup>
+      <View style={styles.links}>
+        {LINKED_ROUTE_NAMES.map((routeName) => (
+          <Button
+            key={routeName}
+            variant="tinted"
+            isCompact
+            label={t(`more:links.${routeName}`)}
+            style={styles.link}
+            onPress={() => navigation.navigate(routeName)}
+          />
+        ))}
+      </View>
     </Screen>
   );
 }
@@ -59,4 +69,6 @@ export function ConsentScreen() {
 const useStyles = createThemedStyles(({ spacing }) => ({
   content: { gap: spacing.lg },
   heading: { gap: spacing.xs },
+  links: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
+  link: { flexGrow: 1, minWidth: '40%' },
 }));

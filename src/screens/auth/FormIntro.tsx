@@ -9,20 +9,25 @@ interface FormIntroProps {
   icon: IconName;
   title: string;
   message: string;
+  /** A value that ends `message`, emphasized on its own line. */
+  value?: string;
 }
 
 /** The heading of a short form. It is compact, so that the fields stay above the keyboard. */
-export function FormIntro({ icon, title, message }: FormIntroProps) {
+export function FormIntro({ icon, title, message, value }: FormIntroProps) {
   const styles = useStyles();
   return (
     <View style={styles.intro}>
       <View style={styles.titleRow}>
         <IconTile icon={icon} />
-        <Text role="heading" variant="subtitle" style={styles.title}>
+        <Text role="heading" variant="subtitle" maxFontSizeMultiplier={1.5} style={styles.title}>
           {title}
         </Text>
       </View>
-      <Text tone="secondary">{message}</Text>
+      <View accessible>
+        <Text tone="secondary">{message}</Text>
+        {value ? <Text variant="bodyStrong">{value}</Text> : null}
+      </View>
     </View>
   );
 }

@@ -1,11 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
+import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
+import { createThemedStyles } from '../../styles/createThemedStyles';
 
 const SECOND_MS = 1000;
 const COOLDOWN_MS = 30 * SECOND_MS;
@@ -13,13 +16,13 @@ const COOLDOWN_MS = 30 * SECOND_MS;
 /** Offers a new code once the cooldown has passed. The cooldown starts at mount. */
 export function ResendButton({ onResend }: { onResend(): Promise<void> }) {
   const { t } = useTranslation('auth');
+  const styles = useStyles();
   const { showToast } = useToast();
   const { runAction, isBusy, errorMessage } = useAction();
   const nowMs = useNow(SECOND_MS);
   const [sentAtMs, setSentAtMs] = useState(nowMs);
   // The absolute value keeps a clock that was set back from extending the cooldown by that amount.
   const remainingSeconds = Math.ceil((COOLDOWN_MS - Math.abs(nowMs - sentAtMs)) / SECOND_MS);
-  const isCoolingDown = remainingSeconds > 0;
 
   async function resendCode(): Promise<void> {
     await onResend();
@@ -27,13 +30,21 @@ export function ResendButton({ onResend }: { onResend(): Promise<void> }) {
     showToast({ message: t('code.resent'), tone: 'success' });
   }
 
+  if (remainingSeconds > 0) {
+    return (
+      <View style={styles.countdown}>
+        <Text variant="secondary" tone="secondary" align="center" isTabular>
+          {t('code.resendIn', { seconds: remainingSeconds })}
+        </Text>
+      </View>
+    );
+  }
   return (
     <>
       <Button
         variant="tinted"
         isCompact
-        label={isCoolingDown ? t('code.resendIn', { seconds: remainingSeconds }) : t('code.resend')}
-        isDisabled={isCoolingDown}
+        label={t('code.resend')}
         isBusy={isBusy}
         onPress={() => void runAction(resendCode)}
       />
@@ -41,3 +52,7 @@ export function ResendButton({ onResend }: { onResend(): Promise<void> }) {
     </>
   );
 }
+
+const useStyles = createThemedStyles(({ sizes }) => ({
+  countdown: { justifyContent: 'center', minHeight: sizes.touchTarget },
+}));

@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { WelcomeIllustration } from '../../components/illustrations/WelcomeIllustration';
@@ -9,14 +9,18 @@ import { Text } from '../../components/Text';
 import type { ScreenProps } from '../../navigation/routes';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 
+/** Above this text size the illustration would push both buttons off the screen. */
+const MAX_ILLUSTRATED_FONT_SCALE = 1.3;
+
 export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const { t } = useTranslation('auth');
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   return (
     <Screen ground="surface" contentStyle={styles.content}>
       <Logo />
       <View style={styles.illustration}>
-        <WelcomeIllustration />
+        {fontScale <= MAX_ILLUSTRATED_FONT_SCALE && <WelcomeIllustration />}
       </View>
       <View style={styles.texts}>
         <Text role="heading" variant="title" align="center" maxFontSizeMultiplier={1.5}>

@@ -22,6 +22,7 @@ import {
 } from '../../../e2e/support/jest/accountSteps';
 
 const CONSENT_TITLE = 'Before you start';
+const COOLDOWN_TEXT = /^You can ask for a new code in/;
 const WRONG_CODE_MESSAGE = 'That code is wrong or has expired';
 
 async function openCodeScreen() {
@@ -91,7 +92,8 @@ describe('Code', () => {
   it('offers no new code during the cooldown', async () => {
     await openCodeScreen();
 
-    expect(screen.getByRole('button', { name: /^Send a new code in \d+ s$/ })).toBeDisabled();
+    expect(screen.getByText(COOLDOWN_TEXT)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Send a new code' })).not.toBeOnTheScreen();
   });
 
   it('accepts the newest code after a resend, a mistyped code and another resend', async () => {
@@ -99,7 +101,7 @@ describe('Code', () => {
     async function resendCode() {
       device.clock.advanceBy(30_000);
       await pressButton('Send a new code');
-      await screen.findByRole('button', { name: /^Send a new code in/ });
+      await screen.findByText(COOLDOWN_TEXT);
     }
     await resendCode();
     await enterWrongCode(email);

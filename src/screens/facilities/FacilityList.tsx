@@ -18,7 +18,7 @@ interface FacilityListProps {
   /** The organizations whose facilities are listed. With several, each gets a heading. */
   memberships: readonly Membership[];
   footer?: ReactElement;
-  getSubtitle(facility: Facility, membership: Membership): string | undefined;
+  getSubtitle(facility: Facility, membership: Membership): string;
   /** Keep its identity stable, or every row re-renders. */
   onPress(facilityId: string): void;
 }

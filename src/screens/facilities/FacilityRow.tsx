@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Badge } from '../../components/Badge';
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
 import type { RowPosition } from '../../components/RowFrame';
@@ -10,7 +9,7 @@ import { useAppSelector } from '../../hooks/useStore';
 
 interface FacilityRowProps {
   facility: Facility;
-  subtitle: string | undefined;
+  subtitle: string;
   position: RowPosition;
   onPress(facilityId: string): void;
 }
@@ -27,11 +26,12 @@ export const FacilityRow = memo(function FacilityRow({
     <ListRow
       icon="office-building-outline"
       title={facility.name}
-      subtitle={subtitle}
+      tone={isSelected ? 'success' : 'accent'}
+      subtitle={isSelected ? `${t('facility.current')} · ${subtitle}` : subtitle}
       position={position}
       trailing={
         isSelected ? (
-          <Badge isCompact tone="success" icon="check" label={t('facility.current')} />
+          <Icon name="check-circle" tone="success" />
         ) : (
           <Icon name="chevron-right" size={20} tone="secondary" />
         )

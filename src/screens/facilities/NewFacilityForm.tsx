@@ -15,7 +15,7 @@ import { useSavedFeedback } from '../../hooks/useSavedFeedback';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectFacility } from '../../store/selectors/account';
 import { selectSupervisedMemberships } from '../../store/selectors/profile';
-import { createFacility, selectIfFirstFacility } from '../../store/thunks/facilities';
+import { createFacility, switchToFirstFacility } from '../../store/thunks/facilities';
 import { ConnectionBanner } from '../account/ConnectionBanner';
 import { FormIntro } from '../auth/FormIntro';
 import { SubmitFooter } from '../auth/SubmitFooter';
@@ -42,8 +42,11 @@ export function NewFacilityForm() {
       return;
     }
     confirmSaved(t('facility.created'));
-    navigation.goBack();
-    dispatch(selectIfFirstFacility(targetOrgId, facilityId));
+    // The user may have left during the request.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+    dispatch(switchToFirstFacility(targetOrgId, facilityId));
   }
 
   const submitForm = handleSubmit(

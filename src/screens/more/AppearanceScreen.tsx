@@ -10,7 +10,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useErrorToast } from './useErrorToast';
 
 const THEME_OPTIONS = [
-  { theme: 'system', icon: 'theme-light-dark' },
+  { theme: 'system', icon: 'cellphone' },
   { theme: 'light', icon: 'white-balance-sunny' },
   { theme: 'dark', icon: 'weather-night' },
 ] as const;

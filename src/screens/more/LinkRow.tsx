@@ -14,7 +14,7 @@ const ICON_BY_ROUTE = {
   Account: 'account-circle-outline',
   CreateOrganization: 'briefcase-plus-outline',
   Permissions: 'shield-lock-outline',
-  Appearance: 'theme-light-dark',
+  Appearance: 'palette-outline',
   Privacy: 'lock-outline',
 } as const;
 

@@ -22,7 +22,7 @@ export function createFacility(orgId: string, name: string): AppThunk<Promise<st
 }
 
 /** Selects a new facility when none is selected, or when it is its organization's first. */
-export function selectIfFirstFacility(orgId: string, facilityId: string): AppThunk<void> {
+export function switchToFirstFacility(orgId: string, facilityId: string): AppThunk<void> {
   return (dispatch, getState) => {
     const state = getState();
     const siblings = state.account.facilities.filter((facility) => facility.orgId === orgId);
