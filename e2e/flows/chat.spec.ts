@@ -1,4 +1,6 @@
-import { addMember, createTeam, expect, test, type Phone } from '../support/playwright';
+import { addMember, createTeam, expect, putRecord, test, type Phone } from '../support/playwright';
+
+const DAY_MS = 86_400_000;
 
 async function sendMessage({ page }: Phone, text: string) {
   await page.getByRole('textbox', { name: 'Message the team' }).fill(text);
@@ -33,4 +35,23 @@ test('two phones chat, across a loss of signal and a restart', async ({ openPhon
     await expect(guard.page.getByText('Please answer when you can.')).toHaveCount(1);
     await expect(guard.page.getByRole('img', { name: 'Synced' })).toBeVisible();
   });
+});
+
+test('scrolling back reaches the first message of a long history', async ({ openPhone }) => {
+  const { supervisor } = await createTeam();
+  for (let ageDays = 90; ageDays >= 0; ageDays--) {
+    const sentAt = new Date(Date.now() - ageDays * DAY_MS).toISOString();
+    await putRecord(supervisor, 'chat-message', { text: `${ageDays} days ago`, sentAt });
+  }
+  const { page } = await openPhone({ member: supervisor });
+  await page.getByRole('tab', { name: 'Chat' }).click();
+  const list = page.getByLabel('Messages', { exact: true });
+
+  await expect(async () => {
+    await list.evaluate((element) => element.scrollBy(0, 2_000));
+    await expect(page.getByText('90 days ago')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 60_000 });
+
+  await page.getByRole('button', { name: 'Go to the latest message' }).click();
+  await expect(page.getByText('0 days ago', { exact: true })).toBeInViewport();
 });

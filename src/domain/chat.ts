@@ -1,10 +1,6 @@
+import { getArrivalPosition } from './arrivalOrder';
 import { isStoredRecord } from './records';
 import type { ChatMessage } from './types';
-
-/** An unsent message has none yet, and follows every stored one. */
-function getSequenceNumber(message: ChatMessage): number {
-  return isStoredRecord(message) ? message.sequenceNumber : Number.MAX_SAFE_INTEGER;
-}
 
 /**
  * Returns `messages` newest first, in the order of their arrival at the server. Every phone then
@@ -13,7 +9,7 @@ function getSequenceNumber(message: ChatMessage): number {
 export function sortByArrival(messages: readonly ChatMessage[]): ChatMessage[] {
   return [...messages].sort(
     (first, second) =>
-      getSequenceNumber(second) - getSequenceNumber(first) || (first.id < second.id ? 1 : -1),
+      getArrivalPosition(second) - getArrivalPosition(first) || (first.id < second.id ? 1 : -1),
   );
 }
 
@@ -53,6 +49,6 @@ export function listUnreadMessages(
   lastReadSequenceNumber: number,
 ): ChatMessage[] {
   return messages.filter(
-    (message) => message.userId !== userId && getSequenceNumber(message) > lastReadSequenceNumber,
+    (message) => message.userId !== userId && getArrivalPosition(message) > lastReadSequenceNumber,
   );
 }

@@ -125,6 +125,18 @@ describe('findRepeatedScan', () => {
     expect(isRepeat(scans, '10:01')).toBe(false);
   });
 
+  it('finds a repeat although an earlier synced scan has a greater id', () => {
+    const earlierScan = { time: '09:00', id: 'scan-9', sequenceNumber: 1 };
+
+    expect(isRepeat(buildScans(earlierScan, { time: '10:00' }), '10:01')).toBe(true);
+  });
+
+  it('finds a repeat although an earlier scan is still unsent', () => {
+    const syncedScan = { time: '10:00', sequenceNumber: 1 };
+
+    expect(isRepeat(buildScans({ time: '09:00' }, syncedScan), '10:01')).toBe(true);
+  });
+
   it('finds a repeat of a scan made after the clock moved back', () => {
     expect(isRepeat(buildScans({ time: '10:00' }, { time: '09:05' }), '09:06')).toBe(true);
   });

@@ -1,5 +1,6 @@
+import { getArrivalPosition } from './arrivalOrder';
 import { getEventTimeMs } from './records';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from './time';
+import { HOUR_MS, MINUTE_MS } from './time';
 import type { Checkpoint, PatrolScan } from './types';
 
 const REPEAT_INTERVAL_MS = 2 * MINUTE_MS;
@@ -94,30 +95,35 @@ export function listPatrolScans(
 }
 
 /**
+ * Compares without the clock. UUIDv7 ids keep the order of saving only within one launch, and a
+ * retry can change the order of arrival, so both must agree.
+ */
+function isSavedAfter(scan: PatrolScan, other: PatrolScan): boolean {
+  return scan.id > other.id && getArrivalPosition(scan) >= getArrivalPosition(other);
+}
+
+/**
  * Returns the user's scan of the checkpoint within the last 2 minutes, if there is one.
  *
- * Scans are visited in the order of saving, which their UUIDv7 ids keep, up to the first one
- * outside the interval. After the clock has moved back, an old scan can be dated inside the
- * interval again, but the scans saved after it then end the search before it is reached.
+ * After the clock has moved back, it passes the time of an old scan a second time. Such a scan is
+ * recognized by one that was saved after it and is dated outside the interval.
  */
 export function findRepeatedScan(
   scans: readonly PatrolScan[],
   { userId, checkpointId }: Pick<PatrolScan, 'userId' | 'checkpointId'>,
   nowMs: number,
 ): PatrolScan | undefined {
-  const lastSavedFirst = scans
-    .filter((scan) => scan.userId === userId && Math.abs(nowMs - getEventTimeMs(scan)) < DAY_MS)
-    .sort((first, second) => (first.id < second.id ? 1 : -1));
-  for (const scan of lastSavedFirst) {
+  const ownScans = scans.filter((scan) => scan.userId === userId);
+  function isWithinInterval(scan: PatrolScan): boolean {
     const ageMs = nowMs - getEventTimeMs(scan);
-    if (ageMs < 0 || ageMs >= REPEAT_INTERVAL_MS) {
-      return undefined;
-    }
-    if (scan.checkpointId === checkpointId) {
-      return scan;
-    }
+    return ageMs >= 0 && ageMs < REPEAT_INTERVAL_MS;
   }
-  return undefined;
+  return ownScans.find(
+    (scan) =>
+      scan.checkpointId === checkpointId &&
+      isWithinInterval(scan) &&
+      ownScans.every((other) => !isSavedAfter(other, scan) || isWithinInterval(other)),
+  );
 }
 
 /** Maps each checkpoint id to its latest scan, by any member. */

@@ -32,3 +32,11 @@ export async function finishAndOpenRecords(): Promise<void> {
   await pressButton('Done');
   fireEvent.press(await screen.findByRole('tab', { name: 'Records' }));
 }
+
+/** Fills the disk, and silences the log of the background writes that then fail. */
+export function fillDisk(device: FakeDevice): void {
+  const spies = [jest.spyOn(console, 'warn'), jest.spyOn(console, 'error')];
+  spies.forEach((spy) => spy.mockImplementation());
+  void device.appProcess.killed.then(() => spies.forEach((spy) => spy.mockRestore()));
+  device.storage.setDiskFull(true);
+}

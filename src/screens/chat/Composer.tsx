@@ -19,6 +19,7 @@ import { useComposer } from './useComposer';
 const LINE_HEIGHT = 22;
 const VERTICAL_PADDING = 12;
 const MAX_INPUT_HEIGHT = 5 * LINE_HEIGHT + 2 * VERTICAL_PADDING;
+const MAX_LONG_PLACEHOLDER_SCALE = 1.15;
 const MIN_COUNTER_LENGTH = 1_800;
 
 export function Composer({ onSent }: { onSent(): void }) {
@@ -42,7 +43,7 @@ export function Composer({ onSent }: { onSent(): void }) {
     );
   }
 
-  // An empty field is one line high, whatever height its last text or its placeholder needed.
+  // An empty field is one line high, whatever height its last text needed.
   const emptyStyle = { height: LINE_HEIGHT * fontScale + 2 * VERTICAL_PADDING };
   return (
     <View style={styles.composer}>
@@ -56,7 +57,9 @@ export function Composer({ onSent }: { onSent(): void }) {
         <View style={styles.box}>
           <Input
             aria-label={t('placeholder')}
-            placeholder={t('placeholder')}
+            placeholder={
+              fontScale > MAX_LONG_PLACEHOLDER_SCALE ? t('shortPlaceholder') : t('placeholder')
+            }
             value={text}
             onChangeText={changeText}
             multiline

@@ -16,7 +16,7 @@ export function EmptyChat() {
   const isOnline = useAppSelector((state) => state.connection.isOnline);
   const { historyStatus, loadOlderMessages } = useOlderMessages();
 
-  useEffect(loadOlderMessages, [isOnline, loadOlderMessages]);
+  useEffect(() => void loadOlderMessages(), [isOnline, loadOlderMessages]);
 
   return (
     <ScrollView contentContainerStyle={styles.content}>

@@ -18,7 +18,9 @@ import {
   sendMessage,
   submitMessage,
 } from '../../../e2e/support/jest/chatSteps';
+import { fillDisk } from '../../../e2e/support/jest/patrolSteps';
 import { DAY_MS, HOUR_MS } from '../../domain/time';
+import { openUserStore } from '../../services/storage/userStore';
 
 async function createChatTeam() {
   const team = await createTeam();
@@ -86,7 +88,7 @@ describe('sending', () => {
   it('keeps the text when the disk is full', async () => {
     const { device } = await launchChat({ isOnline: false });
     fireEvent.changeText(await findComposer(), 'Gate is locked.');
-    device.storage.setDiskFull(true);
+    fillDisk(device);
 
     fireEvent.press(screen.getByRole('button', { name: 'Send' }));
 
@@ -105,13 +107,12 @@ describe('sending', () => {
   });
 
   it('keeps a draft across a restart', async () => {
-    const { device, restartApp } = await launchChat({ isOnline: false });
+    const { device, restartApp, team } = await launchChat({ isOnline: false });
     const text = 'Half a thought';
-    await screen.findByText('No messages yet');
-    const initialByteCount = device.storage.getWrittenByteCount();
     fireEvent.changeText(await findComposer(), text);
-    await waitFor(() =>
-      expect(device.storage.getWrittenByteCount()).toBeGreaterThan(initialByteCount),
+    const userStore = await openUserStore(device.storage, team.supervisor.userId);
+    await waitFor(async () =>
+      expect(JSON.stringify(await userStore.getMany(['persist:drafts']))).toContain(text),
     );
 
     await restartApp();

@@ -1,9 +1,11 @@
-import { useCallback, useState } from 'react';
+import { useMemo, useState } from 'react';
 
-import { useAction } from '../../hooks/useAction';
 import { useFacility } from '../../hooks/useFacility';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppSelector, useAppStore } from '../../hooks/useStore';
+import { coalesceRuns } from '../../services/coalesceRuns';
+import { reportError } from '../../services/reportError';
 import { selectLoadedFromMs } from '../../store/selectors/records';
+import type { RootState } from '../../store/store';
 import { loadOlderRecords } from '../../store/thunks/history';
 
 const PAGE_DAY_COUNT = 14;
@@ -11,27 +13,33 @@ const CHAT_KINDS = ['chat-message'] as const;
 
 export type HistoryStatus = 'complete' | 'partial' | 'failed';
 
+function selectIsHistoryComplete(state: RootState, facilityId: string): boolean {
+  return selectLoadedFromMs(state, facilityId, CHAT_KINDS) === 0;
+}
+
 /** Loads the chat's earlier days, from the disk or the server. */
 export function useOlderMessages() {
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const facilityId = useFacility().id;
-  const isComplete = useAppSelector(
-    (state) => selectLoadedFromMs(state, facilityId, CHAT_KINDS) === 0,
-  );
-  const { runAction, errorMessage } = useAction();
-  const [isUnreachable, setIsUnreachable] = useState(false);
+  const isComplete = useAppSelector((state) => selectIsHistoryComplete(state, facilityId));
+  const [hasFailed, setHasFailed] = useState(false);
 
-  const loadOlderMessages = useCallback(() => {
-    if (!isComplete) {
-      void runAction(async () => {
-        setIsUnreachable(false);
-        const result = await dispatch(loadOlderRecords(facilityId, CHAT_KINDS, PAGE_DAY_COUNT));
-        setIsUnreachable(!result.isComplete);
-      });
+  const loadOlderMessages = useMemo(() => {
+    async function loadPage(): Promise<void> {
+      if (selectIsHistoryComplete(store.getState(), facilityId)) {
+        return;
+      }
+      setHasFailed(false);
+      const result = await store
+        .dispatch(loadOlderRecords(facilityId, CHAT_KINDS, PAGE_DAY_COUNT))
+        .catch(reportError);
+      setHasFailed(!result?.isComplete);
     }
-  }, [dispatch, facilityId, isComplete, runAction]);
+    // A short page reaches the end of the list again before its own load has finished.
+    return coalesceRuns(loadPage);
+  }, [facilityId, store]);
 
-  const incompleteStatus = isUnreachable || errorMessage ? 'failed' : 'partial';
+  const incompleteStatus = hasFailed ? 'failed' : 'partial';
   const historyStatus: HistoryStatus = isComplete ? 'complete' : incompleteStatus;
   return { historyStatus, loadOlderMessages };
 }

@@ -76,7 +76,6 @@ export function AddCheckpointsScreen({ navigation }: ScreenProps<'AddCheckpoints
           <ErrorText message={errorMessage ?? undefined} />
           <Button
             label={t('add.submit', { count: Math.max(newNames.length, 1) })}
-            icon="plus"
             isBusy={isSaving}
             onPress={submitForm}
           />

@@ -4,7 +4,6 @@ import { FlatList } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
-import { IconButton } from '../../components/IconButton';
 import { ListGroup } from '../../components/ListGroup';
 import { getRowPosition } from '../../components/RowFrame';
 import { Screen } from '../../components/Screen';
@@ -41,26 +40,13 @@ export function CheckpointsScreen({ navigation }: ScreenProps<'Checkpoints'>) {
       onBack={navigation.goBack}
       body="plain"
       banner={<OfflineBanner />}
-      actions={
-        activeCount > 0 && (
-          <IconButton
-            icon="plus"
-            label={t('add.title')}
-            onPress={() => navigation.navigate('AddCheckpoints')}
-          />
-        )
-      }
       footer={
         activeCount > 0 && (
-          <>
-            <ErrorText message={errorMessage ?? undefined} />
-            <Button
-              label={t('list.shareLabels', { count: activeCount })}
-              icon="printer-outline"
-              isBusy={isBusy}
-              onPress={() => shareLabelSheet(activeCheckpoints)}
-            />
-          </>
+          <Button
+            label={t('add.title')}
+            icon="plus"
+            onPress={() => navigation.navigate('AddCheckpoints')}
+          />
         )
       }
     >
@@ -71,10 +57,20 @@ export function CheckpointsScreen({ navigation }: ScreenProps<'Checkpoints'>) {
         ListHeaderComponentStyle={styles.header}
         ListHeaderComponent={
           activeCount > 0 ? (
-            <SectionHeader
-              title={t('list.order')}
-              action={activeCount > 1 ? reorderAction : undefined}
-            />
+            <>
+              <Button
+                label={t('list.shareLabels', { count: activeCount })}
+                icon="printer-outline"
+                variant="tinted"
+                isBusy={isBusy}
+                onPress={() => shareLabelSheet(activeCheckpoints)}
+              />
+              <ErrorText message={errorMessage ?? undefined} />
+              <SectionHeader
+                title={t('list.order')}
+                action={activeCount > 1 ? reorderAction : undefined}
+              />
+            </>
           ) : null
         }
         renderItem={({ item, index }) => (

@@ -1,9 +1,11 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
 import type { Checkpoint } from '../../domain/types';
 import { useDevice } from '../../hooks/useEnvironment';
 import { reportError } from '../../services/reportError';
@@ -63,7 +65,17 @@ export function CheckpointPicker({
         )
       }
     >
-      <RouteList header={<SectionHeader title={t('manual.prompt')} />} onSelect={onSelect} />
+      <RouteList
+        header={
+          <View>
+            <SectionHeader title={t('manual.prompt')} />
+            <Text variant="secondary" tone="secondary">
+              {t('manual.hint')}
+            </Text>
+          </View>
+        }
+        onSelect={onSelect}
+      />
     </Screen>
   );
 }

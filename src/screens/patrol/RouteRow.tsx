@@ -35,12 +35,10 @@ export const RouteRow = memo(function RouteRow({
   const { t } = useTranslation('patrol');
   const { formatTime, formatDateTime } = useFormat();
   const userId = useAppSelector(selectUserId);
+  const colleagueName = latestScan?.userId === userId ? undefined : latestScan?.authorName;
 
-  function describeScan({ occurredAt, userId: authorId, authorName }: PatrolScan): string {
+  function describeScan({ occurredAt }: PatrolScan): string {
     const time = (isSameDay(occurredAt, todayStartMs) ? formatTime : formatDateTime)(occurredAt);
-    if (authorId !== userId) {
-      return `${t('route.lastScan', { time })} · ${authorName}`;
-    }
     return status === 'scanned' ? t('route.scanned', { time }) : t('route.lastScan', { time });
   }
 
@@ -49,6 +47,7 @@ export const RouteRow = memo(function RouteRow({
       title={checkpoint.name}
       subtitle={latestScan ? describeScan(latestScan) : t('route.noRecentScan')}
       subtitleTone={status === 'scanned' ? 'success' : 'secondary'}
+      caption={colleagueName ? { icon: 'account-outline', text: colleagueName } : undefined}
       leading={
         status === 'scanned' ? (
           <IconTile icon="check-bold" tone="success" />

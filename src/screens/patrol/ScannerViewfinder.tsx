@@ -50,35 +50,33 @@ export function ScannerViewfinder({
 
   return (
     <View style={styles.viewfinder}>
-      {isCameraGranted && (
-        <View style={StyleSheet.absoluteFill}>
-          <ScannerView
-            isActive={isFocused && isForeground}
-            isTorchOn={isTorchOn}
-            onReady={(capabilities) => setHasTorch(capabilities.hasTorch)}
-            onError={onCameraError}
-            onCodeScanned={onCodeScanned}
-          />
-        </View>
-      )}
-      <View style={styles.header}>
-        <Header
-          isTransparent
-          title={t('scan.title')}
-          onClose={onClose}
-          actions={
-            hasTorch && (
-              <IconButton
-                icon="flashlight"
-                variant={isTorchOn ? 'primary' : 'plain'}
-                label={isTorchOn ? t('scan.torchOff') : t('scan.torchOn')}
-                onPress={() => setIsTorchOn(!isTorchOn)}
-              />
-            )
-          }
-        />
-      </View>
+      <Header
+        isTransparent
+        title={t('scan.title')}
+        onClose={onClose}
+        actions={
+          hasTorch && (
+            <IconButton
+              icon="flashlight"
+              variant={isTorchOn ? 'primary' : 'plain'}
+              label={isTorchOn ? t('scan.torchOff') : t('scan.torchOn')}
+              onPress={() => setIsTorchOn(!isTorchOn)}
+            />
+          )
+        }
+      />
       <View style={styles.target}>
+        {isCameraGranted && (
+          <View style={StyleSheet.absoluteFill}>
+            <ScannerView
+              isActive={isFocused && isForeground}
+              isTorchOn={isTorchOn}
+              onReady={(capabilities) => setHasTorch(capabilities.hasTorch)}
+              onError={onCameraError}
+              onCodeScanned={onCodeScanned}
+            />
+          </View>
+        )}
         <View style={[styles.frame, { borderColor }]} />
       </View>
     </View>
@@ -86,15 +84,13 @@ export function ScannerViewfinder({
 }
 
 const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
-  viewfinder: { flex: 1, overflow: 'hidden', backgroundColor: colors.background },
-  header: { zIndex: 1, backgroundColor: colors.scrim },
+  viewfinder: { flex: 1, backgroundColor: colors.background },
   target: {
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
     overflow: 'hidden',
-    paddingTop: spacing.lg,
-    paddingBottom: spacing.lg + radii.lg,
+    paddingVertical: spacing.sm + radii.lg,
   },
   frame: {
     height: '100%',
