@@ -27,7 +27,6 @@ export function ExportFooter({ state, onStart, onCancel }: ExportFooterProps) {
       </>
     );
   }
-  // Cancel is not where Share was, so that a double tap does not stop the export.
   return (
     <View style={styles.row}>
       <View style={styles.progress}>

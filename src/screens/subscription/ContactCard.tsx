@@ -29,7 +29,7 @@ export function ContactCard({ membership }: { membership: Membership }) {
       <ListGroup>
         <ListRow
           icon="email-outline"
-          title={t(address ? 'contact.title' : 'contact.providerTitle')}
+          title={t('contact.title')}
           subtitle={t(address ? 'contact.message' : 'contact.providerMessage')}
           maxLineCount={0}
         />

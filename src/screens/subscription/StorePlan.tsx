@@ -66,9 +66,7 @@ export function StorePlan({ billing, orgId, summary }: StorePlanProps) {
         <Banner isInline tone={OUTCOME_TONES[outcome]} message={t(`outcome.${outcome}`)} />
       )}
       {isAwaitingServer && <Banner isInline tone="warning" message={t('store.unconfirmed')} />}
-      {errorMessage && !hasSavedReceipt ? (
-        <Banner isInline tone="danger" message={errorMessage} />
-      ) : null}
+      {errorMessage ? <Banner isInline tone="danger" message={errorMessage} /> : null}
       {canSubscribe && (
         <Button
           label={t('store.subscribe')}

@@ -29,8 +29,9 @@ export function usePurchase(billing: StoreBilling, orgId: string) {
         setOutcome(result.status);
         return;
       }
-      await dispatch(redeemReceipt(orgId, result.receipt));
-      confirmSaved(t('outcome.activated'));
+      if (await dispatch(redeemReceipt(orgId, result.receipt))) {
+        confirmSaved(t('outcome.activated'));
+      }
     });
   }
 

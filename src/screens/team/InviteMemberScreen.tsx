@@ -1,10 +1,8 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/Banner';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
-import { useAnnouncement } from '../../components/useAnnouncement';
 import type { ScreenProps } from '../../navigation/routes';
 import { ConnectionBanner } from '../account/ConnectionBanner';
 import { EMAIL_INPUT_PROPS } from '../auth/emailInputProps';
@@ -14,23 +12,14 @@ import { useInvitationForm } from './useInvitationForm';
 
 export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>) {
   const { t } = useTranslation('team');
-  const { form, submitForm, invitedEmails, isBusy, errorMessage } = useInvitationForm();
-  const lastEmail = invitedEmails.at(-1);
-  const sentMessage =
-    lastEmail && t('invite.sent', { count: invitedEmails.length, email: lastEmail });
-  useAnnouncement(sentMessage);
+  const { form, submitForm, hasInvited, isBusy, errorMessage } = useInvitationForm();
 
   return (
     <Screen
       title={t('invite.title')}
       onBack={navigation.goBack}
       ground="surface"
-      banner={
-        <>
-          <ConnectionBanner />
-          {sentMessage ? <Banner tone="success" message={sentMessage} /> : null}
-        </>
-      }
+      banner={<ConnectionBanner />}
       footer={
         <SubmitFooter
           label={t('invite.send')}
@@ -62,8 +51,8 @@ export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>) 
           autoCapitalize="words"
           autoComplete="off"
           // For the first person, the key closes the keyboard to reveal the role and facilities.
-          enterKeyHint={lastEmail ? 'send' : 'done'}
-          onSubmitEditing={lastEmail ? () => void submitForm() : undefined}
+          enterKeyHint={hasInvited ? 'send' : 'done'}
+          onSubmitEditing={hasInvited ? () => void submitForm() : undefined}
         />
         <AssignmentFields />
       </FormProvider>

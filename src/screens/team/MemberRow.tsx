@@ -52,7 +52,7 @@ export const MemberRow = memo(function MemberRow({ member, position }: MemberRow
         </>
       }
       position={position}
-      onPress={() => navigation.navigate('MemberEditor', { userId })}
+      onPress={() => navigation.navigate('MemberEditor', { member })}
     />
   );
 });

@@ -1,22 +1,24 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 
 import { invitationSchema, type Invitation } from '../../domain/members';
 import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
-import { useDevice } from '../../hooks/useEnvironment';
 import { useFacility } from '../../hooks/useFacility';
+import { useSavedFeedback } from '../../hooks/useSavedFeedback';
 import { useInviteMemberMutation } from '../../store/membersApi';
 
 /** After each invitation the form keeps its role and facilities, ready for the next person. */
 export function useInvitationForm() {
   const { id: facilityId, orgId } = useFacility();
-  const { system } = useDevice();
+  const { t } = useTranslation('team');
+  const confirmSaved = useSavedFeedback();
   const { initialDraft, saveDraft, clearDraft } = useDraft<Invitation>('invitation');
   const [inviteMember] = useInviteMemberMutation();
   const { runAction, isBusy, errorMessage } = useAction();
-  const [invitedEmails, setInvitedEmails] = useState<string[]>([]);
+  const [hasInvited, setHasInvited] = useState(false);
   const form = useForm<Invitation>({
     resolver: zodResolver(invitationSchema),
     defaultValues: initialDraft ?? {
@@ -50,13 +52,12 @@ export function useInvitationForm() {
       }),
     )();
     if (sentInvitation) {
-      const { email } = sentInvitation;
-      setInvitedEmails((emails) => [...emails, email]);
-      system.vibrateBriefly();
+      setHasInvited(true);
+      confirmSaved(t('invite.sent', { email: sentInvitation.email }));
       reset({ ...sentInvitation, email: '', displayName: '' }, { keepFieldsRef: true });
       setFocus('email');
     }
   }
 
-  return { form, submitForm, invitedEmails, isBusy, errorMessage };
+  return { form, submitForm, hasInvited, isBusy, errorMessage };
 }

@@ -1,6 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { StackActions, useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef, useState } from 'react';
+import { useRef } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -31,8 +31,10 @@ export function useMemberEditor(member: Member) {
   const [updateMember] = useUpdateMemberMutation();
   const { orgId, userId, displayName: name, role, facilityIds } = member;
   const isSelf = useAppSelector(selectUserId) === userId;
-  const [original] = useState<Assignment>({ displayName: name, role, facilityIds });
-  const form = useForm({ resolver: zodResolver(assignmentSchema), defaultValues: original });
+  const form = useForm({
+    resolver: zodResolver(assignmentSchema),
+    defaultValues: { displayName: name, role, facilityIds },
+  });
   const isSavedRef = useRef(false);
 
   usePreventRemove(form.formState.isDirty, async ({ data }) => {
@@ -63,7 +65,7 @@ export function useMemberEditor(member: Member) {
   }
 
   async function saveAssignment(assignment: Assignment): Promise<void> {
-    const changes = getMemberChanges(original, assignment);
+    const changes = getMemberChanges(member, assignment);
     const isSelfDemotion = isSelf && changes.role !== undefined;
     const isConfirmed =
       !isSelfDemotion ||
@@ -91,7 +93,7 @@ export function useMemberEditor(member: Member) {
   }
 
   async function reactivateMember(assignment: Assignment): Promise<void> {
-    const changes = { ...getMemberChanges(original, assignment), active: true };
+    const changes = { ...getMemberChanges(member, assignment), active: true };
     await sendChanges(changes, t('editor.reactivated', { name }));
   }
 

@@ -18,23 +18,28 @@ function isReceiptRefusal(error: unknown): boolean {
 }
 
 /**
- * Sends `receipt` to the server and refreshes the plan. The receipt stays on the phone until the
- * server has accepted or refused it; sending it twice is harmless.
+ * Sends `receipt` to the server and refreshes the plan. Resolves with false when the server gave
+ * no verdict; the receipt then stays on the phone, and sending it again is harmless.
+ *
+ * @throws ApiError when the server refuses `receipt`.
  */
-export function redeemReceipt(orgId: string, receipt: string): AppThunk {
+export function redeemReceipt(orgId: string, receipt: string): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { api }) => {
     const key = getReceiptKey(orgId);
     dispatch(setDraft({ key, values: { receipt } }));
     try {
       await api.sendJson('post', '/subscription/receipt', { body: { orgId, receipt } });
+      await dispatch(refreshAccount());
+      dispatch(removeDraft(key));
+      return true;
     } catch (error) {
       if (isReceiptRefusal(error)) {
         dispatch(removeDraft(key));
+        throw error;
       }
-      throw error;
+      reportError(error);
+      return false;
     }
-    await dispatch(refreshAccount());
-    dispatch(removeDraft(key));
   };
 }
 
