@@ -98,13 +98,6 @@ function HandoverForm({ shift, onSaveStart, onClose }: HandoverFormProps) {
       title={t('handover.title')}
       onClose={onClose}
       ground="surface"
-      banner={
-        <LongShiftBanner
-          shift={shift}
-          correctedEndMs={correctedEndMs}
-          onChange={setCorrectedEndMs}
-        />
-      }
       footer={
         <>
           <ErrorText message={errorMessage ?? undefined} />
@@ -117,6 +110,7 @@ function HandoverForm({ shift, onSaveStart, onClose }: HandoverFormProps) {
         </>
       }
     >
+      <LongShiftBanner shift={shift} correctedEndMs={correctedEndMs} onChange={setCorrectedEndMs} />
       <ShiftCard shift={{ ...shift, ...correctedEnd }} />
       <HandoverSummary shift={shift} />
       <FormTextField

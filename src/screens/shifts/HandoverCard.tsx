@@ -18,7 +18,7 @@ const PREVIEW_PATTERN = /^.{0,100}(\n.{0,40})?/u;
 
 function getPreview(text: string): string {
   const preview = PREVIEW_PATTERN.exec(text)?.[0] ?? text;
-  return preview === text ? text : `${preview.trimEnd()}…`;
+  return preview === text ? text : `${preview.trimEnd()} …`;
 }
 
 /** During a shift, shows the notes left for it and the facility's standing instructions. */

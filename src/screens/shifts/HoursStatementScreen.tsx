@@ -1,45 +1,41 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { Chip } from '../../components/Chip';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorText } from '../../components/ErrorText';
-import { DateRangeField } from '../../components/pickers/DateRangeField';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { isOpenShift } from '../../domain/records';
 import { isCountedShift } from '../../domain/shiftHours';
-import { HOUR_MS } from '../../domain/time';
-import { useNow } from '../../hooks/useNow';
+import { useDevice } from '../../hooks/useEnvironment';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useFormat } from '../../i18n/FormatProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { renderHoursStatement } from '../../services/reports/hoursStatement';
 import { loadHoursStatement } from '../../store/thunks/reports';
 import { downloadShifts, readOwnShifts } from '../../store/thunks/shiftHistory';
-import { createThemedStyles } from '../../styles/createThemedStyles';
 import { useSharePdf } from '../reports/useSharePdf';
 import { QueryBanner } from './QueryBanner';
-import { getPresetRanges, PRESET_NAMES } from './statementPresets';
+import { StatementPeriodField } from './StatementPeriodField';
+import { getStatementRange } from './statementPresets';
 import { StatementPreview } from './StatementPreview';
 import { useHistoryQuery } from './useHistoryQuery';
 
+const INITIAL_PRESET = 'thisMonth';
+
 export function HoursStatementScreen({ navigation }: ScreenProps<'HoursStatement'>) {
   const { t } = useTranslation('shifts');
-  const styles = useStyles();
+  const { clock } = useDevice();
+  const { weekStartsOn } = useFormat();
   const dispatch = useAppDispatch();
   const { sharePdf, isBusy, errorMessage } = useSharePdf();
-  const presets = getPresetRanges(useNow(HOUR_MS), useFormat().weekStartsOn);
-  const [days, setDays] = useState(presets.thisMonth);
+  const [range, setRange] = useState(() =>
+    getStatementRange(INITIAL_PRESET, clock.getTimeMs(), weekStartsOn),
+  );
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
 
-  const range = useMemo(
-    () => ({ fromMs: days.startMs, toMs: days.endMs + 1 }),
-    [days.startMs, days.endMs],
-  );
   const query = useHistoryQuery(
     useMemo(
       () => ({ download: downloadShifts(range.fromMs), read: readOwnShifts(range) }),
@@ -80,19 +76,7 @@ export function HoursStatementScreen({ navigation }: ScreenProps<'HoursStatement
         </>
       }
     >
-      <DateRangeField label={t('statement.period')} range={days} onChange={setDays} />
-      <View role="radiogroup" aria-label={t('statement.commonPeriods')} style={styles.presets}>
-        {PRESET_NAMES.map((name) => (
-          <Chip
-            key={name}
-            label={t(`statement.presets.${name}`)}
-            isSelected={
-              presets[name].startMs === days.startMs && presets[name].endMs === days.endMs
-            }
-            onPress={() => setDays(presets[name])}
-          />
-        ))}
-      </View>
+      <StatementPeriodField initialPreset={INITIAL_PRESET} range={range} onChange={setRange} />
       {shifts.length > 0 && (
         <StatementPreview
           shifts={shifts}
@@ -115,7 +99,3 @@ export function HoursStatementScreen({ navigation }: ScreenProps<'HoursStatement
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  presets: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm },
-}));

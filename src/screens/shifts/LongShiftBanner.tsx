@@ -34,6 +34,7 @@ export function LongShiftBanner({ shift, correctedEndMs, onChange }: LongShiftBa
     <>
       {correctedEndMs === null ? (
         <Banner
+          isInline
           tone="warning"
           icon="clock-alert-outline"
           message={t('clockOut.longShift')}
@@ -41,6 +42,7 @@ export function LongShiftBanner({ shift, correctedEndMs, onChange }: LongShiftBa
         />
       ) : (
         <Banner
+          isInline
           icon="clock-edit-outline"
           message={t('clockOut.correctedEnd', { time: formatDateTime(correctedEndMs) })}
           action={{ label: t('clockOut.changeEnd'), onPress: openPicker }}

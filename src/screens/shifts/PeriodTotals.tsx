@@ -7,19 +7,21 @@ import { getPeriodStartMs, groupShiftsByPeriod, type TotalsPeriod } from '../../
 import type { Shift } from '../../domain/types';
 import { useFormat } from '../../i18n/FormatProvider';
 import { createThemedStyles } from '../../styles/createThemedStyles';
+import { WeekChart } from './WeekChart';
 
 interface PeriodTotalsProps {
   shifts: readonly Shift[];
   nowMs: number;
 }
 
-/** The hours of the current week and month. */
+/** The hours of the current week and month, and of the weeks before. */
 export function PeriodTotals(props: PeriodTotalsProps) {
   const styles = useStyles();
   return (
     <Card variant="primary" style={styles.card}>
       <PeriodTotal {...props} period="week" />
       <PeriodTotal {...props} period="month" />
+      <WeekChart {...props} />
     </Card>
   );
 }

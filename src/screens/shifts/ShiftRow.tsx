@@ -32,7 +32,8 @@ export const ShiftRow = memo(function ShiftRow({ shift, nowMs, position }: Shift
   return (
     <ListRow
       title={formatDayHeading(shift.startAt, nowMs)}
-      subtitle={`${times}\n${facilityName}`}
+      subtitle={times}
+      caption={{ icon: 'office-building-outline', text: facilityName }}
       isStruckThrough={shift.isVoided}
       position={position}
       onPress={() => navigation.navigate('ShiftDetail', { shift })}

@@ -112,6 +112,22 @@ describe('shift history', () => {
     expect(await screen.findByText('Wed 1 Mar 2023')).toBeOnTheScreen();
   });
 
+  test('recovers from a failed read on Retry', async () => {
+    const team = await createTeam();
+    await putRecord(team.supervisor, 'shift');
+    const { device } = await launchApp({ team, isOnline: false });
+    fireEvent.press(await screen.findByRole('tab', { name: 'More' }));
+    const link = await screen.findByRole('button', { name: 'Shift history' });
+    device.storage.failNextRead();
+    fireEvent.press(link);
+    await screen.findByText(/That didn't work/);
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('In progress')).toBeOnTheScreen();
+    expect(screen.queryByText(/That didn't work/)).toBeNull();
+  });
+
   test('says offline that shifts may be missing', async () => {
     const team = await createTeam();
     await addFacility(team, 'Depot');
@@ -384,6 +400,15 @@ describe('hours statement', () => {
     expect(text).toMatch(
       /Depot.*Subtotal 2 h 30 min 2\.5 .*Subtotal 7 h 45 min 7\.75 Total 10 h 15 min 10\.25/,
     );
+  });
+
+  test('offers nothing to share for a period with no shift', async () => {
+    await openLastMonth();
+
+    fireEvent.press(screen.getByRole('radio', { name: 'Last week' }));
+
+    expect(await screen.findByText('No hours in this period')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Share PDF' })).toBeDisabled();
   });
 
   test('leaves out an unchecked facility', async () => {

@@ -1,26 +1,26 @@
-import { endOfMonth, endOfWeek, startOfMonth, startOfWeek, subMonths, subWeeks } from 'date-fns';
+import { endOfWeek, startOfWeek, subWeeks } from 'date-fns';
 
-import type { DateRange } from '../../components/pickers/DateRangeSheet';
+import { getDaysRange, getPresetRange } from '../../domain/exportPeriod';
+import type { TimeRange } from '../../domain/types';
 
-export const PRESET_NAMES = ['thisMonth', 'lastMonth', 'thisWeek', 'lastWeek'] as const;
+export const STATEMENT_PRESETS = ['thisMonth', 'lastMonth', 'thisWeek', 'lastWeek'] as const;
 
-/** Returns each preset's whole local days. */
-export function getPresetRanges(
+export type StatementPreset = (typeof STATEMENT_PRESETS)[number];
+
+/** Returns the preset's whole local days. A current period ends with the day of `nowMs`. */
+export function getStatementRange(
+  preset: StatementPreset,
   nowMs: number,
   weekStartsOn: 0 | 1,
-): Record<(typeof PRESET_NAMES)[number], DateRange> {
-  const getMonth = (day: Date | number) => ({
-    startMs: startOfMonth(day).getTime(),
-    endMs: endOfMonth(day).getTime(),
-  });
-  const getWeek = (day: Date | number) => ({
-    startMs: startOfWeek(day, { weekStartsOn }).getTime(),
-    endMs: endOfWeek(day, { weekStartsOn }).getTime(),
-  });
-  return {
-    thisMonth: getMonth(nowMs),
-    lastMonth: getMonth(subMonths(nowMs, 1)),
-    thisWeek: getWeek(nowMs),
-    lastWeek: getWeek(subWeeks(nowMs, 1)),
-  };
+): TimeRange {
+  switch (preset) {
+    case 'thisWeek':
+      return getDaysRange(startOfWeek(nowMs, { weekStartsOn }), nowMs);
+    case 'lastWeek': {
+      const day = subWeeks(nowMs, 1);
+      return getDaysRange(startOfWeek(day, { weekStartsOn }), endOfWeek(day, { weekStartsOn }));
+    }
+    default:
+      return getPresetRange(preset, nowMs);
+  }
 }

@@ -45,7 +45,7 @@ const STYLE = html`<style>
     font-size: 12pt;
   }
   .signatures {
-    margin-top: 20mm;
+    margin-top: 14mm;
   }
   .signatures p {
     width: 85%;
@@ -118,8 +118,8 @@ export function renderHoursStatement(
       unsyncedCount > 0 && t('unsynced', { count: unsyncedCount }),
     ]),
     tables,
+    renderSumRow(context, 'total', allShifts),
     html`<div class="unbroken">
-      ${renderSumRow(context, 'total', allShifts)}
       <p class="remark muted small">${t('hours.basis')}</p>
       <div class="row signatures muted small">
         <div><p>${t('hours.signature')}</p></div>

@@ -41,7 +41,7 @@ const STYLE = html`<style>
     break-inside: avoid;
   }
   .line > * {
-    padding: 1.4mm 2mm 1.4mm 0;
+    padding: 1.1mm 2mm 1.1mm 0;
     border-bottom: 0.5pt solid ${colors.border};
   }
   .figures {
@@ -76,6 +76,7 @@ const STYLE = html`<style>
     margin-top: 2mm;
   }
   footer {
+    break-before: avoid;
     margin-top: 6mm;
   }
 </style>`;
@@ -93,6 +94,7 @@ interface LetterheadPage {
 /** Renders a document for a client: its heading, `body`, and when it was made. */
 export function renderLetterheadPage(context: ReportContext, page: LetterheadPage): string {
   const { t, formatters, nowMs } = context;
+  const { timeZone } = new Intl.DateTimeFormat().resolvedOptions();
   const body = html`<header class="row">
       <div class="title">
         <p class="kicker">${page.title}</p>
@@ -105,7 +107,7 @@ export function renderLetterheadPage(context: ReportContext, page: LetterheadPag
     </header>
     ${page.body}
     <footer class="muted small">
-      ${t('footer', { time: formatters.formatDateTime(nowMs), offset: format(nowMs, 'O') })}
+      ${t('footer', { time: formatters.formatDateTime(nowMs), timeZone })}
     </footer>`;
   return renderPage(context, { title: page.title, style: html`${STYLE}${page.style}`, body });
 }
@@ -121,7 +123,11 @@ export function renderSection(heading: Content, [firstRow, ...otherRows]: readon
 
 export function renderFigures(figures: readonly { label: string; value: string }[]) {
   const cells = figures.map(
-    ({ label, value }) => html`<div><b>${value}</b><span class="small">${label}</span></div>`,
+    ({ label, value }) =>
+      html`<div>
+        <b>${value}</b>
+        <p class="small">${label}</p>
+      </div>`,
   );
   return html`<div class="row figures">${cells}</div>`;
 }

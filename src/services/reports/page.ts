@@ -15,7 +15,7 @@ const BASE_STYLE = html`<style>
     print-color-adjust: exact;
   }
   body {
-    margin: 0;
+    margin: 0 1pt;
     color: ${colors.text};
     font:
       9.5pt/1.4 -apple-system,

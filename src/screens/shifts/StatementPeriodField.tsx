@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { DateRangeField } from '../../components/pickers/DateRangeField';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { getDaysRange } from '../../domain/exportPeriod';
+import type { TimeRange } from '../../domain/types';
+import { useDevice } from '../../hooks/useEnvironment';
+import { useFormat } from '../../i18n/FormatProvider';
+import { getStatementRange, STATEMENT_PRESETS, type StatementPreset } from './statementPresets';
+
+interface StatementPeriodFieldProps {
+  /** The preset that `range` starts as. */
+  initialPreset: StatementPreset;
+  range: TimeRange;
+  onChange(range: TimeRange): void;
+}
+
+export function StatementPeriodField({
+  initialPreset,
+  range,
+  onChange,
+}: StatementPeriodFieldProps) {
+  const { t } = useTranslation('shifts');
+  const { clock } = useDevice();
+  const { weekStartsOn } = useFormat();
+  const [preset, setPreset] = useState<StatementPreset | 'custom'>(initialPreset);
+  return (
+    <>
+      <SegmentedControl<typeof preset>
+        label={t('statement.commonPeriods')}
+        options={STATEMENT_PRESETS.map((value) => ({
+          value,
+          label: t(`statement.presets.${value}`),
+        }))}
+        value={preset}
+        onChange={(nextPreset) => {
+          setPreset(nextPreset);
+          if (nextPreset !== 'custom') {
+            onChange(getStatementRange(nextPreset, clock.getTimeMs(), weekStartsOn));
+          }
+        }}
+      />
+      <DateRangeField
+        label={t('statement.period')}
+        range={{ startMs: range.fromMs, endMs: range.toMs - 1 }}
+        onChange={({ startMs, endMs }) => {
+          setPreset('custom');
+          onChange(getDaysRange(startMs, endMs));
+        }}
+      />
+    </>
+  );
+}
