@@ -47,7 +47,7 @@ export const RouteRow = memo(function RouteRow({
       title={checkpoint.name}
       subtitle={latestScan ? describeScan(latestScan) : t('route.noRecentScan')}
       subtitleTone={status === 'scanned' ? 'success' : 'secondary'}
-      caption={colleagueName ? { icon: 'account-outline', text: colleagueName } : undefined}
+      caption={colleagueName ? { icon: 'shield-account-outline', text: colleagueName } : undefined}
       leading={
         status === 'scanned' ? (
           <IconTile icon="check-bold" tone="success" />
