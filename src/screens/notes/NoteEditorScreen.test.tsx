@@ -110,7 +110,8 @@ it.each([
 
 it('keeps the form filled and names the cause when the disk is full', async () => {
   const { device } = await openEditor('Lift stuck');
-  // The failed write of the draft is logged.
+  // The app and redux-persist each log the failed write of the draft.
+  jest.spyOn(console, 'error').mockImplementation();
   jest.spyOn(console, 'warn').mockImplementation();
   device.storage.setDiskFull(true);
 

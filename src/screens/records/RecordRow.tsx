@@ -42,7 +42,8 @@ export const RecordRow = memo(function RecordRow({ record, position }: RecordRow
   return (
     <ListRow
       title={shortenTitle(title)}
-      subtitle={isOwn ? subtitle : `${subtitle} · ${record.authorName}`}
+      subtitle={subtitle}
+      caption={isOwn ? undefined : { icon: 'shield-account-outline', text: record.authorName }}
       icon={icon}
       tone={tone}
       isStruckThrough={record.isVoided}

@@ -89,7 +89,7 @@ describe('the list', () => {
 
     await openRecords({ team });
 
-    expect(await screen.findByText('Note · North gate')).toBeOnTheScreen();
+    expect(await screen.findByText('North gate')).toBeOnTheScreen();
   });
 
   it('shows the time on site of an exit', async () => {
