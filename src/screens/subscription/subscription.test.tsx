@@ -117,6 +117,19 @@ describe('a purchase', () => {
     expect(await findPaidPeriod()).toBeOnTheScreen();
   });
 
+  it('resends an unconfirmed receipt by itself after a reconnect', async () => {
+    const { device } = await openSubscription();
+    const restoreNetwork = device.network.addInterceptor(dropRequest, RECEIPT_REQUEST);
+    await pressButton('Subscribe');
+    await screen.findByText(/^Your payment is safe/);
+    device.network.setOnline(false);
+    restoreNetwork();
+
+    device.network.setOnline(true);
+
+    expect(await findPaidPeriod()).toBeOnTheScreen();
+  });
+
   it('sends the records that were rejected while the plan had lapsed', async () => {
     const team = await createTeam();
     await launchApp({
