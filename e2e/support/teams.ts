@@ -112,6 +112,10 @@ export async function addCheckpoints(
     );
     checkpoints.push({ ...checkpoint, qrContent: `cp:${facilityId}:${checkpoint.code}` });
   }
+  // Backdated, so that they also count for shifts that a test places in the past.
+  await queryDatabase("update checkpoints set created_at = '2020-01-01' where id = any($1)", [
+    checkpoints.map(({ id }) => id),
+  ]);
   return checkpoints;
 }
 

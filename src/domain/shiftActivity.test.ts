@@ -7,7 +7,12 @@ const shift = {
   startAt: '2026-10-02T08:00:00.000Z',
   endAt: '2026-10-02T16:00:00.000Z',
 } as Shift;
-const gate = { id: 'gate', active: true } as Checkpoint;
+const gate = {
+  id: 'gate',
+  active: true,
+  createdAt: '2026-09-01T08:00:00.000Z',
+  retiredAt: null,
+} as Checkpoint;
 
 function buildEntry(fields = {}) {
   const defaults = { kind: 'access', direction: 'in', userId: 'guard', shiftId: 'shift' };
@@ -30,11 +35,24 @@ test.each([
 });
 
 test('a voided record counts in no total', () => {
-  expect(summarizeShift([buildEntry(), buildEntry({ isVoided: true })], []).entryCount).toBe(1);
+  expect(summarizeShift(shift, [buildEntry(), buildEntry({ isVoided: true })], []).entryCount).toBe(
+    1,
+  );
 });
 
-test('a shift with no scan missed every active checkpoint', () => {
-  const retired = { id: 'retired', active: false } as Checkpoint;
+test('a shift with no scan missed every checkpoint', () => {
+  expect(summarizeShift(shift, [], [gate]).missedCheckpoints).toEqual([gate]);
+});
 
-  expect(summarizeShift([], [gate, retired]).missedCheckpoints).toEqual([gate]);
+test.each([
+  ['added after it', { createdAt: '2026-10-03T08:00:00.000Z' }],
+  ['retired before it', { active: false, retiredAt: '2026-10-01T08:00:00.000Z' }],
+])('a shift did not miss a checkpoint %s', (_name, fields) => {
+  expect(summarizeShift(shift, [], [{ ...gate, ...fields }]).missedCheckpoints).toEqual([]);
+});
+
+test('retiring a checkpoint does not change an earlier shift', () => {
+  const retired = { ...gate, active: false, retiredAt: '2026-10-03T08:00:00.000Z' };
+
+  expect(summarizeShift(shift, [], [retired]).missedCheckpoints).toEqual([retired]);
 });

@@ -43,15 +43,21 @@ export function isRecordOfShift(record: ActivityRecord, shift: Shift): boolean {
   );
 }
 
+/** Tells whether `checkpoint` was on the route when `shift` ended, or is on it now if still open. */
+function isOnRoute({ active, createdAt, retiredAt }: Checkpoint, { endAt }: Shift): boolean {
+  return endAt === null ? active : createdAt <= endAt && (retiredAt === null || retiredAt > endAt);
+}
+
 /** Counts one shift's records, leaving out voided ones. `checkpoints` may include retired ones. */
 export function summarizeShift(
+  shift: Shift,
   recordsNewestFirst: readonly ActivityRecord[],
   checkpoints: readonly Checkpoint[],
 ): ShiftSummary {
   const records = recordsNewestFirst.filter((record) => !record.isVoided);
   const accesses = records.filter((record) => record.kind === 'access');
   const scans = records.filter((record) => record.kind === 'patrol-scan');
-  const activeCheckpoints = checkpoints.filter((checkpoint) => checkpoint.active);
+  const activeCheckpoints = checkpoints.filter((checkpoint) => isOnRoute(checkpoint, shift));
   const rounds = buildRounds(scans, activeCheckpoints);
   return {
     entryCount: accesses.filter((access) => access.direction === 'in').length,

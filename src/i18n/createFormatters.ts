@@ -38,6 +38,8 @@ export interface Formatters {
   formatTimer: (durationMs: number) => string;
   /** "12,345.67", with at most two decimals. */
   formatNumber: (value: number) => string;
+  /** "7.50", with exactly two decimals. */
+  formatDecimal: (value: number) => string;
 }
 
 function padTwoDigits(value: number): string {
@@ -62,6 +64,10 @@ export function createFormatters(options: FormatterOptions): Formatters {
   const { patterns, weekStartsOn, numberLocale } = getDateConventions(language, languageTags);
   const timePattern = uses24HourClock ? 'HH:mm' : 'h:mm a';
   const numberFormat = new Intl.NumberFormat(numberLocale, { maximumFractionDigits: 2 });
+  const decimalFormat = new Intl.NumberFormat(numberLocale, {
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 2,
+  });
 
   function formatPattern(instant: Instant, pattern: string): string {
     return format(instant, pattern, { locale: patterns.locale });
@@ -77,6 +83,7 @@ export function createFormatters(options: FormatterOptions): Formatters {
     formatDateTime: (instant) => formatPattern(instant, `${patterns.date}, ${timePattern}`),
     formatMonth: (instant) => capitalizeText(formatPattern(instant, patterns.month)),
     formatNumber: (value) => numberFormat.format(value),
+    formatDecimal: (value) => decimalFormat.format(value),
     formatDateRange: (start, end) => {
       const startDate = formatPattern(start, patterns.date);
       const endDate = formatPattern(end, patterns.date);

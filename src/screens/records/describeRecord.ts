@@ -2,6 +2,7 @@ import type { TFunction } from 'i18next';
 
 import type { IconName } from '../../components/Icon';
 import { getPhotoKey } from '../../domain/outbox';
+import { getShiftDurationMs } from '../../domain/shiftHours';
 import type { AccessRecord, DutyRecord, Shift } from '../../domain/types';
 import { isCorrected } from '../../domain/versions';
 import { getVisitorLabel } from '../../domain/visitorKeys';
@@ -57,7 +58,7 @@ function summarizeShift(shift: Shift, { t, formatters }: DescriptionContext): Su
   }
   return {
     title: `${formatters.formatTime(shift.startAt)} – ${formatters.formatTime(shift.endAt)}`,
-    details: [formatters.formatDuration(Date.parse(shift.endAt) - Date.parse(shift.startAt))],
+    details: [formatters.formatDuration(getShiftDurationMs(shift))],
     icon: 'clock-out',
     tone: 'neutral',
   };

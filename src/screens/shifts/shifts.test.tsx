@@ -398,7 +398,7 @@ describe('hours statement', () => {
 
     expect(fileName).toBe('hours-2026-09-01-to-2026-09-30.pdf');
     expect(text).toMatch(
-      /Depot.*Subtotal 2 h 30 min 2\.5 .*Subtotal 7 h 45 min 7\.75 Total 10 h 15 min 10\.25/,
+      /Depot.*Subtotal 2 h 30 min 2\.50 .*Subtotal 7 h 45 min 7\.75 Total 10 h 15 min 10\.25/,
     );
   });
 

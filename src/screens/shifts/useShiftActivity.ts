@@ -16,8 +16,8 @@ export function useShiftActivity(shift: Shift) {
   );
   const { data, ...queryState } = useHistoryQuery(query);
   const activity = useMemo(
-    () => data && { ...data, summary: summarizeShift(data.records, checkpoints) },
-    [checkpoints, data],
+    () => data && { ...data, summary: summarizeShift(shift, data.records, checkpoints) },
+    [checkpoints, data, shift],
   );
   return { activity, ...queryState };
 }

@@ -10,6 +10,6 @@ export function formatEndTime({ formatTime }: Formatters, startAt: string, endAt
 }
 
 /** Returns "7.75" for 7 h 45 min. */
-export function formatDecimalHours({ formatNumber }: Formatters, durationMs: number): string {
-  return formatNumber(durationMs / HOUR_MS);
+export function formatDecimalHours({ formatDecimal }: Formatters, durationMs: number): string {
+  return formatDecimal(durationMs / HOUR_MS);
 }

@@ -160,7 +160,7 @@ function renderRounds(context: ReportContext, rounds: readonly Round[]) {
 export function renderShiftReport(context: ReportContext, report: ShiftReport): ReportDocument {
   const { t, formatters } = context;
   const { shift, records, checkpoints } = report;
-  const summary = summarizeShift([...records].reverse(), checkpoints);
+  const summary = summarizeShift(shift, [...records].reverse(), checkpoints);
   const hasPatrol = summary.scanCount > 0 || summary.missedCheckpoints.length > 0;
   const counts = [
     ['entries', summary.entryCount],

@@ -1,0 +1,2 @@
+ALTER TABLE "checkpoints" ADD COLUMN "created_at" timestamp (3) with time zone DEFAULT now() NOT NULL;--> statement-breakpoint
+ALTER TABLE "checkpoints" ADD COLUMN "retired_at" timestamp (3) with time zone;
