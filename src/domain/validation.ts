@@ -41,7 +41,12 @@ export const emailSchema = z
   .trim()
   .toLowerCase()
   .min(1, 'emailRequired')
-  .pipe(z.email('emailInvalid').max(MAX_EMAIL_LENGTH, 'emailInvalid'));
+  .pipe(
+    z
+      .email('emailInvalid')
+      .regex(z.regexes.html5Email, 'emailInvalid')
+      .max(MAX_EMAIL_LENGTH, 'emailInvalid'),
+  );
 
 function findPlateError(plate: string): string | null {
   const length = countCodePoints(plate);
