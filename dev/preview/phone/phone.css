@@ -115,3 +115,8 @@ body > div[style*='safe-area-inset'] {
   font: 16px Inter-Regular;
   cursor: pointer;
 }
+
+/* A multiline field grows with its text, as on a phone. */
+textarea {
+  field-sizing: content;
+}
