@@ -85,9 +85,8 @@ test('an entry saved offline survives a restart and syncs once, with its photo',
   await test.step('a second phone shows the entry and its photo', async () => {
     const secondPhone = await openPhone({ member, facilityId: facility?.id });
     await getButton(secondPhone.page, /^AB12CDE/).click();
-    await expect(getButton(secondPhone.page, /photo/i).locator('img')).toHaveJSProperty(
-      'naturalHeight',
-      1600,
-    );
+    await expect(
+      getButton(secondPhone.page, 'View photo full screen').locator('img'),
+    ).toHaveJSProperty('naturalHeight', 1600);
   });
 });

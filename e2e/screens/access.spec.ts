@@ -78,6 +78,16 @@ test('new access', async ({ openPhone }) => {
   await captureScreen(phone, 'access-draft-invalid');
 });
 
+test('new access filled from a suggestion', async ({ openPhone }) => {
+  const phone = await openPhone({ member: await createBusyGuard() });
+  await pressButton(phone, 'New exit');
+  await phone.page.getByLabel('Plate').fill('night');
+  await pressButton(phone, /^Night cleaner.*On site/);
+  await phone.page.getByLabel('Destination').press('Enter');
+  await expect(phone.page.getByLabel('ID document')).toBeFocused();
+  await captureScreen(phone, 'access-details');
+});
+
 test('primers and the blocked camera', async ({ openPhone }) => {
   const permissions = { camera: 'requestable', location: 'requestable' } as const;
   const phone = await openPhone({ member: 'guard', permissions, promptAnswer: 'block' });
@@ -96,6 +106,9 @@ test('on site', async ({ openPhone }) => {
   await pressButton(phone, /^On site now/);
   await expect(phone.page.getByText('Over 24 hours')).toBeVisible();
   await captureScreen(phone, 'on-site');
+  await pressButton(phone, 'Exit KLM0937');
+  await captureScreen(phone, 'on-site-exit');
+  await pressButton(phone, 'Cancel');
   await pressButton(phone, 'Who was here at…');
   await pressButton(phone, 'Done');
   await expect(phone.page.getByText('Back to now')).toBeVisible();

@@ -1,76 +1,87 @@
 import { getEventTimeMs, RECENT_PERIOD_MS } from './records';
-import { foldText } from './text';
 import { DAY_MS, HOUR_MS, toIsoTime } from './time';
 import type { AccessRecord } from './types';
 import { canBeSameVisitor, getVisitorKeys } from './visitorKeys';
 
-/** Two entries of one name that lie closer together than this are two people. */
+/** Entries of one name and destination that lie closer together than this are two people. */
 const MIN_RETURN_INTERVAL_MS = 12 * HOUR_MS;
 
-/** Entries that no later record has closed, indexed so that each record costs one lookup. */
-function createOpenEntries() {
-  const byId = new Map<string, AccessRecord>();
-  const byIdentifier = new Map<string, AccessRecord>();
-  const peopleByName = new Map<string, Set<AccessRecord>>();
-
+/** Groups entries by `getKey`, each group oldest first. An entry with an empty key is left out. */
+function createEntryIndex(getKey: (record: AccessRecord) => string) {
+  const entriesByKey = new Map<string, AccessRecord[]>();
+  const listMatches = (record: AccessRecord) => entriesByKey.get(getKey(record)) ?? [];
   return {
-    findById: (id: string) => byId.get(id),
-    findByIdentifier: (record: AccessRecord) => byIdentifier.get(getVisitorKeys(record).identifier),
-    listNewestFirst: () => [...byId.values()].reverse(),
-
-    /** Lists the people who could be the visitor of `record` by their name, newest first. */
-    listByName(record: AccessRecord): AccessRecord[] {
-      const people = peopleByName.get(getVisitorKeys(record).name) ?? [];
-      return [...people].filter((entry) => canBeSameVisitor(entry, record)).reverse();
-    },
+    listMatches,
 
     addEntry(entry: AccessRecord): void {
-      const { identifier, name } = getVisitorKeys(entry);
-      byId.set(entry.id, entry);
-      if (identifier) {
-        byIdentifier.set(identifier, entry);
-      }
-      if (entry.subject === 'person') {
-        peopleByName.set(name, (peopleByName.get(name) ?? new Set<AccessRecord>()).add(entry));
+      const entries = listMatches(entry);
+      entries.push(entry);
+      if (getKey(entry) !== '') {
+        entriesByKey.set(getKey(entry), entries);
       }
     },
 
     removeEntry(entry: AccessRecord): void {
-      const { identifier, name } = getVisitorKeys(entry);
+      const entries = listMatches(entry);
+      entries.splice(entries.lastIndexOf(entry), 1);
+    },
+  };
+}
+
+/** Entries that no later record has closed, indexed so that each record costs one lookup. */
+function createOpenEntries() {
+  const byId = new Map<string, AccessRecord>();
+  const indexes = {
+    byIdentifier: createEntryIndex((record) => getVisitorKeys(record).identifier),
+    byName: createEntryIndex((record) =>
+      record.subject === 'person' ? getVisitorKeys(record).name : '',
+    ),
+    byNameAndDestination: createEntryIndex((record) => {
+      const { identifier, name, destination } = getVisitorKeys(record);
+      return identifier ? '' : `${name}\n${destination}`;
+    }),
+  };
+  const indexList = Object.values(indexes);
+
+  return {
+    ...indexes,
+    findById: (id: string) => byId.get(id),
+    listNewestFirst: () => [...byId.values()].reverse(),
+
+    addEntry(entry: AccessRecord): void {
+      byId.set(entry.id, entry);
+      indexList.forEach((index) => index.addEntry(entry));
+    },
+
+    removeEntry(entry: AccessRecord): void {
       byId.delete(entry.id);
-      byIdentifier.delete(identifier);
-      peopleByName.get(name)?.delete(entry);
+      indexList.forEach((index) => index.removeEntry(entry));
     },
   };
 }
 
 type OpenEntries = ReturnType<typeof createOpenEntries>;
 
-/** Tells whether `later` is the person of `earlier` returning after an exit that nobody logged. */
-function isReturnVisit(earlier: AccessRecord, later: AccessRecord): boolean {
-  if (getEventTimeMs(later) - getEventTimeMs(earlier) < MIN_RETURN_INTERVAL_MS) {
-    return false;
+/** Finds the entry that `entry` replaces: the same visitor's, whose exit nobody logged. */
+function findReplacedEntry(openEntries: OpenEntries, entry: AccessRecord) {
+  const [namesake] = openEntries.byNameAndDestination.listMatches(entry);
+  if (namesake && getEventTimeMs(entry) - getEventTimeMs(namesake) >= MIN_RETURN_INTERVAL_MS) {
+    return namesake;
   }
-  return (
-    earlier.destination === null ||
-    later.destination === null ||
-    foldText(earlier.destination) === foldText(later.destination)
-  );
+  return openEntries.byIdentifier.listMatches(entry)[0];
 }
 
-/** Finds the one entry that `record` closes: an exit ends a visit, and a new entry replaces it. */
-function findClosedEntry(openEntries: OpenEntries, record: AccessRecord): AccessRecord | undefined {
-  if (record.direction === 'in') {
-    return (
-      openEntries.findByIdentifier(record) ??
-      openEntries.listByName(record).find((entry) => isReturnVisit(entry, record))
-    );
+/** Finds the one entry that `exit` ends: by `entryId`, by plate or document, or the latest by name. */
+function findEndedEntry(openEntries: OpenEntries, exit: AccessRecord) {
+  const [identified] = openEntries.byIdentifier.listMatches(exit);
+  if (exit.entryId !== null) {
+    // Never by name: two guards can log the same exit, and the second must not end a namesake's.
+    return openEntries.findById(exit.entryId) ?? identified;
   }
-  if (record.entryId !== null) {
-    // Never by name: two guards can log the same exit, and the second must not close a namesake.
-    return openEntries.findById(record.entryId) ?? openEntries.findByIdentifier(record);
-  }
-  return openEntries.findByIdentifier(record) ?? openEntries.listByName(record)[0];
+  return (
+    identified ??
+    openEntries.byName.listMatches(exit).findLast((entry) => canBeSameVisitor(entry, exit))
+  );
 }
 
 function listOpenEntries(recordsNewestFirst: readonly AccessRecord[], fromMs: number) {
@@ -83,6 +94,7 @@ function listOpenEntries(recordsNewestFirst: readonly AccessRecord[], fromMs: nu
   const exitedEntryIds = new Set<string | null>();
 
   for (const record of recordsOldestFirst) {
+    const findClosedEntry = record.direction === 'in' ? findReplacedEntry : findEndedEntry;
     const closedEntry = findClosedEntry(openEntries, record);
     if (closedEntry) {
       openEntries.removeEntry(closedEntry);

@@ -1,12 +1,16 @@
 import { foldIdentifier, foldText } from './text';
 import type { AccessRecord } from './types';
 
-export type VisitorFields = Pick<AccessRecord, 'subject' | 'plate' | 'name' | 'docId'>;
+export type VisitorFields = Pick<
+  AccessRecord,
+  'subject' | 'plate' | 'name' | 'docId' | 'destination'
+>;
 
 /** A visitor's fields, folded for comparison. A missing field is the empty string. */
 interface VisitorKeys {
   plate: string;
   name: string;
+  destination: string;
   /** What only one visitor can have: a vehicle's plate or a person's document id. */
   identifier: string;
 }
@@ -16,14 +20,15 @@ const keysByVisitor = new WeakMap<VisitorFields, VisitorKeys>();
 
 function buildVisitorKeys(visitor: VisitorFields): VisitorKeys {
   const name = foldText(visitor.name ?? '');
+  const destination = foldText(visitor.destination ?? '');
   if (visitor.subject === 'vehicle') {
     // A plate of only separators would fold to nothing.
     const plate = foldIdentifier(visitor.plate ?? '') || (visitor.plate ?? '');
-    return { plate, name, identifier: `plate/${plate}` };
+    return { plate, name, destination, identifier: `plate/${plate}` };
   }
   // Text without a digit, such as "n/a" or "passport", is typed for many different people.
   const docId = foldIdentifier(visitor.docId ?? '');
-  return { plate: '', name, identifier: DIGIT.test(docId) ? `document/${docId}` : '' };
+  return { plate: '', name, destination, identifier: DIGIT.test(docId) ? `document/${docId}` : '' };
 }
 
 /** The result is cached by the identity of `visitor`, which must not be mutated. */

@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
@@ -15,6 +15,14 @@ export function AccessTypeControls() {
   const styles = useStyles();
   const direction = useController<AccessFormValues, 'direction'>({ name: 'direction' }).field;
   const subject = useController<AccessFormValues, 'subject'>({ name: 'subject' }).field;
+  const { clearErrors } = useFormContext<AccessFormValues>();
+
+  function changeSubject(value: AccessFormValues['subject']): void {
+    subject.onChange(value);
+    // The subject decides which of the two is required.
+    clearErrors(['plate', 'name']);
+  }
+
   return (
     <View style={styles.row}>
       <SegmentedControl
@@ -28,7 +36,7 @@ export function AccessTypeControls() {
         label={t('subject.label')}
         options={SUBJECTS.map((value) => ({ value, label: t(`subject.${value}`) }))}
         value={subject.value}
-        onChange={subject.onChange}
+        onChange={changeSubject}
         style={styles.control}
       />
     </View>

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   createTeam,
@@ -8,12 +8,15 @@ import {
   type TestTeam,
 } from '../../../e2e/support/jest';
 import {
+  attachPhoto,
   recordVehicleEntry,
   saveAccessForm,
   waitForHome,
   waitForSyncedBadge,
 } from '../../../e2e/support/jest/accessSteps';
 import { fillField, pressButton } from '../../../e2e/support/jest/accountSteps';
+import { fillDisk } from '../../../e2e/support/jest/patrolSteps';
+import { openUserStore } from '../../services/storage/userStore';
 
 async function openEntryForm(options = {}) {
   const team = await createTeam();
@@ -93,6 +96,17 @@ describe('fields', () => {
     expect(await screen.findByText(message)).toBeOnTheScreen();
   });
 
+  it('drops the error of the name when the subject changes to a vehicle', async () => {
+    await openEntryForm({ isOnline: false });
+    await selectOption('Person');
+    await pressButton('Save entry');
+    await screen.findByText('Enter a name');
+
+    await selectOption('Vehicle');
+
+    expect(screen.queryByText('Enter a name')).toBeNull();
+  });
+
   it('opens with the subject of the last saved access', async () => {
     await openEntryForm({ isOnline: false });
     await selectOption('Person');
@@ -121,7 +135,7 @@ describe('saving', () => {
   it('keeps the form filled and names the cause when the disk is full', async () => {
     const { app } = await openEntryForm({ isOnline: false });
     await fillField('Plate', 'KLM4821');
-    app.device.storage.setDiskFull(true);
+    fillDisk(app.device);
 
     await pressButton('Save entry');
 
@@ -143,6 +157,13 @@ describe('saving', () => {
 });
 
 describe('drafts', () => {
+  async function waitForDraftWrite({ device, member }: Awaited<ReturnType<typeof launchApp>>) {
+    const store = await openUserStore(device.storage, member.userId);
+    await waitFor(async () =>
+      expect(JSON.stringify(await store.getMany(['persist:drafts']))).toContain('.jpg'),
+    );
+  }
+
   async function reopenWithDraft() {
     await openEntryForm({ isOnline: false });
     await fillField('Plate', 'KLM48');
@@ -155,6 +176,20 @@ describe('drafts', () => {
     await reopenWithDraft();
 
     expect(await screen.findByLabelText('Plate')).toHaveDisplayValue('KLM48');
+  });
+
+  it('restores the text and the photo after the app is killed', async () => {
+    const { app } = await openEntryForm({ isOnline: false });
+    await fillField('Plate', 'KLM48');
+    await attachPhoto();
+    await screen.findByLabelText('Attached photo');
+    await waitForDraftWrite(app);
+
+    await app.restartApp();
+
+    await pressButton('New entry');
+    expect(await screen.findByLabelText('Attached photo')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Plate')).toHaveDisplayValue('KLM48');
   });
 
   it('clears a restored draft on request', async () => {

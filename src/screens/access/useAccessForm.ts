@@ -10,6 +10,9 @@ import { useAppSelector } from '../../hooks/useStore';
 import { reportError } from '../../services/reportError';
 import { EMPTY_TEXT_VALUES, getAccessFormValues } from './accessFormValues';
 
+/** Without it, a reset forgets the inputs, and the keyboard's Next key no longer moves the focus. */
+const RESET_OPTIONS = { keepFieldsRef: true };
+
 /** The suggestion that filled the form, and the plate or name that it wrote. */
 interface PickedSuggestion {
   entryId: string;
@@ -66,12 +69,15 @@ export function useAccessForm(initialDirection: AccessRecord['direction']) {
     const entryValues = getAccessFormValues(entry);
     // After an earlier pick, the destination is that visitor's and not something the user typed.
     const typedDestination = picked ? '' : values.destination;
-    form.reset({
-      ...entryValues,
-      direction: values.direction,
-      destination: typedDestination || entryValues.destination,
-      note: values.note,
-    });
+    form.reset(
+      {
+        ...entryValues,
+        direction: values.direction,
+        destination: typedDestination || entryValues.destination,
+        note: values.note,
+      },
+      RESET_OPTIONS,
+    );
     setPicked({ entryId: entry.id, text: getRequiredText(entryValues) });
   }
 
@@ -79,7 +85,7 @@ export function useAccessForm(initialDirection: AccessRecord['direction']) {
     if (draftPhotoPath !== null) {
       files.removePath(draftPhotoPath).catch(reportError);
     }
-    form.reset({ ...values, ...EMPTY_TEXT_VALUES });
+    form.reset({ ...values, ...EMPTY_TEXT_VALUES }, RESET_OPTIONS);
     setDraftPhotoPath(null);
     setPicked(null);
     setIsDraftRestored(false);

@@ -32,13 +32,14 @@ export function Primer({ name, onAnswer }: PrimerProps) {
   const { t } = useTranslation(['capture', 'common']);
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
+  const isCramped = height / fontScale < MIN_ILLUSTRATED_HEIGHT;
   const title = t(`primer.${name}.title`);
   const declinePrimer = () => onAnswer(false);
   return (
     <FullScreenModal label={title} onClose={declinePrimer}>
       <Header onClose={declinePrimer} isTransparent />
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        {height / fontScale >= MIN_ILLUSTRATED_HEIGHT && <Illustration name={name} />}
+        {!isCramped && <Illustration name={name} />}
         <Text role="heading" variant="title" align="center" style={styles.title}>
           {title}
         </Text>
@@ -49,7 +50,7 @@ export function Primer({ name, onAnswer }: PrimerProps) {
           </View>
         ))}
       </ScrollView>
-      <View style={styles.footer}>
+      <View style={[styles.footer, isCramped && styles.divided]}>
         <Text variant="secondary" tone="secondary" align="center" maxFontSizeMultiplier={1.4}>
           {t('primer.optional')}
         </Text>
@@ -60,7 +61,7 @@ export function Primer({ name, onAnswer }: PrimerProps) {
   );
 }
 
-const useStyles = createThemedStyles(({ spacing }) => ({
+const useStyles = createThemedStyles(({ colors, spacing }) => ({
   content: {
     flexGrow: 1,
     justifyContent: 'center',
@@ -70,6 +71,7 @@ const useStyles = createThemedStyles(({ spacing }) => ({
   },
   title: { marginBottom: spacing.xs },
   point: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
+  divided: { borderTopWidth: 1, borderColor: colors.border },
   pointText: { flex: 1 },
   footer: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 }));

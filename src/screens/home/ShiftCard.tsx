@@ -4,8 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { Text } from '../../components/Text';
+import { DAY_MS } from '../../domain/time';
 import type { Shift } from '../../domain/types';
 import { useAction } from '../../hooks/useAction';
+import { useDevice } from '../../hooks/useEnvironment';
 import { useFacility } from '../../hooks/useFacility';
 import { useLocationRequest } from '../../hooks/useLocation';
 import { useRecordingGuard } from '../../hooks/useRecordingGuard';
@@ -55,13 +57,15 @@ function OffShiftCard() {
 function OnShiftCard({ shift }: { shift: Shift }) {
   const { t } = useTranslation('home');
   const navigation = useNavigation();
-  const { formatTime } = useFormat();
+  const { formatDateTime, formatTime } = useFormat();
+  const elapsedMs = useDevice().clock.getTimeMs() - Date.parse(shift.startAt);
+  const formatStart = elapsedMs < DAY_MS ? formatTime : formatDateTime;
   const isElsewhere = useFacility().id !== shift.facilityId;
   const facility = useAppSelector((state) => selectFacilityById(state, shift.facilityId)?.name);
   return (
     <ShiftCardFrame
       isOnShift
-      statusText={t('shift.since', { time: formatTime(shift.startAt) })}
+      statusText={t('shift.since', { time: formatStart(shift.startAt) })}
       button={
         <Button
           label={t('shift.clockOut')}

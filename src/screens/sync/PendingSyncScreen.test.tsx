@@ -1,14 +1,16 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  addMember,
   createHold,
   createTeam,
   getServerRecords,
   launchApp,
   respondWith,
+  updateMember,
 } from '../../../e2e/support/jest';
 import { recordVehicleEntry } from '../../../e2e/support/jest/accessSteps';
-import { pressButton } from '../../../e2e/support/jest/accountSteps';
+import { pressButton, queueNotes } from '../../../e2e/support/jest/accountSteps';
 import type { Interceptor } from '../../../dev/fakes/interceptors';
 
 const RECORD_UPLOAD = /^(PUT|POST) \/records/;
@@ -91,4 +93,29 @@ it('opens Sign in with the user’s address after the token has expired', async 
   await pressButton('Sign in again');
 
   expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue(team.supervisor.email);
+});
+
+it('draws only the first rows of 1,000 items', async () => {
+  await launchApp({ isOnline: false, prepareDevice: (device) => queueNotes(device, 1_000) });
+
+  await pressButton('1,000 pending');
+
+  await screen.findByText('1,000 items are saved on this phone');
+  expect(screen.getAllByText('No connection').length).toBeLessThan(200);
+});
+
+it('lists the items of a guard who no longer has a facility', async () => {
+  const team = await createTeam();
+  const member = await addMember(team, 'guard');
+  const { device } = await launchApp({ member, isOnline: false });
+  await recordVehicleEntry('KLM4821');
+  await updateMember(team, member, { facilityIds: [] });
+  device.network.setOnline(true);
+  await screen.findByText('Ask your supervisor to add you');
+
+  await pressButton(/^Pending sync/);
+
+  expect(await screen.findByRole('group', { name: 'KLM4821' })).toHaveTextContent(
+    /Server rejected/,
+  );
 });
