@@ -6,7 +6,7 @@ import { canBeSameVisitor, getVisitorKeys } from './visitorKeys';
 /** Entries of one name and destination that lie closer together than this are two people. */
 const MIN_RETURN_INTERVAL_MS = 12 * HOUR_MS;
 
-/** Groups entries by `getKey`, each group oldest first. An entry with an empty key is left out. */
+/** Groups entries by `getKey`, each group newest first. An entry with an empty key is left out. */
 function createEntryIndex(getKey: (record: AccessRecord) => string) {
   const entriesByKey = new Map<string, AccessRecord[]>();
   const listMatches = (record: AccessRecord) => entriesByKey.get(getKey(record)) ?? [];
@@ -15,7 +15,7 @@ function createEntryIndex(getKey: (record: AccessRecord) => string) {
 
     addEntry(entry: AccessRecord): void {
       const entries = listMatches(entry);
-      entries.push(entry);
+      entries.unshift(entry);
       if (getKey(entry) !== '') {
         entriesByKey.set(getKey(entry), entries);
       }
@@ -23,7 +23,7 @@ function createEntryIndex(getKey: (record: AccessRecord) => string) {
 
     removeEntry(entry: AccessRecord): void {
       const entries = listMatches(entry);
-      entries.splice(entries.lastIndexOf(entry), 1);
+      entries.splice(entries.indexOf(entry), 1);
     },
   };
 }
@@ -64,7 +64,7 @@ type OpenEntries = ReturnType<typeof createOpenEntries>;
 
 /** Finds the entry that `entry` replaces: the same visitor's, whose exit nobody logged. */
 function findReplacedEntry(openEntries: OpenEntries, entry: AccessRecord) {
-  const [namesake] = openEntries.byNameAndDestination.listMatches(entry);
+  const namesake = openEntries.byNameAndDestination.listMatches(entry).at(-1);
   if (namesake && getEventTimeMs(entry) - getEventTimeMs(namesake) >= MIN_RETURN_INTERVAL_MS) {
     return namesake;
   }
@@ -80,7 +80,7 @@ function findEndedEntry(openEntries: OpenEntries, exit: AccessRecord) {
   }
   return (
     identified ??
-    openEntries.byName.listMatches(exit).findLast((entry) => canBeSameVisitor(entry, exit))
+    openEntries.byName.listMatches(exit).find((entry) => canBeSameVisitor(entry, exit))
   );
 }
 
