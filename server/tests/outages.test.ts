@@ -1,13 +1,14 @@
-import { beforeEach, describe, expect, onTestFinished, test } from 'vitest';
-import { startTemporaryServer } from '../dev/temporaryServer.js';
+import { beforeEach, describe, expect, test } from 'vitest';
+import { createDatabase, runTransaction } from '../src/db/database.js';
 import { createLogger } from '../src/logger.js';
 import { createMailer } from '../src/mail/mailer.js';
 import type { ServerOptions } from '../src/server.js';
+import { DEFAULT_RATE_LIMITS } from '../src/services/rateLimiter.js';
 import { ApiClient } from './support/apiClient.js';
 import { buildChatMessage, buildEmail, buildLogNote } from './support/builders.js';
 import { openChat } from './support/chatSocket.js';
 import { startTcpProxy } from './support/tcpProxy.js';
-import { matchRefusal, useTestServer, type Team } from './support/testServer.js';
+import { matchRefusal, startTestServer, useTestServer, type Team } from './support/testServer.js';
 
 const server = useTestServer();
 let team: Team;
@@ -16,12 +17,11 @@ let client: ApiClient;
 
 /** Starts a second server on the same database, and returns the supervisor's client for it. */
 async function startSecondServer(overrides: Partial<ServerOptions>) {
-  const second = await startTemporaryServer(server.databaseUrl, {
+  const { instance } = await startTestServer(server.databaseUrl, {
     logger: createLogger('silent'),
     ...overrides,
   });
-  onTestFinished(() => second.close());
-  return new ApiClient(second.apiUrl, team.supervisor.token);
+  return new ApiClient(instance.apiUrl, team.supervisor.token);
 }
 
 beforeEach(async () => {
@@ -52,6 +52,16 @@ describe('a PostgreSQL outage', () => {
     expect((await client.putRecord(note)).status).toBe(200);
   });
 
+  test('leaks no pooled connection when it interrupts BEGIN', async () => {
+    const database = createDatabase(proxy.url, createLogger('silent'));
+    await database.execute('SELECT 1');
+
+    proxy.interrupt();
+    await expect(runTransaction(database, async () => {})).rejects.toThrow('begin');
+
+    await expect.poll(() => database.$client.totalCount).toBe(0);
+  });
+
   test('ends with sockets told to catch up, and chat resumes', async () => {
     const chat = await openChat(client, team.facilityId);
     proxy.interrupt();
@@ -77,7 +87,10 @@ describe('a PostgreSQL outage', () => {
 describe('an SMTP outage', () => {
   beforeEach(async () => {
     proxy = await startTcpProxy(server.instance.inbox.smtpUrl);
-    client = await startSecondServer({ mailer: createMailer(proxy.url, 'no-reply@example.test') });
+    client = await startSecondServer({
+      mailer: createMailer(proxy.url, 'no-reply@example.test'),
+      rateLimits: { ...DEFAULT_RATE_LIMITS, codesPerAddress: 2 },
+    });
     proxy.interrupt();
   });
 
@@ -85,6 +98,25 @@ describe('an SMTP outage', () => {
     expect(await client.post('/auth/code', { email: buildEmail() })).toMatchObject(
       matchRefusal(503, 'mail_unavailable'),
     );
+  });
+
+  test('leaves the code that was already delivered valid', async () => {
+    const { email } = (await team.invite()).body;
+    const code = await server.requestCode(email);
+
+    await client.post('/auth/code', { email });
+
+    expect((await client.post('/auth/verify', { email, code })).status).toBe(200);
+  });
+
+  test("does not use up an address's codes for the hour", async () => {
+    const email = buildEmail();
+    await client.post('/auth/code', { email });
+    await client.post('/auth/code', { email });
+
+    proxy.restore();
+
+    expect((await client.post('/auth/code', { email })).status).toBe(204);
   });
 
   test('leaves an invitation unsaved, so that it can be sent again', async () => {

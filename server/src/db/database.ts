@@ -3,11 +3,12 @@ import pg from 'pg';
 import type { Logger } from 'pino';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+const COLUMN_CASING = 'snake_case';
 
 /** The database or a transaction on it. */
 export type Queryable = Omit<NodePgDatabase, 'transaction'>;
 
-export type Database = NodePgDatabase & { $client: pg.Pool };
+export type Database = Queryable & { $client: pg.Pool };
 
 export function getConnectionOptions(databaseUrl: string): pg.ClientConfig {
   return {
@@ -26,7 +27,23 @@ export function createDatabase(databaseUrl: string, logger: Logger): Database {
   const logLostConnection = (error: Error) => logger.warn({ error }, 'Database connection lost');
   pool.on('error', logLostConnection);
   pool.on('connect', (client) => client.on('error', logLostConnection));
-  return drizzle({ client: pool, casing: 'snake_case' });
+  return drizzle({ client: pool, casing: COLUMN_CASING });
+}
+
+/**
+ * Runs `action` in a transaction, which is rolled back if it throws. Drizzle's `transaction` on a
+ * pool never releases a connection on which `BEGIN` failed, so outages would exhaust the pool.
+ */
+export async function runTransaction<Result>(
+  database: Database,
+  action: (transaction: Queryable) => Promise<Result>,
+): Promise<Result> {
+  const client = await database.$client.connect();
+  try {
+    return await drizzle({ client, casing: COLUMN_CASING }).transaction(action);
+  } finally {
+    client.release();
+  }
 }
 
 /** Returns the first row of a statement that always yields one. */

@@ -15,8 +15,15 @@ export function addSignInRoutes(app: App, dependencies: Dependencies): void {
     const { email } = c.req.valid('json');
     await rateLimiter.consume('codesPerClient', getClientAddress(c));
     await rateLimiter.consume('codesPerAddress', email);
-    const code = await issueCode(database, email);
-    await mailer.send(email, await renderCodeMail(getLanguage(c), code));
+    await issueCode(database, email, async (code) => {
+      try {
+        await mailer.send(email, await renderCodeMail(getLanguage(c), code));
+      } catch (error) {
+        // Retries during an SMTP outage must not lock the address out after it.
+        await rateLimiter.refund('codesPerAddress', email);
+        throw error;
+      }
+    });
     return c.body(null, 204);
   });
 

@@ -1,5 +1,5 @@
 import { eq, inArray } from 'drizzle-orm';
-import type { Database, Queryable } from '../db/database.js';
+import { runTransaction, type Database, type Queryable } from '../db/database.js';
 import { notifyAccessChanged } from '../db/notifications.js';
 import { facilities, members, organizations, users } from '../db/schema.js';
 import { ApiError } from '../errors.js';
@@ -87,7 +87,7 @@ export async function deleteAccount(
   caller: Caller,
   successors: Successor[],
 ): Promise<void> {
-  const deletedFacilities = await database.transaction(async (transaction) => {
+  const deletedFacilities = await runTransaction(database, async (transaction) => {
     await lockOrganizations(
       transaction,
       caller.memberships.map(({ orgId }) => orgId),

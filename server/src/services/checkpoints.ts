@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { eq, sql } from 'drizzle-orm';
-import { getOnlyRow, type Database, type Queryable } from '../db/database.js';
+import { getOnlyRow, runTransaction, type Database, type Queryable } from '../db/database.js';
 import { checkpoints, facilities } from '../db/schema.js';
 import { ApiError } from '../errors.js';
 import type { Checkpoint } from '../schemas/teams.js';
@@ -13,25 +13,12 @@ type CheckpointChanges = Partial<Pick<Checkpoint, 'name' | 'order' | 'active'>> 
 
 const generateCode = () => randomBytes(CODE_BYTES).toString('hex');
 
-function toCheckpoint(row: typeof checkpoints.$inferSelect): Checkpoint {
-  const { createdAt, retiredAt } = row;
-  return {
-    ...row,
-    createdAt: createdAt.toISOString(),
-    retiredAt: retiredAt?.toISOString() ?? null,
-  };
-}
-
-export async function listCheckpoints(
-  database: Queryable,
-  facilityId: string,
-): Promise<Checkpoint[]> {
-  const rows = await database
+export function listCheckpoints(database: Queryable, facilityId: string): Promise<Checkpoint[]> {
+  return database
     .select()
     .from(checkpoints)
     .where(eq(checkpoints.facilityId, facilityId))
     .orderBy(checkpoints.order, checkpoints.id);
-  return rows.map(toCheckpoint);
 }
 
 /** Lists the checkpoints, and makes other changes to their order wait for `transaction`. */
@@ -48,12 +35,12 @@ async function lockCheckpoints(transaction: Queryable, facilityId: string) {
 export async function getCheckpoint(database: Database, id: string): Promise<Checkpoint> {
   const [checkpoint] = await database.select().from(checkpoints).where(eq(checkpoints.id, id));
   if (!checkpoint) throw new ApiError('not_found', 'No checkpoint has this id');
-  return toCheckpoint(checkpoint);
+  return checkpoint;
 }
 
 /** Appends one checkpoint for each of `names` and returns the new ones. */
 export function appendCheckpoints(database: Database, facilityId: string, names: string[]) {
-  return database.transaction(async (transaction): Promise<Checkpoint[]> => {
+  return runTransaction(database, async (transaction): Promise<Checkpoint[]> => {
     const lastOrder = (await lockCheckpoints(transaction, facilityId)).at(-1)?.order ?? 0;
     const rows = names.map((name, index) => ({
       facilityId,
@@ -61,13 +48,13 @@ export function appendCheckpoints(database: Database, facilityId: string, names:
       code: generateCode(),
       order: lastOrder + index + 1,
     }));
-    return (await transaction.insert(checkpoints).values(rows).returning()).map(toCheckpoint);
+    return transaction.insert(checkpoints).values(rows).returning();
   });
 }
 
 /** Numbers the checkpoints from 1: `leadingIds` first, then the rest in their current order. */
 export function reorderCheckpoints(database: Database, facilityId: string, leadingIds: string[]) {
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const currentIds = (await lockCheckpoints(transaction, facilityId)).map(({ id }) => id);
     const orderedIds = [...new Set([...leadingIds, ...currentIds])];
     if (orderedIds.length > currentIds.length) throw new ApiError('unknown_checkpoint');
@@ -84,15 +71,10 @@ export function updateCheckpoint(
   id: string,
   { replaceCode, ...changes }: CheckpointChanges,
 ): Promise<Checkpoint> {
-  const isActive = changes.active ?? checkpoints.active;
   return database
     .update(checkpoints)
-    .set({
-      ...changes,
-      code: replaceCode ? generateCode() : checkpoints.code,
-      retiredAt: sql`CASE WHEN NOT ${isActive} THEN coalesce(${checkpoints.retiredAt}, now()) END`,
-    })
+    .set({ ...changes, code: replaceCode ? generateCode() : checkpoints.code })
     .where(eq(checkpoints.id, id))
     .returning()
-    .then((rows) => toCheckpoint(getOnlyRow(rows)));
+    .then(getOnlyRow);
 }

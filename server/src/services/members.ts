@@ -1,5 +1,5 @@
 import { and, asc, eq, sql } from 'drizzle-orm';
-import { getOnlyRow, type Database, type Queryable } from '../db/database.js';
+import { getOnlyRow, runTransaction, type Database, type Queryable } from '../db/database.js';
 import { MEMBER_FACILITY_IDS_SQL } from '../db/expressions.js';
 import { notifyAccessChanged } from '../db/notifications.js';
 import { members, organizations, users } from '../db/schema.js';
@@ -66,7 +66,7 @@ export async function inviteMember(
   if (team.some((member) => member.email === email)) throw new ApiError('member_exists');
   await sendInvitation();
 
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     await transaction
       .update(organizations)
       .set({ hasHadOtherMembers: true })
@@ -98,7 +98,7 @@ export async function updateMember(
   changes: MemberChanges,
 ): Promise<Member> {
   const { orgId } = supervisor;
-  const member = await database.transaction(async (transaction) => {
+  const member = await runTransaction(database, async (transaction) => {
     await lockOrganizations(transaction, [orgId]);
     const previous = findMember(await listMembers(transaction, orgId), userId);
     const facilityIds = checkFacilityIds(supervisor, changes.facilityIds ?? previous.facilityIds);

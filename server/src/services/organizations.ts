@@ -1,5 +1,5 @@
 import { asc, eq, inArray } from 'drizzle-orm';
-import { getOnlyRow, type Database, type Queryable } from '../db/database.js';
+import { getOnlyRow, runTransaction, type Database, type Queryable } from '../db/database.js';
 import { members, organizations, users } from '../db/schema.js';
 import { ApiError } from '../errors.js';
 import type { Membership } from '../schemas/teams.js';
@@ -26,7 +26,7 @@ export async function createOrganization(
 /** Starts the caller's own organization. Throws `organization_exists` for an active supervisor. */
 export function startOwnOrganization(database: Database, caller: Caller, name: string) {
   const { userId } = caller;
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     // The lock makes a repeated request see the first one's organization.
     await transaction.select().from(users).where(eq(users.id, userId)).for('no key update');
     const memberships = await transaction.select().from(members).where(eq(members.userId, userId));

@@ -18,6 +18,8 @@ export type RateLimits = typeof DEFAULT_RATE_LIMITS;
 export interface RateLimiter {
   /** Counts one request by `key`. Throws `rate_limited` past the limit. */
   consume(limitName: keyof RateLimits, key: string): Promise<void>;
+  /** Takes back one counted request by `key`. */
+  refund(limitName: keyof RateLimits, key: string): Promise<void>;
 }
 
 /** Counts in PostgreSQL, so that every process enforces the same totals. */
@@ -47,6 +49,9 @@ export function createRateLimiter(database: Database, limits: RateLimits): RateL
       } catch (error) {
         throw error instanceof RateLimiterRes ? new ApiError('rate_limited') : error;
       }
+    },
+    async refund(limitName, key) {
+      await counters[limitName].reward(computeHash(key));
     },
   };
 }

@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { and, eq, sql } from 'drizzle-orm';
-import type { Database, Queryable } from '../db/database.js';
+import { runTransaction, type Database, type Queryable } from '../db/database.js';
 import { formatInstantSql, MEMBER_FACILITY_IDS_SQL } from '../db/expressions.js';
 import { notifyAccessChanged } from '../db/notifications.js';
 import { sessions } from '../db/schema.js';
@@ -76,7 +76,7 @@ export async function createSession(database: Queryable, userId: string): Promis
 }
 
 export async function endSession(database: Database, caller: Caller): Promise<void> {
-  await database.transaction(async (transaction) => {
+  await runTransaction(database, async (transaction) => {
     await transaction.delete(sessions).where(eq(sessions.tokenHash, caller.tokenHash));
     await notifyAccessChanged(transaction, caller.userId);
   });

@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { and, eq, gt, lt, sql } from 'drizzle-orm';
-import type { Database, Queryable } from '../db/database.js';
+import { runTransaction, type Database, type Queryable } from '../db/database.js';
 import { signInCodes, users } from '../db/schema.js';
 import { ApiError } from '../errors.js';
 import { computeHash } from './hash.js';
@@ -18,9 +18,17 @@ interface Credentials {
 
 const hashCode = ({ email, code }: Credentials) => computeHash(`${email} ${code}`);
 
-/** Returns a new one-time code for `email`, which replaces any earlier one. */
-export async function issueCode(database: Database, email: string): Promise<string> {
+/**
+ * Passes a new one-time code for `email` to `sendCode`, then stores it in place of any earlier one.
+ * When `sendCode` throws, the earlier code stays valid and the new one is never accepted.
+ */
+export async function issueCode(
+  database: Database,
+  email: string,
+  sendCode: (code: string) => Promise<void>,
+): Promise<void> {
   const code = String(randomInt(10 ** CODE_DIGIT_COUNT)).padStart(CODE_DIGIT_COUNT, '0');
+  await sendCode(code);
   const values = {
     codeHash: hashCode({ email, code }),
     failedAttemptCount: 0,
@@ -31,7 +39,6 @@ export async function issueCode(database: Database, email: string): Promise<stri
     .insert(signInCodes)
     .values({ email, ...values })
     .onConflictDoUpdate({ target: signInCodes.email, set: values });
-  return code;
 }
 
 /**
@@ -60,7 +67,7 @@ async function redeemCode(
     .returning({ isMatch: sql<boolean>`${isMatch}` });
   if (!attempt?.isMatch) throw new ApiError('invalid_code');
 
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const { rowCount } = await transaction.delete(signInCodes).where(and(isAddress, isMatch));
     if (rowCount === 0) throw new ApiError('invalid_code');
     return createSession(transaction, await resolveUserId(transaction));

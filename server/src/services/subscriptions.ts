@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import { getOnlyRow, type Database } from '../db/database.js';
+import { getOnlyRow, runTransaction, type Database } from '../db/database.js';
 import { organizations, purchases } from '../db/schema.js';
 import { ApiError } from '../errors.js';
 import type { Subscription } from '../schemas/teams.js';
@@ -49,7 +49,7 @@ export async function redeemPurchase(database: Database, orgId: string, purchase
   if (purchase.isRevoked) throw new ApiError('receipt_revoked');
   if (expiresAt <= new Date()) throw new ApiError('receipt_expired');
 
-  return database.transaction(async (transaction) => {
+  return runTransaction(database, async (transaction) => {
     const owner = await transaction
       .insert(purchases)
       .values({ originalTransactionId, orgId })

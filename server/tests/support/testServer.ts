@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { afterAll, beforeAll, expect } from 'vitest';
+import { afterAll, beforeAll, expect, onTestFinished } from 'vitest';
 import { createTemporaryDatabase } from '../../dev/databases.js';
 import { startTemporaryServer } from '../../dev/temporaryServer.js';
 import type { ServerOptions } from '../../src/server.js';
@@ -83,6 +83,15 @@ export class TestServer {
         ]),
     };
   }
+}
+
+/** Runs a server on the migrated database at `databaseUrl` until the test ends. */
+export async function startTestServer(databaseUrl: string, overrides: Partial<ServerOptions> = {}) {
+  const server = new TestServer();
+  server.databaseUrl = databaseUrl;
+  server.instance = await startTemporaryServer(databaseUrl, overrides);
+  onTestFinished(() => server.instance.close());
+  return server;
 }
 
 /** Runs a server for the tests of the enclosing file or `describe` block. */
