@@ -64,6 +64,12 @@ describe('a stored record', () => {
     expect((await putAccess({ direction: 'out', ...references })).body).toMatchObject(references);
   });
 
+  test('is the same after a replay that spells out its absent fields', async () => {
+    const { body } = await guard.putRecord(buildAccessRecord(facilityId));
+
+    expect((await guard.putRecord(body)).body).toEqual(body);
+  });
+
   test('is the same after parallel and repeated uploads', async () => {
     const record = buildAccessRecord(facilityId);
 

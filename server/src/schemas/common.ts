@@ -2,8 +2,10 @@ import { z } from '@hono/zod-openapi';
 import { ERROR_DEFINITIONS, type ErrorCode } from '../errors.js';
 import { MAX_NAME_LENGTH } from '../limits.js';
 
-const MIN_INSTANT_MS = Date.parse('1900-01-01T00:00:00Z');
-const MAX_INSTANT_MS = Date.parse('9999-01-01T00:00:00Z');
+const MIN_INSTANT = '1900-01-01T00:00:00.000Z';
+const MAX_INSTANT = '9999-01-01T00:00:00.000Z';
+/** The end of an instant that is in the `toISOString()` form already, as the app's are. */
+const UTC_INSTANT_PATTERN = /\.\d{3}Z$/;
 const MAX_EMAIL_LENGTH = 254;
 
 export const idSchema = z.guid().toLowerCase().openapi({ format: 'uuid' });
@@ -13,11 +15,11 @@ export const instantSchema = z.iso.datetime();
 /** Accepts any UTC offset and outputs the `toISOString()` form. */
 export const instantInputSchema = z.iso
   .datetime({ offset: true, abort: true })
-  .refine((value) => Date.parse(value) >= MIN_INSTANT_MS && Date.parse(value) < MAX_INSTANT_MS, {
+  .overwrite((value) => (UTC_INSTANT_PATTERN.test(value) ? value : new Date(value).toISOString()))
+  .refine((value) => value >= MIN_INSTANT && value < MAX_INSTANT, {
     message: 'must be between the years 1900 and 9998',
     abort: true,
-  })
-  .overwrite((value) => new Date(value).toISOString());
+  });
 
 /** A string that PostgreSQL can store in both `text` and `jsonb`. */
 export const storableStringSchema = z

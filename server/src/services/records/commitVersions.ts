@@ -63,7 +63,8 @@ export const COMMIT_VERSIONS_STATEMENT = {
       (SELECT count(pg_notify('${NOTIFICATION_CHANNEL}', payload)) FROM unnest($4::text[]) payload)`,
 };
 
-function toVersionRow({ record, submission, ...version }: NewVersion, position: number) {
+function toVersionRow(version: NewVersion, position: number) {
+  const { record, submission } = version;
   return {
     position,
     is_current: version.isCurrent,

@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { parseInput } from '../../errors.js';
 import {
   recordInputSchemas,
@@ -8,6 +9,16 @@ import type { RecordKind } from '../../schemas/storedRecords.js';
 import { authorizeFacility, STAFF_ROLES } from '../authorization.js';
 import { computeHash } from '../hash.js';
 import type { Caller, CallerMembership } from '../sessions.js';
+
+// A batch spends much of its time in validation, which compiled schemas shorten.
+const keySchema = z.compile(recordKeySchema);
+const inputSchemas = {
+  access: z.compile(recordInputSchemas.access),
+  'patrol-scan': z.compile(recordInputSchemas['patrol-scan']),
+  'log-note': z.compile(recordInputSchemas['log-note']),
+  shift: z.compile(recordInputSchemas.shift),
+  'chat-message': z.compile(recordInputSchemas['chat-message']),
+};
 
 /** A record as the caller sent it, not yet validated. */
 export interface RawSubmission {
@@ -30,8 +41,8 @@ export interface Submission {
 
 /** Throws `validation_failed`, `forbidden` or `account_deactivated`. */
 export function parseSubmission(caller: Caller, raw: RawSubmission): Submission {
-  const { kind, id } = parseInput(recordKeySchema, raw);
-  const input = parseInput<RecordInput>(recordInputSchemas[kind], raw.body);
+  const { kind, id } = parseInput(keySchema, raw);
+  const input = parseInput<RecordInput>(inputSchemas[kind], raw.body);
   const { facilityId, createdAt, revisedAt, revision, correctionReason, isVoided, ...fields } =
     input;
   return {

@@ -62,9 +62,11 @@ export class WritePlan {
   }
 
   listNewVersions(): NewVersion[] {
-    return this.acceptedVersions.map((version) => ({
-      ...version,
-      isCurrent: this.histories.get(version.record.id)?.current === version.record,
+    return this.acceptedVersions.map(({ record, submission, arrivalNumber }) => ({
+      record,
+      submission,
+      arrivalNumber,
+      isCurrent: this.histories.get(record.id)?.current === record,
     }));
   }
 
@@ -104,27 +106,29 @@ export class WritePlan {
     }
   }
 
-  private buildRecord({ id, kind, input, membership }: Submission, current?: StoredRecord) {
-    const { userId, authorName, createdAt, receivedAt, clockOffsetMs } = current ?? {
-      ...this.arrival,
-      authorName: membership.displayName,
-      createdAt: input.createdAt ?? getEventTime(input),
-    };
+  private buildRecord(submission: Submission, current?: StoredRecord) {
+    const { id, kind, input, fields, membership } = submission;
+    const { userId, receivedAt, clockOffsetMs } = current ?? this.arrival;
     const isRevised = input.revision > 1;
-    // The cast holds because `input` was parsed with the schema of `kind`.
+    // The cast holds because `fields` were parsed with the schema of `kind`. They come last, since
+    // V8 is several times slower at adding properties after a spread.
     return {
-      ...input,
       id,
       kind,
+      facilityId: input.facilityId,
       userId,
-      authorName,
-      createdAt,
+      authorName: current?.authorName ?? membership.displayName,
+      createdAt: current?.createdAt ?? input.createdAt ?? getEventTime(input),
       receivedAt,
       clockOffsetMs,
+      revision: input.revision,
       revisedAt: isRevised ? (input.revisedAt ?? this.arrival.receivedAt) : null,
       editorName: isRevised ? membership.displayName : null,
+      correctionReason: input.correctionReason,
+      isVoided: input.isVoided,
       hasClockSkew: hasClockSkew(input, receivedAt),
       sequenceNumber: 0,
+      ...fields,
     } as StoredRecord;
   }
 }
