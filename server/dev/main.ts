@@ -9,7 +9,7 @@ import { getDevServerOptions } from './serverOptions.js';
 const mediaDirectory = fileURLToPath(new URL('../.media', import.meta.url));
 
 await prepareDatabase(DEV_DATABASE_URL).catch(exitWithDatabaseHint);
-await seedSampleTeam(DEV_DATABASE_URL);
+await seedSampleTeam(DEV_DATABASE_URL, mediaDirectory);
 
 const inbox = await startInbox(Number(process.env.INBOX_PORT ?? 4001), ({ to, code, subject }) => {
   console.log(code ? `Sign-in code for ${to}: ${code}` : `E-mail to ${to}: ${subject}`);

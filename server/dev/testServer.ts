@@ -12,7 +12,7 @@ const stopRequested = Promise.race([waitForStopSignal(), once(process.stdin.resu
 const database = await createTemporaryDatabase().catch(exitWithDatabaseHint);
 try {
   const server = await startTemporaryServer(database.url);
-  if (process.argv.includes('--seed')) await seedSampleTeam(database.url);
+  if (process.argv.includes('--seed')) await seedSampleTeam(database.url, server.mediaDirectory);
   console.log(
     JSON.stringify({
       apiUrl: server.apiUrl,

@@ -3,6 +3,7 @@ import { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import pg from 'pg';
 import { describe, expect, test } from 'vitest';
+import { seedSampleTeam } from '../dev/sample/seedSampleTeam.js';
 import { migrateDatabase } from '../src/db/migrate.js';
 import { ApiClient } from './support/apiClient.js';
 import { buildEmail } from './support/builders.js';
@@ -79,6 +80,14 @@ describe('the test entry', () => {
     expect((await new ApiClient(apiUrl, token).get('/facilities')).body.facilities).toMatchObject([
       { name: 'Harbour View Towers' },
     ]);
+  });
+
+  test('still refuses an SVG upload after drawing the sample photos', async () => {
+    await seedSampleTeam(server.databaseUrl, server.instance.mediaDirectory);
+    const { supervisor, facilityId } = await server.createTeam();
+    const svg = Buffer.from('<svg xmlns="http://www.w3.org/2000/svg" width="9" height="9"/>');
+
+    expect((await supervisor.uploadPhoto(facilityId, svg)).body.code).toBe('invalid_photo');
   });
 
   test('drops its database when stdin closes', async () => {

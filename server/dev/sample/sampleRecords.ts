@@ -17,8 +17,16 @@ export interface SampleRecord {
   fields: object;
 }
 
+/** The stored checkpoints and photos that the sample records refer to. */
+interface References {
+  checkpointIds: string[];
+  photoKeys: { van: string; fireDoor: string };
+}
+
+export const VAN_PLATE = 'KX21 LMR';
+
 const VISITORS = [
-  { subject: 'vehicle', plate: 'KX21 LMR', name: 'Parcel courier', destination: 'Mail room' },
+  { subject: 'vehicle', plate: VAN_PLATE, name: 'Parcel courier', destination: 'Mail room' },
   { subject: 'person', name: 'Lift engineer', docId: '00482913', destination: 'Tower B' },
   { subject: 'vehicle', plate: 'BD57-SMR', name: 'Grocery delivery', destination: 'Flat 1204' },
   { subject: 'person', name: 'Window cleaner', docId: '77120455', destination: 'Tower A' },
@@ -27,10 +35,12 @@ const VISITORS = [
   { subject: 'vehicle', plate: 'YH19 TZC', name: 'Waste collection', destination: 'Loading dock' },
 ];
 
+const FIRE_DOOR_NOTE = 'Fire door on Tower A, floor 6, found wedged open. Closed and checked.';
+
 const NOTES = [
   'Loading dock light is flickering. Reported to maintenance.',
   'Car left across bays 12 and 13 on level B1. Owner called and moved it.',
-  'Fire door on Tower A, floor 6, found wedged open. Closed and checked.',
+  FIRE_DOOR_NOTE,
   'Noise complaint from flat 803. Quiet after a visit.',
 ];
 
@@ -56,7 +66,8 @@ function buildLoc(timeMs: number) {
 }
 
 /** One finished shift with its visits, two patrol rounds and a note. */
-function buildShift(index: number, startMs: number, checkpointIds: string[], isLatest: boolean) {
+function buildShift(index: number, startMs: number, references: References, isLatest: boolean) {
+  const { checkpointIds, photoKeys } = references;
   const author: Author = index % 2 === 0 ? 'guard' : 'nightGuard';
   const shiftId = randomUUID();
   const endMs = startMs + SHIFT_MINUTES * MINUTE_MS;
@@ -72,7 +83,8 @@ function buildShift(index: number, startMs: number, checkpointIds: string[], isL
 
   for (const [visitIndex, minute] of [22, 147, 268, 395, 436].entries()) {
     const visitor = pickInTurn(VISITORS, index * 3 + visitIndex);
-    const entryId = addObservation('access', minute, { ...visitor, direction: 'in' });
+    const photoKey = visitor?.plate === VAN_PLATE ? photoKeys.van : null;
+    const entryId = addObservation('access', minute, { ...visitor, direction: 'in', photoKey });
     const isStillOnSite = isLatest && visitIndex >= 2;
     if (!isStillOnSite) {
       addObservation('access', minute + 34, { ...visitor, direction: 'out', entryId });
@@ -84,7 +96,9 @@ function buildShift(index: number, startMs: number, checkpointIds: string[], isL
       addObservation('patrol-scan', minute, { checkpointId, method: 'qr' });
     }
   }
-  addObservation('log-note', 412, { text: pickInTurn(NOTES, index) });
+  const text = pickInTurn(NOTES, index);
+  const photoKey = text === FIRE_DOOR_NOTE ? photoKeys.fireDoor : null;
+  addObservation('log-note', 412, { text, photoKey });
 
   const fields = {
     startAt: formatTime(startMs),
@@ -97,15 +111,10 @@ function buildShift(index: number, startMs: number, checkpointIds: string[], isL
 }
 
 /** Three days of shifts that ended shortly before `nowMs`, and a short chat, oldest first. */
-export function buildSampleRecords(checkpointIds: string[], nowMs: number): SampleRecord[] {
+export function buildSampleRecords(references: References, nowMs: number): SampleRecord[] {
   const startHoursAgo = [68.25, 56.25, 44.25, 32.25, 20.25, 8.25];
   const shifts = startHoursAgo.flatMap((hoursAgo, index) =>
-    buildShift(
-      index,
-      nowMs - hoursAgo * HOUR_MS,
-      checkpointIds,
-      index === startHoursAgo.length - 1,
-    ),
+    buildShift(index, nowMs - hoursAgo * HOUR_MS, references, index === startHoursAgo.length - 1),
   );
   const chat = CHAT.map(([author, minutesAgo, text]): SampleRecord => {
     const timeMs = nowMs - minutesAgo * MINUTE_MS;

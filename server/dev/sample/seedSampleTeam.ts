@@ -5,8 +5,10 @@ import { createLogger } from '../../src/logger.js';
 import { appendCheckpoints } from '../../src/services/checkpoints.js';
 import { createFacility, updateFacility } from '../../src/services/facilities.js';
 import { computeHash } from '../../src/services/hash.js';
+import { storePhoto } from '../../src/services/photos.js';
 import { writeRecord } from '../../src/services/records/writeRecords.js';
 import { createSession, loadCaller, type Caller } from '../../src/services/sessions.js';
+import { drawSamplePhotos } from './samplePhotos.js';
 import { buildSampleRecords } from './sampleRecords.js';
 
 const TRIAL_DAYS_LEFT = 11;
@@ -57,7 +59,7 @@ async function addMember(
   return loadCaller(database, computeHash(await createSession(database, userId)));
 }
 
-async function insertSampleTeam(database: Database): Promise<void> {
+async function insertSampleTeam(database: Database, mediaDirectory: string): Promise<void> {
   const { id: orgId } = await database
     .insert(organizations)
     .values({
@@ -71,9 +73,6 @@ async function insertSampleTeam(database: Database): Promise<void> {
   await createFacility(database, { orgId, name: 'Riverside Depot' });
   await updateFacility(database, facility.id, { instructions: INSTRUCTIONS });
   const checkpoints = await appendCheckpoints(database, facility.id, CHECKPOINT_NAMES);
-  // A shift is measured against the checkpoints that existed when it ended.
-  await database.execute(sql`
-    UPDATE checkpoints SET created_at = now() - interval '1 month' WHERE facility_id = ${facility.id}`);
 
   const authors = {
     supervisor: await addMember(database, SAMPLE_MEMBERS.supervisor, facility),
@@ -82,8 +81,15 @@ async function insertSampleTeam(database: Database): Promise<void> {
   };
   await addMember(database, SAMPLE_MEMBERS.client, facility);
 
-  const checkpointIds = checkpoints.map(({ id }) => id);
-  for (const { author, kind, id, fields } of buildSampleRecords(checkpointIds, Date.now())) {
+  const { van, fireDoor } = await drawSamplePhotos();
+  const references = {
+    checkpointIds: checkpoints.map(({ id }) => id),
+    photoKeys: {
+      van: await storePhoto(database, mediaDirectory, facility.id, van),
+      fireDoor: await storePhoto(database, mediaDirectory, facility.id, fireDoor),
+    },
+  };
+  for (const { author, kind, id, fields } of buildSampleRecords(references, Date.now())) {
     const body = { ...fields, facilityId: facility.id };
     await writeRecord(database, authors[author], { kind, id, body }, 0);
   }
@@ -99,11 +105,11 @@ async function insertSampleTeam(database: Database): Promise<void> {
 }
 
 /** Adds the sample team and its records, unless its supervisor already exists. */
-export async function seedSampleTeam(databaseUrl: string): Promise<void> {
+export async function seedSampleTeam(databaseUrl: string, mediaDirectory: string): Promise<void> {
   const database = createDatabase(databaseUrl, createLogger('silent'));
   try {
     const count = await database.$count(users, eq(users.email, SAMPLE_MEMBERS.supervisor.email));
-    if (count === 0) await insertSampleTeam(database);
+    if (count === 0) await insertSampleTeam(database, mediaDirectory);
   } finally {
     await database.$client.end();
   }
