@@ -26,23 +26,33 @@ async function administerDatabase(databaseUrl: string, buildStatement: (name: st
   }
 }
 
+function createEmptyDatabase(databaseUrl: string): Promise<void> {
+  return administerDatabase(
+    databaseUrl,
+    (name) => `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`,
+  );
+}
+
 /** Creates the database in `databaseUrl` if it is missing, and migrates it. */
 export async function prepareDatabase(databaseUrl: string): Promise<void> {
   try {
-    await administerDatabase(
-      databaseUrl,
-      (name) => `CREATE DATABASE ${name} TEMPLATE template0 ENCODING 'UTF8'`,
-    );
+    await createEmptyDatabase(databaseUrl);
   } catch (error) {
     if (!(error instanceof pg.DatabaseError && error.code === DUPLICATE_DATABASE)) throw error;
   }
   await migrateDatabase(databaseUrl);
 }
 
-/** Creates a migrated database with a random name on the PostgreSQL server of `serverUrl`. */
-export async function createTemporaryDatabase(serverUrl = DEV_DATABASE_URL) {
-  const url = replaceDatabaseName(serverUrl, `dutybook_test_${randomBytes(6).toString('hex')}`);
-  await prepareDatabase(url);
+/**
+ * Creates a database with a random name on the PostgreSQL server of `DEV_DATABASE_URL`. Calls `load`
+ * with its URL while it is empty, then migrates it.
+ */
+export async function createTemporaryDatabase(load?: (databaseUrl: string) => unknown) {
+  const name = `dutybook_test_${randomBytes(6).toString('hex')}`;
+  const url = replaceDatabaseName(DEV_DATABASE_URL, name);
+  await createEmptyDatabase(url);
+  await load?.(url);
+  await migrateDatabase(url);
   return {
     url,
     drop: () => administerDatabase(url, (name) => `DROP DATABASE ${name} WITH (FORCE)`),

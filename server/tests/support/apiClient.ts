@@ -60,8 +60,11 @@ export class ApiClient {
     return (await this.get(`/records/${kind}/${id}/revisions`)).body.versions;
   }
 
-  async listRecords(facilityId: string): Promise<Json[]> {
-    return (await this.get(`/facilities/${facilityId}/records?limit=1000`)).body.records;
+  /** Reads the feed from the cursor `since` to its end. */
+  async listRecords(facilityId: string, since = '0'): Promise<Json[]> {
+    const { body } = await this.get(`/facilities/${facilityId}/records?limit=1000&since=${since}`);
+    if (!body.hasMore) return body.records;
+    return [...body.records, ...(await this.listRecords(facilityId, body.cursor))];
   }
 
   uploadPhoto(facilityId: string, bytes: Uint8Array) {

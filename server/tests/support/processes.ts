@@ -28,7 +28,7 @@ export async function startScript(args: string[], env: NodeJS.ProcessEnv) {
   return { child, exited, readyLine: JSON.parse(line) };
 }
 
-/** Starts the production entry as a second process on the database and media of `server`. */
+/** Starts the production entry as another process on the database and media of `server`. */
 export async function startServerProcess(server: TestServer) {
   const script = await startScript(['src/main.ts'], {
     DATABASE_URL: server.databaseUrl,
