@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Camera, type CameraOutput, type CameraRef } from 'react-native-vision-camera';
 
@@ -13,7 +13,14 @@ export function Viewfinder({ output, isActive, isTorchOn, onReady, onError }: Vi
   const cameraRef = useRef<CameraRef>(null);
   // Setting any torch mode is an error on an Android camera that is stopped or has no torch.
   const [isTorchAvailable, setIsTorchAvailable] = useState(false);
-  const torchMode = isTorchOn ? 'on' : 'off';
+
+  // The `torchMode` prop would send a refused change to `onError`, which ends the camera. Android
+  // rejects a pending change when another follows it or the camera stops.
+  useEffect(() => {
+    if (isActive && isTorchAvailable) {
+      cameraRef.current?.controller?.setTorchMode(isTorchOn ? 'on' : 'off').catch(console.warn);
+    }
+  }, [isActive, isTorchAvailable, isTorchOn]);
 
   function handlePreviewStarted() {
     const hasTorch = cameraRef.current?.controller?.device.hasTorch ?? false;
@@ -28,7 +35,6 @@ export function Viewfinder({ output, isActive, isTorchOn, onReady, onError }: Vi
       device="back"
       outputs={[output]}
       isActive={isActive}
-      torchMode={isActive && isTorchAvailable ? torchMode : undefined}
       // Android's default SurfaceView ignores clipping and screen transitions.
       implementationMode="compatible"
       onPreviewStarted={handlePreviewStarted}
