@@ -5,7 +5,7 @@ import { Input } from './Input';
 import { Text } from './Text';
 import { useFieldStyles } from './useFieldStyles';
 
-const CODE_LENGTH = 6;
+export const CODE_LENGTH = 6;
 const COMPLETE_CODE_AT_END = /(\d{3})[\s-]?(\d{3})\D*$/;
 
 interface CodeFieldProps {

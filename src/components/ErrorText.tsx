@@ -4,8 +4,8 @@ import { Text } from './Text';
 import { useAnnouncement } from './useAnnouncement';
 
 /** An announced inline error. Draws nothing without a `message`. */
-export function ErrorText({ message }: { message: string | undefined }) {
-  useAnnouncement(message);
+export function ErrorText({ message }: { message: string | null | undefined }) {
+  useAnnouncement(message ?? undefined);
   if (!message) return null;
   return (
     <View style={styles.row}>

@@ -1,7 +1,7 @@
 import { getEventTimeMs } from './records';
 import { toIsoTime } from './time';
 import type { AccessRecord, DutyRecord, LogNote, Shift } from './types';
-import type { AccessFields } from './validation';
+import type { ValidAccessFields } from './validation';
 import { canBeSameVisitor } from './visitorKeys';
 
 export type CorrectableRecord = AccessRecord | LogNote | Shift;
@@ -46,7 +46,7 @@ export function findTimeProblems(
 }
 
 /** An exit keeps the link to its entry only while it is still that visitor's exit. */
-export function getCorrectedAccessFields(record: AccessRecord, fields: AccessFields) {
+export function getCorrectedAccessFields(record: AccessRecord, fields: ValidAccessFields) {
   const keepsEntry = fields.direction === 'out' && canBeSameVisitor(record, fields);
   return { ...fields, entryId: keepsEntry ? record.entryId : null };
 }

@@ -1,7 +1,7 @@
 import { MINUTE_MS } from './time';
 import type { StoredRecord } from './types';
 
-const MAX_UNREMARKED_GAP_MS = 10 * MINUTE_MS;
+const MAX_IGNORED_GAP_MS = 10 * MINUTE_MS;
 
 export interface DeliveryGap {
   /** `clock-unknown`: the record arrived late from a client that did not report its clock. */
@@ -18,12 +18,12 @@ export function explainDeliveryGap({
   receivedAt,
   clockOffsetMs,
 }: Pick<StoredRecord, 'createdAt' | 'receivedAt' | 'clockOffsetMs'>): DeliveryGap | null {
-  if (clockOffsetMs !== null && Math.abs(clockOffsetMs) > MAX_UNREMARKED_GAP_MS) {
+  if (clockOffsetMs !== null && Math.abs(clockOffsetMs) > MAX_IGNORED_GAP_MS) {
     const cause = clockOffsetMs > 0 ? 'clock-ahead' : 'clock-behind';
     return { cause, durationMs: Math.abs(clockOffsetMs) };
   }
   const delayMs = Date.parse(receivedAt) - Date.parse(createdAt);
-  if (Math.abs(delayMs) <= MAX_UNREMARKED_GAP_MS) {
+  if (Math.abs(delayMs) <= MAX_IGNORED_GAP_MS) {
     return null;
   }
   if (delayMs < 0) {

@@ -1,4 +1,4 @@
-import { foldText } from './text';
+import { foldText, sortByName } from './text';
 import type { Facility, Membership } from './types';
 
 export interface FacilityGroup {
@@ -13,10 +13,10 @@ export function groupFacilities(
   query: string,
 ): FacilityGroup[] {
   const foldedQuery = foldText(query);
-  const collator = new Intl.Collator(undefined, { numeric: true });
-  const matches = facilities
-    .filter(({ name }) => foldText(name).includes(foldedQuery))
-    .sort((first, second) => collator.compare(first.name, second.name));
+  const matches = sortByName(
+    facilities.filter(({ name }) => foldText(name).includes(foldedQuery)),
+    ({ name }) => name,
+  );
   return memberships
     .map((membership) => ({
       membership,

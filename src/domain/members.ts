@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { foldText } from './text';
+import { foldText, sortByName } from './text';
 import type { Member } from './types';
 import { emailSchema, nameSchema } from './validation';
 
@@ -21,10 +21,10 @@ export type MemberChanges = Partial<Assignment & Pick<Member, 'active'>>;
 /** Returns the members whose name or address contains `query`, sorted by name. */
 export function searchMembers(members: readonly Member[], query: string): Member[] {
   const foldedQuery = foldText(query);
-  const collator = new Intl.Collator(undefined, { numeric: true });
-  return members
-    .filter(({ displayName, email }) => foldText(`${displayName} ${email}`).includes(foldedQuery))
-    .sort((first, second) => collator.compare(first.displayName, second.displayName));
+  const matches = members.filter(({ displayName, email }) =>
+    foldText(`${displayName} ${email}`).includes(foldedQuery),
+  );
+  return sortByName(matches, ({ displayName }) => displayName);
 }
 
 /** Returns only the fields that differ, so that a save undoes no other supervisor's edit. */

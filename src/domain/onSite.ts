@@ -64,9 +64,12 @@ type OpenEntries = ReturnType<typeof createOpenEntries>;
 
 /** Finds the entry that `entry` replaces: the same visitor's, whose exit nobody logged. */
 function findReplacedEntry(openEntries: OpenEntries, entry: AccessRecord) {
-  const namesake = openEntries.byNameAndDestination.listMatches(entry).at(-1);
-  if (namesake && getEventTimeMs(entry) - getEventTimeMs(namesake) >= MIN_RETURN_INTERVAL_MS) {
-    return namesake;
+  const sameNameEntry = openEntries.byNameAndDestination.listMatches(entry).at(-1);
+  if (
+    sameNameEntry &&
+    getEventTimeMs(entry) - getEventTimeMs(sameNameEntry) >= MIN_RETURN_INTERVAL_MS
+  ) {
+    return sameNameEntry;
   }
   return openEntries.byIdentifier.listMatches(entry)[0];
 }

@@ -10,3 +10,8 @@ export function getPlanState(subscription: Subscription, nowMs: number): PlanSta
   const hasTrialEnded = nowMs >= Date.parse(subscription.trialEndsAt);
   return subscription.plan === 'trial' && hasTrialEnded ? 'trial-ended' : subscription.plan;
 }
+
+/** Tells whether a plan in `state` allows no new records. */
+export function isPlanInactive(state: PlanState | undefined) {
+  return state === 'lapsed' || state === 'trial-ended';
+}

@@ -51,3 +51,9 @@ export function foldText(text: string): string {
 export function foldIdentifier(identifier: string): string {
   return foldText(identifier).replace(NEITHER_LETTER_NOR_DIGIT, '');
 }
+
+/** Returns a copy of `items` in the order of their names, with "Gate 2" before "Gate 10". */
+export function sortByName<Item>(items: readonly Item[], getName: (item: Item) => string): Item[] {
+  const collator = new Intl.Collator(undefined, { numeric: true });
+  return [...items].sort((first, second) => collator.compare(getName(first), getName(second)));
+}

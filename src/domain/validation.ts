@@ -82,4 +82,4 @@ export const accessSchema = z
   }));
 
 export type AccessFormValues = z.input<typeof accessSchema>;
-export type AccessFields = z.output<typeof accessSchema>;
+export type ValidAccessFields = z.output<typeof accessSchema>;

@@ -4,24 +4,33 @@ import { useRef } from 'react';
 import { useAction } from './useAction';
 import { useSavedFeedback } from './useSavedFeedback';
 
-/** Saves a form once, confirms it and closes the screen. After a failure the form stays as it is. */
-export function useFormSave() {
+/**
+ * Saves a form once, closes it and confirms the save. After a failure the form stays as it is.
+ *
+ * @param onClose Closes a form that is not a screen, such as a sheet. The default goes back.
+ */
+export function useFormSave(onClose?: () => void) {
   const navigation = useNavigation();
   const confirmSaved = useSavedFeedback();
   const { runAction, isBusy, errorMessage } = useAction();
   // The screen stays tappable while it slides away.
   const isSavedRef = useRef(false);
 
+  function closeScreen(): void {
+    // The user may have left during a slow save.
+    if (navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
+  const closeForm = onClose ?? closeScreen;
+
   function saveForm(writeForm: () => Promise<unknown>, savedMessage: string): Promise<boolean> {
     return runAction(async () => {
       if (!isSavedRef.current) {
         await writeForm();
         isSavedRef.current = true;
+        closeForm();
         confirmSaved(savedMessage);
-        // The user may have left during a slow save.
-        if (navigation.isFocused()) {
-          navigation.goBack();
-        }
       }
     });
   }

@@ -7,6 +7,11 @@ import { selectRecordingBlock, type RecordingBlock } from '../store/selectors/ac
 import { useDevice } from './useEnvironment';
 import { useAppStore } from './useStore';
 
+/** Returns the screen that the action of `block` opens. */
+export function getBlockRouteName(block: RecordingBlock) {
+  return block === 'deactivated' ? 'Export' : 'Subscription';
+}
+
 /**
  * Returns `checkCanRecord`, to call before each way of making a new record or message. When the
  * plan has lapsed or the member is deactivated, it shows the prompt and returns false.
@@ -26,7 +31,7 @@ export function useRecordingGuard() {
         confirmLabel: t(`blocked.${block}.action`),
       });
       if (isConfirmed) {
-        navigation.navigate(block === 'deactivated' ? 'Export' : 'Subscription');
+        navigation.navigate(getBlockRouteName(block));
       }
     }
 

@@ -1,4 +1,4 @@
-import { differenceInCalendarDays, format, isSameYear } from 'date-fns';
+import { differenceInCalendarDays, format, isSameDay, isSameYear } from 'date-fns';
 import type { TFunction } from 'i18next';
 import { getDateConventions } from './dateConventions';
 import type { Language } from './language';
@@ -26,6 +26,8 @@ export interface Formatters {
   formatDayAndMonth: (instant: Instant) => string;
   /** "20 Jan 2027, 22:38" */
   formatDateTime: (instant: Instant) => string;
+  /** The time alone on the day of `nowMs`, and otherwise the date and time. */
+  formatRecentTime: (instant: Instant, nowMs: number) => string;
   /** "1 Jan 2027 – 20 Jan 2027", or one date when both fall on the same day. */
   formatDateRange: (start: Instant, end: Instant) => string;
   /** "Today", "Yesterday", "Saturday 9 January", or "Thu 31 Dec 2026" in another year. */
@@ -63,6 +65,7 @@ export function createFormatters(options: FormatterOptions): Formatters {
   const { language, languageTags, uses24HourClock, t } = options;
   const { patterns, weekStartsOn, numberLocale } = getDateConventions(language, languageTags);
   const timePattern = uses24HourClock ? 'HH:mm' : 'h:mm a';
+  const dateTimePattern = `${patterns.date}, ${timePattern}`;
   const numberFormat = new Intl.NumberFormat(numberLocale, { maximumFractionDigits: 2 });
   const decimalFormat = new Intl.NumberFormat(numberLocale, {
     minimumFractionDigits: 2,
@@ -80,7 +83,9 @@ export function createFormatters(options: FormatterOptions): Formatters {
     formatTime: (instant) => formatPattern(instant, timePattern),
     formatDate: (instant) => formatPattern(instant, patterns.date),
     formatDayAndMonth: (instant) => formatPattern(instant, patterns.dayAndMonth),
-    formatDateTime: (instant) => formatPattern(instant, `${patterns.date}, ${timePattern}`),
+    formatDateTime: (instant) => formatPattern(instant, dateTimePattern),
+    formatRecentTime: (instant, nowMs) =>
+      formatPattern(instant, isSameDay(instant, nowMs) ? timePattern : dateTimePattern),
     formatMonth: (instant) => capitalizeText(formatPattern(instant, patterns.month)),
     formatNumber: (value) => numberFormat.format(value),
     formatDecimal: (value) => decimalFormat.format(value),

@@ -1,7 +1,8 @@
-import { endOfDay, startOfDay } from 'date-fns';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
+import { getDaysRange } from '../../domain/periods';
+import type { TimeRange } from '../../domain/types';
 import { useFormat } from '../../i18n/FormatProvider';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
@@ -9,17 +10,12 @@ import { Text } from '../Text';
 import type { TimeBounds } from './timeDraft';
 import { useCalendarProps } from './useCalendarProps';
 
-/** The first and the last millisecond of a span of whole local days. */
-export interface DateRange {
-  startMs: number;
-  endMs: number;
-}
-
 export interface DateRangeSheetProps extends TimeBounds {
   title: string;
-  range: DateRange;
+  /** Whole local days. */
+  range: TimeRange;
   /** Called with the chosen range, before `onClose`. */
-  onChange: (range: DateRange) => void;
+  onChange: (range: TimeRange) => void;
   onClose: () => void;
 }
 
@@ -40,11 +36,11 @@ export function DateRangeSheet({
   const { formatDateRange } = useFormat();
   const calendarProps = useCalendarProps(bounds);
   const [selection, setSelection] = useState<Selection>({
-    startDate: range.startMs,
-    endDate: range.endMs,
+    startDate: range.fromMs,
+    endDate: range.toMs - 1,
   });
-  const startMs = startOfDay(Number(selection.startDate)).getTime();
-  const endMs = endOfDay(Number(selection.endDate ?? selection.startDate)).getTime();
+  const firstDayMs = Number(selection.startDate);
+  const lastDayMs = Number(selection.endDate ?? selection.startDate);
 
   // The calendar reports a second tap on the start day as an empty selection: take it as one day.
   function changeSelection(next: Selection) {
@@ -54,7 +50,7 @@ export function DateRangeSheet({
   }
 
   function confirmRange() {
-    onChange({ startMs, endMs });
+    onChange(getDaysRange(firstDayMs, lastDayMs));
     onClose();
   }
 
@@ -65,7 +61,7 @@ export function DateRangeSheet({
       footer={
         <>
           <Text variant="label" tone="secondary" align="center" aria-live="polite">
-            {selection.endDate ? formatDateRange(startMs, endMs) : t('picker.chooseLastDay')}
+            {selection.endDate ? formatDateRange(firstDayMs, lastDayMs) : t('picker.chooseLastDay')}
           </Text>
           <Button label={t('actions.done')} onPress={confirmRange} />
         </>

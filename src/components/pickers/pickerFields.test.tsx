@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { test } from '../../../e2e/support/playwright/index';
 import { renderWithProviders } from '../testing/renderWithProviders';
 import { DateRangeField } from './DateRangeField';
 import { DateTimeField } from './DateTimeField';
@@ -57,12 +58,12 @@ test.each([
   [['4', '4'], '04', '04'],
   [['9', '11'], '09', '11'],
 ])('tapping days %j selects whole days from %s to %s', (days, firstDay, lastDay) => {
-  const onChange = openPicker(DateRangeField, { range: { startMs: NOW_MS, endMs: NOW_MS } });
+  const onChange = openPicker(DateRangeField, { range: { fromMs: NOW_MS, toMs: NOW_MS + 1 } });
 
   pressButtons(...days, 'Done');
 
   expect(onChange).toHaveBeenCalledWith({
-    startMs: parseLocalMs(`2026-03-${firstDay}T00:00`),
-    endMs: parseLocalMs(`2026-03-${lastDay}T23:59:59.999`),
+    fromMs: parseLocalMs(`2026-03-${firstDay}T00:00`),
+    toMs: parseLocalMs(`2026-03-${lastDay}T23:59:59.999`) + 1,
   });
 });

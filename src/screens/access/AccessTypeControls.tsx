@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useControlRowStyles } from '../../components/useControlRowStyles';
 import type { AccessFormValues } from '../../domain/validation';
-import { createThemedStyles } from '../../styles/createThemedStyles';
 
 const DIRECTIONS = ['in', 'out'] as const;
 const SUBJECTS = ['person', 'vehicle'] as const;
@@ -12,7 +12,7 @@ const SUBJECTS = ['person', 'vehicle'] as const;
 /** Entry or exit, and person or vehicle. */
 export function AccessTypeControls() {
   const { t } = useTranslation('access');
-  const styles = useStyles();
+  const styles = useControlRowStyles();
   const direction = useController<AccessFormValues, 'direction'>({ name: 'direction' }).field;
   const subject = useController<AccessFormValues, 'subject'>({ name: 'subject' }).field;
   const { clearErrors } = useFormContext<AccessFormValues>();
@@ -42,8 +42,3 @@ export function AccessTypeControls() {
     </View>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  control: { flexGrow: 1, minWidth: '45%' },
-}));

@@ -5,18 +5,18 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { Screen } from '../../components/Screen';
-import type { AccessFields as ValidFields } from '../../domain/validation';
+import type { ValidAccessFields } from '../../domain/validation';
 import { getVisitorLabel } from '../../domain/visitorKeys';
 import { findExitedEntryId } from '../../domain/visitorSuggestions';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useFormLocation } from '../../hooks/useLocation';
+import { useOnSiteNow } from '../../hooks/useOnSiteNow';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { updatePreferences } from '../../store/slices/preferences';
 import { saveAccess } from '../../store/thunks/access';
 import { LocationStatus } from '../capture/LocationStatus';
 import { PhotoField } from '../capture/PhotoField';
-import { useOnSiteNow } from '../onSite/useOnSiteNow';
 import { AccessFields } from './AccessFields';
 import { useAccessForm } from './useAccessForm';
 import { VisitorSuggestions } from './VisitorSuggestions';
@@ -30,7 +30,7 @@ export function NewAccessScreen({ navigation, route }: ScreenProps<'NewAccess'>)
   const { locationState, getLocation } = useFormLocation();
   const { saveForm, isSaving, errorMessage } = useFormSave();
 
-  async function writeAccess(fields: ValidFields): Promise<void> {
+  async function writeAccess(fields: ValidAccessFields): Promise<void> {
     const entryId =
       fields.direction === 'out'
         ? findExitedEntryId(entriesOnSite, fields, access.pickedEntryId)

@@ -7,7 +7,8 @@ import { getEventTimeMs } from '../../domain/records';
 import type { AccessRecord } from '../../domain/types';
 import { getVisitorLabel } from '../../domain/visitorKeys';
 import { useFormat } from '../../i18n/FormatProvider';
-import { describeVisit, ICON_BY_SUBJECT, preventWrapping } from '../onSite/describeVisit';
+import { describeVisit, preventWrapping } from '../onSite/describeVisit';
+import { ICON_BY_SUBJECT } from '../records/describeRecord';
 
 interface SuggestionRowProps {
   entry: AccessRecord;

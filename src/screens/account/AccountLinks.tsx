@@ -1,6 +1,6 @@
 import { ListGroup } from '../../components/ListGroup';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectUnsyncedCount } from '../../store/selectors/profile';
+import { selectUnsyncedCount } from '../../store/selectors/outbox';
 import { LinkRow } from '../more/LinkRow';
 import { PendingSyncRow } from '../more/PendingSyncRow';
 import { SignOutRow } from './SignOutRow';

@@ -8,16 +8,16 @@ import { SettingsRow } from '../../components/SettingsRow';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectFacility } from '../../store/selectors/account';
-import { selectSupervisedMemberships } from '../../store/selectors/profile';
+import { selectIsSupervisorAnywhere } from '../../store/selectors/profile';
 import { LinkRow } from '../more/LinkRow';
-import { ConnectionBanner } from './ConnectionBanner';
+import { ConnectionBanner } from '../sync/ConnectionBanner';
 import { ProfileCard } from './ProfileCard';
 import { SignOutRow } from './SignOutRow';
 
 export function AccountScreen({ navigation }: ScreenProps<'Account'>) {
   const { t } = useTranslation(['account', 'more']);
   const { isLoaded, memberships } = useAppSelector((state) => state.account);
-  const isSupervisor = useAppSelector(selectSupervisedMemberships).length > 0;
+  const isSupervisor = useAppSelector(selectIsSupervisorAnywhere);
   const hasMoreTab = useAppSelector((state) => selectFacility(state) !== undefined);
 
   return (

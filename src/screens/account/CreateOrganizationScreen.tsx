@@ -2,8 +2,10 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { FormIntro } from '../../components/FormIntro';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { nameFormSchema } from '../../domain/accountForms';
 import { useAction } from '../../hooks/useAction';
 import { useSavedFeedback } from '../../hooks/useSavedFeedback';
@@ -12,9 +14,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { selectIsClientOnly } from '../../store/selectors/account';
 import { selectDisplayName } from '../../store/selectors/profile';
 import { createOrganization } from '../../store/thunks/profile';
-import { FormIntro } from '../auth/FormIntro';
-import { SubmitFooter } from '../auth/SubmitFooter';
-import { ConnectionBanner } from './ConnectionBanner';
+import { ConnectionBanner } from '../sync/ConnectionBanner';
 
 export function CreateOrganizationScreen({ navigation }: ScreenProps<'CreateOrganization'>) {
   const { t } = useTranslation('account');

@@ -4,11 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { ChoiceRow } from '../../components/ChoiceRow';
+import { Fact } from '../../components/Fact';
 import { ListGroup } from '../../components/ListGroup';
 import { Text } from '../../components/Text';
 import { useAppSelector } from '../../hooks/useStore';
 import type { DeletionEffect } from '../../store/deletionApi';
-import { Fact } from '../more/Fact';
 
 interface DeletionEffectCardProps {
   organization: DeletionEffect;

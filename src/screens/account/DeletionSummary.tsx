@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
+import { Fact } from '../../components/Fact';
 import { Text } from '../../components/Text';
 import { useDevice } from '../../hooks/useEnvironment';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectUnsyncedCount } from '../../store/selectors/profile';
-import { Fact } from '../more/Fact';
+import { selectUnsyncedCount } from '../../store/selectors/outbox';
 
 /** What deleting does to the account itself and to this phone. */
 export function DeletionSummary() {

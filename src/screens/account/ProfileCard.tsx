@@ -1,25 +1,22 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 
-import { Avatar } from '../../components/Avatar';
 import { Card } from '../../components/Card';
 import { FormTextField } from '../../components/FormTextField';
-import { Text } from '../../components/Text';
+import { PersonIdentity } from '../../components/PersonIdentity';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { nameFormSchema } from '../../domain/accountForms';
 import { useAction } from '../../hooks/useAction';
 import { useSavedFeedback } from '../../hooks/useSavedFeedback';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectDisplayName } from '../../store/selectors/profile';
 import { changeDisplayName } from '../../store/thunks/profile';
-import { createThemedStyles } from '../../styles/createThemedStyles';
-import { SubmitFooter } from '../auth/SubmitFooter';
 
 /** Who is signed in, with the display name's form. */
 export function ProfileCard() {
   const { t } = useTranslation(['account', 'common']);
-  const styles = useStyles();
   const dispatch = useAppDispatch();
   const confirmSaved = useSavedFeedback();
   const { runAction, isBusy, errorMessage } = useAction();
@@ -41,17 +38,7 @@ export function ProfileCard() {
 
   return (
     <Card>
-      <View style={styles.identity}>
-        <Avatar name={displayName} size={56} />
-        <View style={styles.texts}>
-          <Text variant="header" numberOfLines={2}>
-            {displayName}
-          </Text>
-          <Text selectable variant="secondary" tone="secondary">
-            {email}
-          </Text>
-        </View>
-      </View>
+      <PersonIdentity name={displayName} email={email} />
       <FormTextField
         control={control}
         name="name"
@@ -74,8 +61,3 @@ export function ProfileCard() {
     </Card>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  texts: { flex: 1 },
-}));

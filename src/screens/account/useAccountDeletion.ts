@@ -6,8 +6,7 @@ import { useToast } from '../../components/ToastProvider';
 import { useAction } from '../../hooks/useAction';
 import { useServices } from '../../hooks/useEnvironment';
 import { useSessionActions } from '../../hooks/useSession';
-import { ConnectionError } from '../../services/api/errors';
-import { hasErrorCode } from '../../services/auth/signInRequests';
+import { ConnectionError, hasErrorCode } from '../../services/api/errors';
 import type { DeletionEffect } from '../../store/deletionApi';
 
 /**

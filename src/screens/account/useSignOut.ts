@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../components/DialogProvider';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useSessionActions } from '../../hooks/useSession';
 import { useAppStore } from '../../hooks/useStore';
-import { selectUnsyncedCount } from '../../store/selectors/profile';
+import { selectUnsyncedCount } from '../../store/selectors/outbox';
 import { selectOpenShift } from '../../store/selectors/records';
-import { useErrorToast } from '../more/useErrorToast';
 
 /** Returns the function that signs out after a confirmation, which warns of unsynced items. */
 export function useSignOut(): () => void {

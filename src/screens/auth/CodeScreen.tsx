@@ -2,17 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
-import { CodeField } from '../../components/CodeField';
+import { CODE_LENGTH, CodeField } from '../../components/CodeField';
+import { FormIntro } from '../../components/FormIntro';
 import { Screen } from '../../components/Screen';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/routes';
-import { hasErrorCode } from '../../services/auth/signInRequests';
-import { FormIntro } from './FormIntro';
+import { hasErrorCode } from '../../services/api/errors';
 import { ResendButton } from './ResendButton';
-import { SubmitFooter } from './SubmitFooter';
 import { useSignIn } from './useSignIn';
-
-const CODE_LENGTH = 6;
 
 export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
   const { email, registration } = route.params;

@@ -5,6 +5,7 @@ import { Button } from '../../components/Button';
 import { Illustration } from '../../components/illustrations/Illustration';
 import { Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
+import { useControlRowStyles } from '../../components/useControlRowStyles';
 import { toIsoTime } from '../../domain/time';
 import { useDevice } from '../../hooks/useEnvironment';
 import { useAppDispatch } from '../../hooks/useStore';
@@ -20,6 +21,7 @@ const LINKED_ROUTE_NAMES = ['Privacy', 'Account'] as const;
 export function ConsentScreen({ navigation }: ScreenProps<'Consent'>) {
   const { t } = useTranslation(['auth', 'more']);
   const styles = useStyles();
+  const rowStyles = useControlRowStyles();
   const { clock } = useDevice();
   const dispatch = useAppDispatch();
   const requestSignOut = useSignOut();
@@ -50,14 +52,14 @@ export function ConsentScreen({ navigation }: ScreenProps<'Consent'>) {
       <PrivacyFact topic="stored" />
       <PrivacyFact topic="readers" />
       <PrivacyFact topic="scope" />
-      <View style={styles.links}>
+      <View style={rowStyles.row}>
         {LINKED_ROUTE_NAMES.map((routeName) => (
           <Button
             key={routeName}
             variant="tinted"
             isCompact
             label={t(`more:links.${routeName}`)}
-            style={styles.link}
+            style={rowStyles.control}
             onPress={() => navigation.navigate(routeName)}
           />
         ))}
@@ -69,6 +71,4 @@ export function ConsentScreen({ navigation }: ScreenProps<'Consent'>) {
 const useStyles = createThemedStyles(({ spacing }) => ({
   content: { gap: spacing.lg },
   heading: { gap: spacing.xs },
-  links: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  link: { flexGrow: 1, minWidth: '40%' },
 }));

@@ -3,15 +3,16 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
+import { EMAIL_INPUT_PROPS } from '../../components/emailInputProps';
+import { FormIntro } from '../../components/FormIntro';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { registrationSchema } from '../../domain/accountForms';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/routes';
-import { hasErrorCode, type Registration } from '../../services/auth/signInRequests';
-import { EMAIL_INPUT_PROPS } from './emailInputProps';
-import { FormIntro } from './FormIntro';
-import { SubmitFooter } from './SubmitFooter';
+import { hasErrorCode } from '../../services/api/errors';
+import type { Registration } from '../../services/auth/signInRequests';
 import { useSignIn } from './useSignIn';
 
 /** With `verifiedCode` in its parameters, the address is already proven and is not asked for. */

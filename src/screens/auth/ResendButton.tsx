@@ -6,11 +6,11 @@ import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
+import { SECOND_MS } from '../../domain/time';
 import { useAction } from '../../hooks/useAction';
 import { useNow } from '../../hooks/useNow';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 
-const SECOND_MS = 1000;
 const COOLDOWN_MS = 30 * SECOND_MS;
 
 /** Offers a new code once the cooldown has passed. The cooldown starts at mount. */
@@ -48,7 +48,7 @@ export function ResendButton({ onResend }: { onResend(): Promise<void> }) {
         isBusy={isBusy}
         onPress={() => void runAction(resendCode)}
       />
-      <ErrorText message={errorMessage ?? undefined} />
+      <ErrorText message={errorMessage} />
     </>
   );
 }

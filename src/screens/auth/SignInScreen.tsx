@@ -2,14 +2,14 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EMAIL_INPUT_PROPS } from '../../components/emailInputProps';
+import { FormIntro } from '../../components/FormIntro';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { signInSchema } from '../../domain/accountForms';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/routes';
-import { EMAIL_INPUT_PROPS } from './emailInputProps';
-import { FormIntro } from './FormIntro';
-import { SubmitFooter } from './SubmitFooter';
 import { useSignIn } from './useSignIn';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {

@@ -1,11 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { FullScreenModal } from '../../components/FullScreenModal';
 import { Header } from '../../components/Header';
 import type { PermissionStatus } from '../../device/permissions';
 import { ThemeProvider } from '../../styles/ThemeProvider';
 import { CameraProblem } from './CameraProblem';
-import { FullScreenModal } from './FullScreenModal';
 import { PhotoCamera } from './PhotoCamera';
 
 interface CameraModalProps {

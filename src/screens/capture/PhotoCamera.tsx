@@ -5,13 +5,14 @@ import { Image, StyleSheet, View } from 'react-native';
 import { Button } from '../../components/Button';
 import { ErrorText } from '../../components/ErrorText';
 import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
+import { useControlRowStyles } from '../../components/useControlRowStyles';
 import type { PhotoCameraHandle } from '../../device/camera';
 import { useAction } from '../../hooks/useAction';
 import { useDevice } from '../../hooks/useEnvironment';
 import { useAppSelector } from '../../hooks/useStore';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { ShutterButton } from './ShutterButton';
+import { TorchButton } from './TorchButton';
 
 /** Fits the shutter, so that the picture keeps its size between the two steps. */
 const CONTROLS_MIN_HEIGHT = 124;
@@ -27,6 +28,7 @@ interface PhotoCameraProps {
 export function PhotoCamera({ onUsePhoto, onCameraError, onClose }: PhotoCameraProps) {
   const { t } = useTranslation('capture');
   const styles = useStyles();
+  const rowStyles = useControlRowStyles();
   const { PhotoView } = useDevice().camera;
   const isForeground = useAppSelector((state) => state.connection.isForeground);
   const { runAction, isBusy, errorMessage } = useAction();
@@ -38,12 +40,7 @@ export function PhotoCamera({ onUsePhoto, onCameraError, onClose }: PhotoCameraP
   const takePhoto = () =>
     runAction(async () => setPhotoUri(await cameraRef.current?.capturePhoto()));
   const torchButton = capabilities?.hasTorch && !photoUri && (
-    <IconButton
-      icon={isTorchOn ? 'flashlight-off' : 'flashlight'}
-      label={t(isTorchOn ? 'camera.torchOff' : 'camera.torchOn')}
-      variant={isTorchOn ? 'primary' : 'plain'}
-      onPress={() => setIsTorchOn(!isTorchOn)}
-    />
+    <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
   );
 
   return (
@@ -69,21 +66,21 @@ export function PhotoCamera({ onUsePhoto, onCameraError, onClose }: PhotoCameraP
         )}
       </View>
       <View style={styles.controls}>
-        <ErrorText message={errorMessage ?? undefined} />
+        <ErrorText message={errorMessage} />
         {photoUri ? (
-          <View style={styles.buttons}>
+          <View style={rowStyles.row}>
             <Button
               label={t('camera.retake')}
               variant="secondary"
               isDisabled={isBusy}
               onPress={() => setPhotoUri(undefined)}
-              style={styles.button}
+              style={rowStyles.control}
             />
             <Button
               label={t('camera.use')}
               isBusy={isBusy}
               onPress={() => runAction(() => onUsePhoto(photoUri))}
-              style={styles.button}
+              style={rowStyles.control}
             />
           </View>
         ) : (
@@ -103,6 +100,4 @@ const useStyles = createThemedStyles(({ colors, spacing }) => ({
     minHeight: CONTROLS_MIN_HEIGHT,
     padding: spacing.lg,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1, minWidth: '45%' },
 }));

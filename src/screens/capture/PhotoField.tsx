@@ -54,7 +54,7 @@ export function PhotoField({ draftPhotoPath, onChange }: PhotoFieldProps) {
           onRemove={() => replacePhoto(null)}
         />
       )}
-      <ErrorText message={errorMessage ?? undefined} />
+      <ErrorText message={errorMessage} />
       {isCameraOpen && (
         <CameraModal
           permissionStatus={status}

@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { FullScreenModal } from '../../components/FullScreenModal';
 import { Header } from '../../components/Header';
 import { IconTile } from '../../components/IconTile';
 import { Illustration } from '../../components/illustrations/Illustration';
 import { Text } from '../../components/Text';
 import type { PermissionName } from '../../device/permissions';
 import { createThemedStyles } from '../../styles/createThemedStyles';
-import { FullScreenModal } from './FullScreenModal';
 
 /** In a shorter window, at the normal text size, the explanation needs the illustration's space. */
 const MIN_ILLUSTRATED_HEIGHT = 660;
@@ -32,14 +32,14 @@ export function Primer({ name, onAnswer }: PrimerProps) {
   const { t } = useTranslation(['capture', 'common']);
   const styles = useStyles();
   const { height, fontScale } = useWindowDimensions();
-  const isCramped = height / fontScale < MIN_ILLUSTRATED_HEIGHT;
+  const isCompact = height / fontScale < MIN_ILLUSTRATED_HEIGHT;
   const title = t(`primer.${name}.title`);
   const declinePrimer = () => onAnswer(false);
   return (
     <FullScreenModal label={title} onClose={declinePrimer}>
       <Header onClose={declinePrimer} isTransparent />
       <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
-        {!isCramped && <Illustration name={name} />}
+        {!isCompact && <Illustration name={name} />}
         <Text role="heading" variant="title" align="center" style={styles.title}>
           {title}
         </Text>
@@ -50,7 +50,7 @@ export function Primer({ name, onAnswer }: PrimerProps) {
           </View>
         ))}
       </ScrollView>
-      <View style={[styles.footer, isCramped && styles.divided]}>
+      <View style={[styles.footer, isCompact && styles.divided]}>
         <Text variant="secondary" tone="secondary" align="center" maxFontSizeMultiplier={1.4}>
           {t('primer.optional')}
         </Text>

@@ -2,12 +2,11 @@ import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { FlatList } from 'react-native';
 
-import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
 import type { ChatMessage } from '../../domain/types';
 import { useFacility } from '../../hooks/useFacility';
 import { useRecords } from '../../hooks/useRecords';
-import { useAppSelector } from '../../hooks/useStore';
+import { OfflineBanner } from '../sync/OfflineBanner';
 import { StatusBanner } from '../sync/StatusBanner';
 import { Composer } from './Composer';
 import { EmptyChat } from './EmptyChat';
@@ -18,7 +17,6 @@ export function ChatScreen() {
   const { t } = useTranslation('chat');
   const facility = useFacility();
   const messages = useRecords('chat-message');
-  const isOnline = useAppSelector((state) => state.connection.isOnline);
   const firstUnreadId = useReadMarker();
   const listRef = useRef<FlatList<ChatMessage>>(null);
 
@@ -31,7 +29,7 @@ export function ChatScreen() {
       banner={
         <>
           <StatusBanner />
-          {!isOnline && <Banner tone="warning" icon="cloud-off-outline" message={t('offline')} />}
+          <OfflineBanner message={t('offline')} />
         </>
       }
       footer={<Composer onSent={scrollToLatest} />}

@@ -5,15 +5,15 @@ import { ScrollView } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Skeleton } from '../../components/Skeleton';
-import { useAppSelector } from '../../hooks/useStore';
-import { createThemedStyles } from '../../styles/createThemedStyles';
+import { useListStyles } from '../../components/useListStyles';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useOlderMessages } from './useOlderMessages';
 
 /** Stands in for the list while no message is loaded, and looks for earlier ones. */
 export function EmptyChat() {
   const { t } = useTranslation('chat');
-  const styles = useStyles();
-  const isOnline = useAppSelector((state) => state.connection.isOnline);
+  const styles = useListStyles();
+  const isOnline = useIsOnline();
   const { historyStatus, loadOlderMessages } = useOlderMessages();
 
   useEffect(() => void loadOlderMessages(), [isOnline, loadOlderMessages]);
@@ -34,7 +34,3 @@ export function EmptyChat() {
     </ScrollView>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  content: { flexGrow: 1, padding: spacing.lg },
-}));

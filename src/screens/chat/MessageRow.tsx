@@ -31,7 +31,7 @@ export const MessageRow = memo(function MessageRow({
 }: MessageRowProps) {
   const { t } = useTranslation('chat');
   const styles = useStyles();
-  const { formatDayHeading, formatTime, formatDateTime } = useFormat();
+  const { formatDayHeading, formatRecentTime } = useFormat();
   const previousTimeMs = previousMessage ? getArrivalTimeMs(previousMessage) : 0;
   const listedTimeMs = Math.max(getArrivalTimeMs(message), previousTimeMs);
   const writtenTimeMs = getWrittenTimeMs(message);
@@ -41,7 +41,6 @@ export const MessageRow = memo(function MessageRow({
     !isFirstUnread &&
     previousMessage?.userId === message.userId &&
     listedTimeMs - previousTimeMs < GROUP_INTERVAL_MS;
-  const formatWrittenTime = isSameDay(writtenTimeMs, listedTimeMs) ? formatTime : formatDateTime;
 
   return (
     <View>
@@ -61,7 +60,7 @@ export const MessageRow = memo(function MessageRow({
       )}
       <MessageBubble
         message={message}
-        timeText={formatWrittenTime(writtenTimeMs)}
+        timeText={formatRecentTime(writtenTimeMs, listedTimeMs)}
         isContinuation={isContinuation}
       />
     </View>

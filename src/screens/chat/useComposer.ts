@@ -49,5 +49,5 @@ export function useComposer(onSent: () => void) {
     }
   }
 
-  return { text, changeText, sendMessage, error: validationError ?? errorMessage ?? undefined };
+  return { text, changeText, sendMessage, error: validationError ?? errorMessage };
 }

@@ -1,20 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/ErrorText';
 import { Screen } from '../../components/Screen';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { TextField } from '../../components/TextField';
 import { classifyNames, MAX_NEW_CHECKPOINT_COUNT, splitNames } from '../../domain/checkpointNames';
+import { useCheckpoints } from '../../hooks/useCheckpoints';
 import { useDraft } from '../../hooks/useDraft';
 import { useFacility } from '../../hooks/useFacility';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { addCheckpoints } from '../../store/thunks/checkpoints';
+import { ConnectionBanner } from '../sync/ConnectionBanner';
 import { NamePreview } from './NamePreview';
-import { OfflineBanner } from './OfflineBanner';
-import { useCheckpoints } from './useCheckpoints';
 
 export function AddCheckpointsScreen({ navigation }: ScreenProps<'AddCheckpoints'>) {
   const { t } = useTranslation(['checkpoints', 'errors']);
@@ -70,16 +69,14 @@ export function AddCheckpointsScreen({ navigation }: ScreenProps<'AddCheckpoints
       title={t('add.title')}
       onClose={navigation.goBack}
       ground="surface"
-      banner={<OfflineBanner />}
+      banner={<ConnectionBanner offlineMessage={t('offline')} />}
       footer={
-        <>
-          <ErrorText message={errorMessage ?? undefined} />
-          <Button
-            label={t('add.submit', { count: Math.max(newNames.length, 1) })}
-            isBusy={isSaving}
-            onPress={submitForm}
-          />
-        </>
+        <SubmitFooter
+          label={t('add.submit', { count: Math.max(newNames.length, 1) })}
+          isBusy={isSaving}
+          onPress={submitForm}
+          errorMessage={errorMessage}
+        />
       }
     >
       <TextField

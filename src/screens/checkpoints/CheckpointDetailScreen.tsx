@@ -1,20 +1,19 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorText } from '../../components/ErrorText';
 import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
 import { SettingsRow } from '../../components/SettingsRow';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import type { Checkpoint } from '../../domain/types';
+import { useCheckpoints } from '../../hooks/useCheckpoints';
 import type { ScreenProps } from '../../navigation/routes';
-import { useShareLabelSheet } from '../reports/useShareLabelSheet';
-import { OfflineBanner } from './OfflineBanner';
+import { ConnectionBanner } from '../sync/ConnectionBanner';
 import { QrLabel } from './QrLabel';
 import { RenameSheet } from './RenameSheet';
 import { useCheckpointActions } from './useCheckpointActions';
-import { useCheckpoints } from './useCheckpoints';
+import { useShareLabelSheet } from './useShareLabelSheet';
 
 export function CheckpointDetailScreen({ navigation, route }: ScreenProps<'CheckpointDetail'>) {
   const { t } = useTranslation(['checkpoints', 'errors']);
@@ -46,12 +45,13 @@ function CheckpointDetail({ checkpoint, onBack }: { checkpoint: Checkpoint; onBa
     <Screen
       title={t('detail.title')}
       onBack={onBack}
-      banner={<OfflineBanner />}
+      banner={<ConnectionBanner offlineMessage={t('offline')} />}
       footer={
-        <>
-          <ErrorText message={actions.errorMessage ?? sharing.errorMessage ?? undefined} />
-          <Button {...mainAction} isBusy={actions.isBusy || sharing.isBusy} />
-        </>
+        <SubmitFooter
+          {...mainAction}
+          isBusy={actions.isBusy || sharing.isBusy}
+          errorMessage={actions.errorMessage ?? sharing.errorMessage}
+        />
       }
     >
       {checkpoint.active ? (

@@ -4,9 +4,9 @@ import { memo } from 'react';
 import { Icon } from '../../components/Icon';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { PositionTile } from '../../components/PositionTile';
 import type { RowPosition } from '../../components/RowFrame';
 import type { Checkpoint } from '../../domain/types';
-import { PositionTile } from '../patrol/PositionTile';
 
 interface CheckpointRowProps {
   checkpoint: Checkpoint;

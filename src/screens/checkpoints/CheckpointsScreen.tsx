@@ -8,15 +8,14 @@ import { ListGroup } from '../../components/ListGroup';
 import { getRowPosition } from '../../components/RowFrame';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useListStyles } from '../../components/useListStyles';
+import { useActiveCheckpoints, useCheckpoints } from '../../hooks/useCheckpoints';
 import type { ScreenProps } from '../../navigation/routes';
 import { EmptyCheckpoints } from '../patrol/EmptyCheckpoints';
-import { useActiveCheckpoints } from '../patrol/useActiveCheckpoints';
-import { useListStyles } from '../patrol/useListStyles';
-import { useShareLabelSheet } from '../reports/useShareLabelSheet';
+import { ConnectionBanner } from '../sync/ConnectionBanner';
 import { CheckpointRow } from './CheckpointRow';
-import { OfflineBanner } from './OfflineBanner';
 import { ReorderCheckpoints } from './ReorderCheckpoints';
-import { useCheckpoints } from './useCheckpoints';
+import { useShareLabelSheet } from './useShareLabelSheet';
 
 export function CheckpointsScreen({ navigation }: ScreenProps<'Checkpoints'>) {
   const { t } = useTranslation('checkpoints');
@@ -39,7 +38,7 @@ export function CheckpointsScreen({ navigation }: ScreenProps<'Checkpoints'>) {
       title={t('title')}
       onBack={navigation.goBack}
       body="plain"
-      banner={<OfflineBanner />}
+      banner={<ConnectionBanner offlineMessage={t('offline')} />}
       footer={
         activeCount > 0 && (
           <Button
@@ -54,7 +53,7 @@ export function CheckpointsScreen({ navigation }: ScreenProps<'Checkpoints'>) {
         data={activeCheckpoints}
         contentContainerStyle={styles.content}
         ListEmptyComponent={EmptyCheckpoints}
-        ListHeaderComponentStyle={styles.header}
+        ListHeaderComponentStyle={styles.rowsHeader}
         ListHeaderComponent={
           activeCount > 0 ? (
             <>
@@ -65,7 +64,7 @@ export function CheckpointsScreen({ navigation }: ScreenProps<'Checkpoints'>) {
                 isBusy={isBusy}
                 onPress={() => shareLabelSheet(activeCheckpoints)}
               />
-              <ErrorText message={errorMessage ?? undefined} />
+              <ErrorText message={errorMessage} />
               <SectionHeader
                 title={t('list.order')}
                 action={activeCount > 1 ? reorderAction : undefined}

@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { IconTile } from '../../components/IconTile';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { PositionTile } from '../../components/PositionTile';
 import { SectionHeader } from '../../components/SectionHeader';
 import type { NameEntry } from '../../domain/checkpointNames';
-import { PositionTile } from '../patrol/PositionTile';
 
 interface NamePreviewProps {
   entries: NameEntry[];

@@ -4,17 +4,15 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/ErrorText';
 import { FormTextField } from '../../components/FormTextField';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { findCheckpointByName } from '../../domain/checkpointNames';
 import type { Checkpoint } from '../../domain/types';
 import { nameSchema } from '../../domain/validation';
-import { useAction } from '../../hooks/useAction';
-import { useSavedFeedback } from '../../hooks/useSavedFeedback';
+import { useCheckpoints } from '../../hooks/useCheckpoints';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useAppDispatch } from '../../hooks/useStore';
 import { updateCheckpoint } from '../../store/thunks/checkpoints';
-import { useCheckpoints } from './useCheckpoints';
 
 interface RenameSheetProps {
   checkpoint: Checkpoint;
@@ -24,8 +22,7 @@ interface RenameSheetProps {
 export function RenameSheet({ checkpoint, onClose }: RenameSheetProps) {
   const { t } = useTranslation(['checkpoints', 'common']);
   const dispatch = useAppDispatch();
-  const confirmSaved = useSavedFeedback();
-  const { runAction, isBusy, errorMessage } = useAction();
+  const { saveForm, isSaving, errorMessage } = useFormSave(onClose);
   const otherCheckpoints = useCheckpoints().filter(({ id }) => id !== checkpoint.id);
   const uniqueNameSchema = nameSchema.refine(
     (name) => !findCheckpointByName(otherCheckpoints, name),
@@ -36,22 +33,21 @@ export function RenameSheet({ checkpoint, onClose }: RenameSheetProps) {
     defaultValues: { name: checkpoint.name },
   });
 
-  const submitForm = handleSubmit(async ({ name }) => {
-    if (await runAction(() => dispatch(updateCheckpoint(checkpoint.id, { name })))) {
-      onClose();
-      confirmSaved(t('rename.saved'));
-    }
-  });
+  const submitForm = handleSubmit(({ name }) =>
+    saveForm(() => dispatch(updateCheckpoint(checkpoint.id, { name })), t('rename.saved')),
+  );
 
   return (
     <BottomSheet
       title={t('rename.action')}
       onClose={onClose}
       footer={
-        <>
-          <ErrorText message={errorMessage ?? undefined} />
-          <Button label={t('common:actions.save')} isBusy={isBusy} onPress={() => submitForm()} />
-        </>
+        <SubmitFooter
+          label={t('common:actions.save')}
+          isBusy={isSaving}
+          onPress={() => void submitForm()}
+          errorMessage={errorMessage}
+        />
       }
     >
       <FormTextField
@@ -60,8 +56,8 @@ export function RenameSheet({ checkpoint, onClose }: RenameSheetProps) {
         label={t('rename.label')}
         hint={t('rename.hint')}
         autoFocus
-        returnKeyType="done"
-        onSubmitEditing={() => submitForm()}
+        enterKeyHint="done"
+        onSubmitEditing={() => void submitForm()}
       />
     </BottomSheet>
   );

@@ -4,18 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, FlatList } from 'react-native';
 
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/DialogProvider';
-import { ErrorText } from '../../components/ErrorText';
 import { Screen } from '../../components/Screen';
+import { SubmitFooter } from '../../components/SubmitFooter';
+import { useListStyles } from '../../components/useListStyles';
 import type { Checkpoint } from '../../domain/types';
-import { useAction } from '../../hooks/useAction';
 import { useFacility } from '../../hooks/useFacility';
-import { useSavedFeedback } from '../../hooks/useSavedFeedback';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useAppDispatch } from '../../hooks/useStore';
 import { reorderCheckpoints } from '../../store/thunks/checkpoints';
-import { useListStyles } from '../patrol/useListStyles';
-import { OfflineBanner } from './OfflineBanner';
+import { ConnectionBanner } from '../sync/ConnectionBanner';
 import { ReorderRow } from './ReorderRow';
 
 interface ReorderCheckpointsProps {
@@ -30,8 +28,7 @@ export function ReorderCheckpoints({ initialOrder, onClose }: ReorderCheckpoints
   const dispatch = useAppDispatch();
   const facilityId = useFacility().id;
   const confirmAction = useConfirm();
-  const confirmSaved = useSavedFeedback();
-  const { runAction, isBusy, errorMessage } = useAction();
+  const { saveForm, isSaving, errorMessage } = useFormSave(onClose);
   const [order, setOrder] = useState(initialOrder);
   const [selected, setSelected] = useState<Checkpoint | null>(null);
   const isChanged = order.some(({ id }, index) => id !== initialOrder[index]?.id);
@@ -53,10 +50,10 @@ export function ReorderCheckpoints({ initialOrder, onClose }: ReorderCheckpoints
 
   async function saveOrder(): Promise<void> {
     const checkpointIds = order.map(({ id }) => id);
-    if (await runAction(() => dispatch(reorderCheckpoints(facilityId, checkpointIds)))) {
-      confirmSaved(t('reorder.saved'));
-      onClose();
-    }
+    await saveForm(
+      () => dispatch(reorderCheckpoints(facilityId, checkpointIds)),
+      t('reorder.saved'),
+    );
   }
 
   async function confirmClose(): Promise<void> {
@@ -82,20 +79,18 @@ export function ReorderCheckpoints({ initialOrder, onClose }: ReorderCheckpoints
       body="plain"
       banner={
         <>
-          <OfflineBanner />
+          <ConnectionBanner offlineMessage={t('offline')} />
           <Banner icon="gesture-tap" message={t('reorder.hint')} />
         </>
       }
       footer={
-        <>
-          <ErrorText message={errorMessage ?? undefined} />
-          <Button
-            label={t('reorder.save')}
-            isBusy={isBusy}
-            isDisabled={!isChanged}
-            onPress={saveOrder}
-          />
-        </>
+        <SubmitFooter
+          label={t('reorder.save')}
+          isBusy={isSaving}
+          isDisabled={!isChanged}
+          onPress={saveOrder}
+          errorMessage={errorMessage}
+        />
       }
     >
       <FlatList

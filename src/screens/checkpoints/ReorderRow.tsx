@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { Icon } from '../../components/Icon';
 import { IconButton } from '../../components/IconButton';
 import { ListRow } from '../../components/ListRow';
+import { PositionTile } from '../../components/PositionTile';
 import { getRowPosition } from '../../components/RowFrame';
 import { Text } from '../../components/Text';
-import { PositionTile } from '../patrol/PositionTile';
 
 interface ReorderRowProps {
   name: string;

@@ -4,12 +4,12 @@ import { FormProvider } from 'react-hook-form';
 import { getCorrectedAccessFields } from '../../domain/corrections';
 import type { AccessRecord } from '../../domain/types';
 import { accessSchema } from '../../domain/validation';
+import { readValidValues } from '../../hooks/readValidValues';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { AccessFields } from '../access/AccessFields';
 import { getAccessFormValues } from '../access/accessFormValues';
 import { CorrectionForm } from './CorrectionForm';
 import { getDraftName } from './getDraftName';
-import { readValidValues } from './useCorrectionForm';
 
 export function AccessCorrection({ record }: { record: AccessRecord }) {
   const { form, clearDraft } = useDraftForm(

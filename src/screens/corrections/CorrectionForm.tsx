@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/ErrorText';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import type { CorrectableRecord } from '../../domain/corrections';
 import { CorrectionTimes } from './CorrectionTimes';
 import { useCorrectionForm, type KindForm } from './useCorrectionForm';
@@ -32,10 +31,12 @@ export function CorrectionForm<Corrected extends CorrectableRecord>({
       ground="surface"
       onClose={navigation.goBack}
       footer={
-        <>
-          <ErrorText message={errorMessage} />
-          <Button label={t('save')} isBusy={isSaving} onPress={() => void saveCorrection()} />
-        </>
+        <SubmitFooter
+          label={t('save')}
+          isBusy={isSaving}
+          onPress={() => void saveCorrection()}
+          errorMessage={errorMessage}
+        />
       }
     >
       {children}

@@ -5,10 +5,10 @@ import { z } from 'zod';
 import { FormTextField } from '../../components/FormTextField';
 import type { LogNote } from '../../domain/types';
 import { MAX_LENGTH, noteTextSchema } from '../../domain/validation';
+import { readValidValues } from '../../hooks/readValidValues';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { CorrectionForm } from './CorrectionForm';
 import { getDraftName } from './getDraftName';
-import { readValidValues } from './useCorrectionForm';
 
 const noteFieldsSchema = z.object({ text: noteTextSchema });
 

@@ -4,14 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
 import { BottomSheet } from '../../components/BottomSheet';
-import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/ErrorText';
 import { FormTextField } from '../../components/FormTextField';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { Text } from '../../components/Text';
 import type { CorrectableRecord } from '../../domain/corrections';
 import { correctionReasonSchema } from '../../domain/validation';
-import { useAction } from '../../hooks/useAction';
-import { useSavedFeedback } from '../../hooks/useSavedFeedback';
+import { useFormSave } from '../../hooks/useFormSave';
 import { useAppDispatch } from '../../hooks/useStore';
 import { reviseRecord } from '../../store/thunks/records';
 
@@ -26,19 +24,17 @@ interface VoidSheetProps {
 export function VoidSheet({ record, onClose }: VoidSheetProps) {
   const { t } = useTranslation('corrections');
   const dispatch = useAppDispatch();
-  const confirmSaved = useSavedFeedback();
-  const { runAction, isBusy, errorMessage } = useAction();
+  const { saveForm, isSaving, errorMessage } = useFormSave(onClose);
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(voidSchema),
     defaultValues: { correctionReason: '' },
   });
 
   const voidRecord = handleSubmit(({ correctionReason }) =>
-    runAction(async () => {
-      await dispatch(reviseRecord(record, { isVoided: true, correctionReason }));
-      onClose();
-      confirmSaved(t('void.saved'));
-    }),
+    saveForm(
+      () => dispatch(reviseRecord(record, { isVoided: true, correctionReason })),
+      t('void.saved'),
+    ),
   );
 
   return (
@@ -46,10 +42,11 @@ export function VoidSheet({ record, onClose }: VoidSheetProps) {
       title={t('void.title')}
       onClose={onClose}
       footer={
-        <Button
+        <SubmitFooter
           variant="destructive"
           label={t('void.confirm')}
-          isBusy={isBusy}
+          errorMessage={errorMessage}
+          isBusy={isSaving}
           onPress={() => void voidRecord()}
         />
       }
@@ -63,7 +60,6 @@ export function VoidSheet({ record, onClose }: VoidSheetProps) {
         autoFocus
         enterKeyHint="done"
       />
-      <ErrorText message={errorMessage ?? undefined} />
     </BottomSheet>
   );
 }

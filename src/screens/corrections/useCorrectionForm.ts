@@ -1,6 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -11,6 +10,7 @@ import {
   type CorrectableRecord,
 } from '../../domain/corrections';
 import { correctionReasonSchema } from '../../domain/validation';
+import { readValidValues } from '../../hooks/readValidValues';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useDevice } from '../../hooks/useEnvironment';
 import { useFormSave } from '../../hooks/useFormSave';
@@ -31,13 +31,6 @@ export interface KindForm<Corrected> {
   /** Resolves with null, after showing the errors, when a field is invalid. */
   readFields(): Promise<Partial<Corrected> | null>;
   clearDraft(): void;
-}
-
-/** Validates `form`. Resolves with its parsed values, or with null after showing its errors. */
-export function readValidValues<Values extends FieldValues, Output>(
-  form: UseFormReturn<Values, unknown, Output>,
-): Promise<Output | null> {
-  return new Promise((resolve) => void form.handleSubmit(resolve, () => resolve(null))());
 }
 
 /** Holds the times and the reason of a correction, and saves them with the fields of `kindForm`. */
@@ -76,5 +69,5 @@ export function useCorrectionForm<Corrected extends CorrectableRecord>(
     }, t('saved'));
   }
 
-  return { form, saveCorrection, isSaving, errorMessage: problem ?? errorMessage ?? undefined };
+  return { form, saveCorrection, isSaving, errorMessage: problem ?? errorMessage };
 }

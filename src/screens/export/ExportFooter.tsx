@@ -22,7 +22,7 @@ export function ExportFooter({ state, onStart, onCancel }: ExportFooterProps) {
   if (state.status !== 'running') {
     return (
       <>
-        <ExportOutcome state={state} />
+        <ExportResultBanner state={state} />
         <Button label={t('share')} icon="tray-arrow-up" onPress={onStart} />
       </>
     );
@@ -40,7 +40,7 @@ export function ExportFooter({ state, onStart, onCancel }: ExportFooterProps) {
   );
 }
 
-function ExportOutcome({ state }: { state: ExportState }) {
+function ExportResultBanner({ state }: { state: ExportState }) {
   const { t } = useTranslation('export');
   const { formatNumber } = useFormat();
   const emptyMessage =

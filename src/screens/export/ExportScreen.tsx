@@ -1,14 +1,13 @@
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/Banner';
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
 import { MINUTE_MS } from '../../domain/time';
 import { useNow } from '../../hooks/useNow';
-import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
+import { OfflineBanner } from '../sync/OfflineBanner';
 import { DelimiterField } from './DelimiterField';
 import { ExportFooter } from './ExportFooter';
 import { PeriodField, resolvePeriod } from './PeriodField';
@@ -19,7 +18,6 @@ import { useExportForm } from './useExportForm';
 export function ExportScreen({ navigation, route }: ScreenProps<'Export'>) {
   const { t } = useTranslation(['export', 'common']);
   const nowMs = useNow(MINUTE_MS);
-  const isOnline = useAppSelector((state) => state.connection.isOnline);
   const form = useExportForm(route.params?.orgId);
   const { state, startExport, resetExport } = useExport();
   const { scope, period, delimiter } = form;
@@ -52,9 +50,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>) {
       title={t('title')}
       onBack={navigation.goBack}
       ground="surface"
-      banner={
-        !isOnline && <Banner tone="warning" icon="cloud-off-outline" message={t('offline')} />
-      }
+      banner={<OfflineBanner message={t('offline')} />}
       footer={
         <ExportFooter
           state={state}

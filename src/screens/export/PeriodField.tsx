@@ -2,21 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Chip } from '../../components/Chip';
-import { DateRangeSheet } from '../../components/pickers/DateRangeSheet';
-import { PickerField } from '../../components/pickers/PickerField';
+import { DateRangeField } from '../../components/pickers/DateRangeField';
 import { SectionHeader } from '../../components/SectionHeader';
-import {
-  ALL_TIME,
-  getDaysRange,
-  getPresetRange,
-  PERIOD_PRESETS,
-  type PeriodPreset,
-} from '../../domain/exportPeriod';
+import { ALL_TIME, EXPORT_PRESETS, getPresetRange, type ExportPreset } from '../../domain/periods';
 import type { TimeRange } from '../../domain/types';
-import { useFormat } from '../../i18n/FormatProvider';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 
-export type Period = PeriodPreset | TimeRange;
+export type Period = ExportPreset | TimeRange;
 
 export function resolvePeriod(period: Period, nowMs: number): TimeRange {
   return typeof period === 'string' ? getPresetRange(period, nowMs) : period;
@@ -30,16 +22,14 @@ interface PeriodFieldProps {
 
 export function PeriodField({ period, nowMs, onChange }: PeriodFieldProps) {
   const { t } = useTranslation('export');
-  const { formatDateRange } = useFormat();
   const styles = useStyles();
   const range = resolvePeriod(period, nowMs);
   const isAllTime = range === ALL_TIME;
-  const { fromMs, toMs } = isAllTime ? getPresetRange('today', nowMs) : range;
   return (
     <>
       <SectionHeader isSubtle title={t('period')} />
       <View role="radiogroup" aria-label={t('period')} style={styles.presets}>
-        {PERIOD_PRESETS.map((preset) => (
+        {EXPORT_PRESETS.map((preset) => (
           <Chip
             key={preset}
             label={t(`preset.${preset}`)}
@@ -48,19 +38,12 @@ export function PeriodField({ period, nowMs, onChange }: PeriodFieldProps) {
           />
         ))}
       </View>
-      <PickerField
+      <DateRangeField
         label={t('dates')}
-        icon="calendar-range-outline"
-        valueText={isAllTime ? t('everyDate') : formatDateRange(fromMs, toMs - 1)}
-        renderSheet={(closeSheet) => (
-          <DateRangeSheet
-            title={t('dates')}
-            range={{ startMs: fromMs, endMs: toMs - 1 }}
-            maxMs={nowMs}
-            onChange={({ startMs, endMs }) => onChange(getDaysRange(startMs, endMs))}
-            onClose={closeSheet}
-          />
-        )}
+        range={isAllTime ? getPresetRange('today', nowMs) : range}
+        valueText={isAllTime ? t('everyDate') : undefined}
+        maxMs={nowMs}
+        onChange={onChange}
       />
     </>
   );

@@ -5,12 +5,12 @@ import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import type { Facility } from '../../domain/types';
 import { MAX_LENGTH } from '../../domain/validation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { setSelectedFacilityId } from '../../store/slices/account';
-import { ConnectionBanner } from '../account/ConnectionBanner';
-import { SubmitFooter } from '../auth/SubmitFooter';
+import { ConnectionBanner } from '../sync/ConnectionBanner';
 import { useFacilityForm } from './useFacilityForm';
 
 export function EditFacilityForm({ facility }: { facility: Facility }) {

@@ -2,13 +2,13 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/Screen';
+import { useAccountRefresh } from '../../hooks/useAccountRefresh';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectSupervisedMemberships } from '../../store/selectors/profile';
-import { ConnectionBanner } from '../account/ConnectionBanner';
+import { ConnectionBanner } from '../sync/ConnectionBanner';
 import { CreateFacilityButton } from './CreateFacilityButton';
 import { FacilityList } from './FacilityList';
-import { useAccountRefresh } from './useAccountRefresh';
 
 export function FacilitiesScreen({ navigation }: ScreenProps<'Facilities'>) {
   const { t } = useTranslation(['account', 'more']);

@@ -3,18 +3,18 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/Screen';
 import type { Facility, Membership } from '../../domain/types';
+import { useAccountRefresh } from '../../hooks/useAccountRefresh';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectFacility } from '../../store/selectors/account';
-import { selectSupervisedMemberships } from '../../store/selectors/profile';
+import { selectIsSupervisorAnywhere } from '../../store/selectors/profile';
 import { selectOpenShift } from '../../store/selectors/records';
 import { setSelectedFacilityId } from '../../store/slices/account';
 import { AccountLinks } from '../account/AccountLinks';
-import { ConnectionBanner } from '../account/ConnectionBanner';
+import { ConnectionBanner } from '../sync/ConnectionBanner';
 import { CreateFacilityButton } from './CreateFacilityButton';
 import { FacilityList } from './FacilityList';
 import { NoFacilities } from './NoFacilities';
-import { useAccountRefresh } from './useAccountRefresh';
 
 /** The first screen while no facility is selected, and afterwards the way to switch. */
 export function FacilityPickerScreen({ navigation }: ScreenProps<'FacilityPicker'>) {
@@ -24,7 +24,7 @@ export function FacilityPickerScreen({ navigation }: ScreenProps<'FacilityPicker
   const { isLoaded, memberships, facilities } = useAppSelector((state) => state.account);
   const selectedId = useAppSelector((state) => selectFacility(state)?.id);
   const shiftFacilityId = useAppSelector((state) => selectOpenShift(state)?.facilityId);
-  const isSupervisor = useAppSelector(selectSupervisedMemberships).length > 0;
+  const isSupervisor = useAppSelector(selectIsSupervisorAnywhere);
 
   const pickFacility = useCallback(
     (facilityId: string) =>

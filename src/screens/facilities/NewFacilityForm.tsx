@@ -5,10 +5,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from '../../components/ChoiceRow';
+import { FormIntro } from '../../components/FormIntro';
 import { FormTextField } from '../../components/FormTextField';
 import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { nameFormSchema } from '../../domain/accountForms';
 import { useAction } from '../../hooks/useAction';
 import { useSavedFeedback } from '../../hooks/useSavedFeedback';
@@ -16,9 +18,7 @@ import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectFacility } from '../../store/selectors/account';
 import { selectSupervisedMemberships } from '../../store/selectors/profile';
 import { createFacility, switchToFirstFacility } from '../../store/thunks/facilities';
-import { ConnectionBanner } from '../account/ConnectionBanner';
-import { FormIntro } from '../auth/FormIntro';
-import { SubmitFooter } from '../auth/SubmitFooter';
+import { ConnectionBanner } from '../sync/ConnectionBanner';
 
 export function NewFacilityForm() {
   const { t } = useTranslation('account');

@@ -5,24 +5,20 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { ErrorText } from '../../components/ErrorText';
 import { Skeleton } from '../../components/Skeleton';
+import type { AccountRefresh } from '../../hooks/useAccountRefresh';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectSupervisedMemberships } from '../../store/selectors/profile';
-import type { AccountRefresh } from './useAccountRefresh';
+import { selectIsSupervisorAnywhere } from '../../store/selectors/profile';
 
 /** Explains an empty facility list, and offers the next step. */
-export function NoFacilities({ refreshFacilities, isRefreshing, errorMessage }: AccountRefresh) {
+export function NoFacilities({ reloadData, isLoading, errorMessage }: AccountRefresh) {
   const { t } = useTranslation('account');
   const navigation = useNavigation();
   const { isLoaded, email, memberships } = useAppSelector((state) => state.account);
-  const isSupervisor = useAppSelector(selectSupervisedMemberships).length > 0;
+  const isSupervisor = useAppSelector(selectIsSupervisorAnywhere);
 
   if (!isLoaded) {
     return errorMessage ? (
-      <ErrorState
-        title={t('picker.loadFailed')}
-        message={errorMessage}
-        onRetry={refreshFacilities}
-      />
+      <ErrorState title={t('picker.loadFailed')} message={errorMessage} onRetry={reloadData} />
     ) : (
       <Skeleton rowCount={3} />
     );
@@ -50,11 +46,11 @@ export function NoFacilities({ refreshFacilities, isRefreshing, errorMessage }: 
       action={{
         label: t('picker.refresh'),
         icon: 'refresh',
-        isBusy: isRefreshing,
-        onPress: refreshFacilities,
+        isBusy: isLoading,
+        onPress: reloadData,
       }}
     >
-      <ErrorText message={errorMessage ?? undefined} />
+      <ErrorText message={errorMessage} />
     </EmptyState>
   );
 }

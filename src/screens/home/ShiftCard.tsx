@@ -49,7 +49,7 @@ function OffShiftCard() {
       }
     >
       <Text variant="title">{t('shift.ready')}</Text>
-      <ErrorText message={errorMessage ?? undefined} />
+      <ErrorText message={errorMessage} />
     </ShiftCardFrame>
   );
 }

@@ -8,10 +8,10 @@ import { Icon } from '../../components/Icon';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { countBySubject } from '../../domain/onSite';
+import { useCurrentRound } from '../../hooks/useCurrentRound';
+import { useOnSiteNow } from '../../hooks/useOnSiteNow';
 import { useFormat } from '../../i18n/FormatProvider';
 import { createThemedStyles } from '../../styles/createThemedStyles';
-import { useOnSiteNow } from '../onSite/useOnSiteNow';
-import { useCurrentRound } from '../patrol/useCurrentRound';
 import { CardRow } from './CardRow';
 
 interface SummaryCardProps {

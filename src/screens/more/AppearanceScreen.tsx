@@ -5,9 +5,9 @@ import { ListGroup } from '../../components/ListGroup';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { useDisplaySettings } from '../../hooks/useDisplaySettings';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { LANGUAGES } from '../../i18n/language';
 import type { ScreenProps } from '../../navigation/routes';
-import { useErrorToast } from './useErrorToast';
 
 const THEME_OPTIONS = [
   { theme: 'system', icon: 'cellphone' },

@@ -1,6 +1,6 @@
 import { useAppSelector } from '../../hooks/useStore';
 import { useFormat } from '../../i18n/FormatProvider';
-import { selectUnsyncedCount } from '../../store/selectors/profile';
+import { selectUnsyncedCount } from '../../store/selectors/outbox';
 import { LinkRow } from './LinkRow';
 
 export function PendingSyncRow() {

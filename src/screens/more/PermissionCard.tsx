@@ -8,9 +8,9 @@ import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import type { PermissionName } from '../../device/permissions';
 import { useDevice } from '../../hooks/useEnvironment';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { usePermission } from '../../hooks/usePermission';
 import { createThemedStyles } from '../../styles/createThemedStyles';
-import { useErrorToast } from './useErrorToast';
 
 const ICON_BY_PERMISSION = { camera: 'camera-outline', location: 'map-marker-outline' } as const;
 

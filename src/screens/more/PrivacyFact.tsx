@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Fact } from './Fact';
+import { Fact } from '../../components/Fact';
 
 const ICON_BY_TOPIC = {
   stored: 'clipboard-text-outline',

@@ -22,7 +22,7 @@ export function NoteEditorScreen({ navigation }: ScreenProps<'NoteEditor'>) {
       onClose={navigation.goBack}
       footer={
         <>
-          <ErrorText message={errorMessage ?? undefined} />
+          <ErrorText message={errorMessage} />
           <LocationStatus state={locationState} />
           <Button label={t('save')} isBusy={isSaving} onPress={saveNote} />
         </>

@@ -5,10 +5,10 @@ import { SectionList } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { getRowPosition } from '../../components/RowFrame';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useListStyles } from '../../components/useListStyles';
 import { isLongStay } from '../../domain/onSite';
 import type { AccessRecord } from '../../domain/types';
 import { filterVisitors } from '../../domain/visitorSuggestions';
-import { createThemedStyles } from '../../styles/createThemedStyles';
 import { OnSiteFilters, type OnSiteFilter } from './OnSiteFilters';
 import { OnSiteRow } from './OnSiteRow';
 
@@ -34,7 +34,7 @@ function buildSections(entries: readonly AccessRecord[], filter: OnSiteFilter, a
 
 export function OnSiteList({ entries, atMs, emptyState, onExit }: OnSiteListProps) {
   const { t } = useTranslation('onSite');
-  const styles = useStyles();
+  const styles = useListStyles();
   const [filter, setFilter] = useState(NO_FILTER);
   const sections = useMemo(() => buildSections(entries, filter, atMs), [atMs, entries, filter]);
   const noMatchState = (
@@ -71,8 +71,3 @@ export function OnSiteList({ entries, atMs, emptyState, onExit }: OnSiteListProp
     />
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  content: { flexGrow: 1, padding: spacing.lg },
-  sectionHeader: { marginTop: spacing.lg, marginBottom: spacing.md },
-}));

@@ -10,7 +10,8 @@ import { getEventTimeMs } from '../../domain/records';
 import type { AccessRecord } from '../../domain/types';
 import { getVisitorLabel } from '../../domain/visitorKeys';
 import { useFormat } from '../../i18n/FormatProvider';
-import { describeVisit, ICON_BY_SUBJECT, preventWrapping } from './describeVisit';
+import { ICON_BY_SUBJECT } from '../records/describeRecord';
+import { describeVisit, preventWrapping } from './describeVisit';
 
 interface OnSiteRowProps {
   entry: AccessRecord;

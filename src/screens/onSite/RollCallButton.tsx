@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/ErrorText';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import type { AccessRecord } from '../../domain/types';
 import { getVisitorLabel } from '../../domain/visitorKeys';
 import { useAction } from '../../hooks/useAction';
@@ -51,15 +50,13 @@ export function RollCallButton({ entries, pastMs, isIncomplete }: RollCallButton
   }
 
   return (
-    <>
-      <ErrorText message={errorMessage ?? undefined} />
-      <Button
-        label={t('rollCall.share')}
-        icon="share-variant-outline"
-        variant="secondary"
-        isBusy={isBusy}
-        onPress={() => runAction(() => shareSheet.shareText(formatRollCall()))}
-      />
-    </>
+    <SubmitFooter
+      label={t('rollCall.share')}
+      icon="share-variant-outline"
+      variant="secondary"
+      isBusy={isBusy}
+      onPress={() => runAction(() => shareSheet.shareText(formatRollCall()))}
+      errorMessage={errorMessage}
+    />
   );
 }

@@ -2,8 +2,6 @@ import type { AccessRecord } from '../../domain/types';
 
 const NO_BREAK_SPACE = '\u00A0';
 
-export const ICON_BY_SUBJECT = { person: 'account-outline', vehicle: 'car-outline' } as const;
-
 /** Joins what tells a visit from a similar one (driver or document, destination) and `timeText`. */
 export function describeVisit(entry: AccessRecord, timeText: string, separator = ' · '): string {
   const identity = entry.subject === 'vehicle' ? entry.name : entry.docId;

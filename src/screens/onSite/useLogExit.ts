@@ -2,10 +2,9 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../../components/DialogProvider';
-import { useToast } from '../../components/ToastProvider';
 import type { AccessRecord } from '../../domain/types';
 import { getVisitorLabel } from '../../domain/visitorKeys';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useErrorToast } from '../../hooks/useErrorToast';
 import { useLocationRequest } from '../../hooks/useLocation';
 import { useRecordingGuard } from '../../hooks/useRecordingGuard';
 import { useSavedFeedback } from '../../hooks/useSavedFeedback';
@@ -23,8 +22,7 @@ export function useLogExit() {
   const confirmAction = useConfirm();
   const requestLocation = useLocationRequest();
   const confirmSaved = useSavedFeedback();
-  const getErrorMessage = useErrorMessage();
-  const { showToast } = useToast();
+  const showErrorToast = useErrorToast();
 
   return useCallback(
     async (entry: AccessRecord): Promise<void> => {
@@ -48,7 +46,7 @@ export function useLogExit() {
         await dispatch(saveExit(entry, { location }));
         confirmSaved(t('access:saved.out', { visitor }));
       } catch (error) {
-        showToast({ message: getErrorMessage(error), tone: 'danger' });
+        showErrorToast(error);
       }
     },
     [
@@ -57,9 +55,8 @@ export function useLogExit() {
       confirmSaved,
       dispatch,
       formatDateTime,
-      getErrorMessage,
       requestLocation,
-      showToast,
+      showErrorToast,
       t,
     ],
   );

@@ -11,13 +11,13 @@ import { useDevice } from '../../hooks/useEnvironment';
 import { reportError } from '../../services/reportError';
 import { RoundSummary } from './RoundSummary';
 import { RouteList } from './RouteList';
-import { ScanOutcomeHeading } from './ScanOutcomeHeading';
-import type { CameraProblem } from './useCameraAccess';
-import type { ScanOutcome } from './useScanRecorder';
+import { ScanResultHeading } from './ScanResultHeading';
+import type { CameraAccessProblem } from './useCameraAccess';
+import type { ScanAttemptResult } from './useScanRecorder';
 
 interface CheckpointPickerProps {
-  problem: CameraProblem;
-  outcome: ScanOutcome | null;
+  problem: CameraAccessProblem;
+  result: ScanAttemptResult | null;
   onSelect(checkpoint: Checkpoint): void;
   onRetryCamera(): void;
   onClose(): void;
@@ -26,7 +26,7 @@ interface CheckpointPickerProps {
 /** Replaces the scanner when the camera cannot be used. */
 export function CheckpointPicker({
   problem,
-  outcome,
+  result,
   onSelect,
   onRetryCamera,
   onClose,
@@ -56,9 +56,9 @@ export function CheckpointPicker({
         />
       }
       footer={
-        outcome && (
+        result && (
           <>
-            <ScanOutcomeHeading outcome={outcome} />
+            <ScanResultHeading result={result} />
             <RoundSummary />
             <Button label={t('common:actions.done')} onPress={onClose} />
           </>

@@ -1,12 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect } from 'react';
+import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ErrorState } from '../../components/ErrorState';
 import { Skeleton } from '../../components/Skeleton';
-import { useAction } from '../../hooks/useAction';
 import { useFacility } from '../../hooks/useFacility';
+import { useLoad } from '../../hooks/useLoad';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsSupervisor } from '../../store/selectors/account';
 import { selectHasLoadedCheckpoints } from '../../store/selectors/checkpoints';
@@ -20,17 +20,13 @@ export function EmptyCheckpoints() {
   const facilityId = useFacility().id;
   const isSupervisor = useAppSelector(selectIsSupervisor);
   const isLoaded = useAppSelector((state) => selectHasLoadedCheckpoints(state, facilityId));
-  const { runAction, errorMessage } = useAction();
-
-  const loadCheckpoints = useCallback(
-    () => void runAction(() => dispatch(refreshCheckpoints(facilityId))),
-    [dispatch, facilityId, runAction],
+  const { errorMessage, reloadData } = useLoad(
+    useCallback(() => dispatch(refreshCheckpoints(facilityId)), [dispatch, facilityId]),
   );
-  useEffect(loadCheckpoints, [loadCheckpoints]);
 
   if (!isLoaded) {
     return errorMessage ? (
-      <ErrorState title={t('empty.notLoaded')} message={errorMessage} onRetry={loadCheckpoints} />
+      <ErrorState title={t('empty.notLoaded')} message={errorMessage} onRetry={reloadData} />
     ) : (
       <Skeleton />
     );

@@ -4,13 +4,13 @@ import { Button } from '../../components/Button';
 import { IconButton } from '../../components/IconButton';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useActiveCheckpoints } from '../../hooks/useCheckpoints';
 import { useRecordingGuard } from '../../hooks/useRecordingGuard';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectIsSupervisor } from '../../store/selectors/account';
 import { RoundCard } from './RoundCard';
 import { RouteList } from './RouteList';
-import { useActiveCheckpoints } from './useActiveCheckpoints';
 
 export function PatrolScreen({ navigation }: ScreenProps<'Patrol'>) {
   const { t } = useTranslation('patrol');

@@ -5,8 +5,8 @@ import { Badge } from '../../components/Badge';
 import { Card } from '../../components/Card';
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
+import { useCurrentRound } from '../../hooks/useCurrentRound';
 import { createThemedStyles } from '../../styles/createThemedStyles';
-import { useCurrentRound } from './useCurrentRound';
 
 export function RoundCard() {
   const { t } = useTranslation('patrol');

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 
 import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
+import { useCurrentRound } from '../../hooks/useCurrentRound';
 import { createThemedStyles } from '../../styles/createThemedStyles';
-import { useCurrentRound } from './useCurrentRound';
 
 /** The round's progress bar, with the count and the next checkpoint under it. */
 export function RoundSummary() {

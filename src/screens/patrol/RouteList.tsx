@@ -3,16 +3,16 @@ import { useMemo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { getRowPosition } from '../../components/RowFrame';
+import { useListStyles } from '../../components/useListStyles';
 import { mapLatestScans } from '../../domain/patrol';
 import { MINUTE_MS } from '../../domain/time';
 import type { Checkpoint } from '../../domain/types';
+import { useActiveCheckpoints } from '../../hooks/useCheckpoints';
+import { useCurrentRound } from '../../hooks/useCurrentRound';
 import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { EmptyCheckpoints } from './EmptyCheckpoints';
 import { RouteRow } from './RouteRow';
-import { useActiveCheckpoints } from './useActiveCheckpoints';
-import { useCurrentRound } from './useCurrentRound';
-import { useListStyles } from './useListStyles';
 
 interface RouteListProps {
   /** Shown above the rows, unless there are none. */
@@ -42,7 +42,7 @@ export function RouteList({ header, onSelect }: RouteListProps) {
       data={checkpoints}
       contentContainerStyle={styles.content}
       ListHeaderComponent={checkpoints.length > 0 ? header : null}
-      ListHeaderComponentStyle={styles.header}
+      ListHeaderComponentStyle={styles.rowsHeader}
       ListEmptyComponent={EmptyCheckpoints}
       renderItem={({ item, index }) => (
         <RouteRow

@@ -1,16 +1,15 @@
-import { isSameDay } from 'date-fns';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../components/Badge';
 import { IconTile } from '../../components/IconTile';
 import { ListRow } from '../../components/ListRow';
+import { PositionTile } from '../../components/PositionTile';
 import type { RowPosition } from '../../components/RowFrame';
 import type { Checkpoint, PatrolScan } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useStore';
 import { useFormat } from '../../i18n/FormatProvider';
 import { selectUserId } from '../../store/selectors/account';
-import { PositionTile } from './PositionTile';
 
 interface RouteRowProps {
   checkpoint: Checkpoint;
@@ -33,12 +32,12 @@ export const RouteRow = memo(function RouteRow({
   onSelect,
 }: RouteRowProps) {
   const { t } = useTranslation('patrol');
-  const { formatTime, formatDateTime } = useFormat();
+  const { formatRecentTime } = useFormat();
   const userId = useAppSelector(selectUserId);
   const colleagueName = latestScan?.userId === userId ? undefined : latestScan?.authorName;
 
   function describeScan({ occurredAt }: PatrolScan): string {
-    const time = (isSameDay(occurredAt, todayStartMs) ? formatTime : formatDateTime)(occurredAt);
+    const time = formatRecentTime(occurredAt, todayStartMs);
     return status === 'scanned' ? t('route.scanned', { time }) : t('route.lastScan', { time });
   }
 

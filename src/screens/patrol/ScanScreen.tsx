@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { useActiveCheckpoints } from '../../hooks/useCheckpoints';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectIsSupervisor } from '../../store/selectors/account';
@@ -11,15 +12,14 @@ import { RoundSummary } from './RoundSummary';
 import { ScannerPrompt } from './ScannerPrompt';
 import { ScannerSheet } from './ScannerSheet';
 import { ScannerViewfinder } from './ScannerViewfinder';
-import { ScanOutcomeHeading } from './ScanOutcomeHeading';
-import { useActiveCheckpoints } from './useActiveCheckpoints';
+import { ScanResultHeading } from './ScanResultHeading';
 import { useCameraAccess } from './useCameraAccess';
 import { useScanRecorder } from './useScanRecorder';
 
 export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const { t } = useTranslation(['patrol', 'common']);
   const camera = useCameraAccess();
-  const { outcome, isBusy, recordQrCode, recordManually, clearOutcome } = useScanRecorder();
+  const { result, isBusy, recordQrCode, recordManually, clearResult } = useScanRecorder();
   const hasCheckpoints = useActiveCheckpoints().length > 0;
   const isSupervisor = useAppSelector(selectIsSupervisor);
 
@@ -27,7 +27,7 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
     return (
       <CheckpointPicker
         problem={camera.problem}
-        outcome={outcome}
+        result={result}
         onSelect={recordManually}
         onRetryCamera={camera.retryCamera}
         onClose={navigation.goBack}
@@ -35,11 +35,11 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
     );
   }
 
-  const outcomeButtons = (
+  const resultButtons = (
     <>
       <Button
-        label={outcome && 'scan' in outcome ? t('scan.next') : t('scan.again')}
-        onPress={clearOutcome}
+        label={result && 'scan' in result ? t('scan.next') : t('scan.again')}
+        onPress={clearResult}
       />
       <Button label={t('common:actions.done')} variant="secondary" onPress={navigation.goBack} />
     </>
@@ -57,19 +57,19 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
       <ThemeProvider preference="dark">
         <ScannerViewfinder
           isCameraGranted={camera.isGranted}
-          outcomeStatus={outcome?.status}
+          resultStatus={result?.status}
           onCodeScanned={recordQrCode}
           onCameraError={camera.reportCameraFailure}
           onClose={navigation.goBack}
         />
       </ThemeProvider>
-      <ScannerSheet footer={outcome ? outcomeButtons : addButton}>
-        {outcome ? (
-          <ScanOutcomeHeading outcome={outcome} />
+      <ScannerSheet footer={result ? resultButtons : addButton}>
+        {result ? (
+          <ScanResultHeading result={result} />
         ) : (
           <ScannerPrompt hasCheckpoints={hasCheckpoints} isBusy={isBusy} />
         )}
-        {(!outcome || 'scan' in outcome) && <RoundSummary />}
+        {(!result || 'scan' in result) && <RoundSummary />}
       </ScannerSheet>
     </View>
   );

@@ -4,25 +4,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Header } from '../../components/Header';
-import { IconButton } from '../../components/IconButton';
 import { useDevice } from '../../hooks/useEnvironment';
 import { useAppSelector } from '../../hooks/useStore';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { useTheme } from '../../styles/ThemeProvider';
-import type { ScanOutcome } from './useScanRecorder';
-
-const FRAME_TONE_BY_STATUS = {
-  recorded: 'success',
-  repeated: 'warning',
-  refused: 'danger',
-  failed: 'danger',
-} as const;
+import { TorchButton } from '../capture/TorchButton';
+import { APPEARANCE_BY_STATUS } from './ScanResultHeading';
+import type { ScanAttemptResult } from './useScanRecorder';
 
 const MAX_FRAME_SIZE = 240;
 
 interface ScannerViewfinderProps {
   isCameraGranted: boolean;
-  outcomeStatus: ScanOutcome['status'] | undefined;
+  resultStatus: ScanAttemptResult['status'] | undefined;
   onCodeScanned(qrContent: string): void;
   onCameraError(): void;
   onClose(): void;
@@ -31,7 +25,7 @@ interface ScannerViewfinderProps {
 /** The camera picture with its header, torch and aiming frame. Render it in the dark theme. */
 export function ScannerViewfinder({
   isCameraGranted,
-  outcomeStatus,
+  resultStatus,
   onCodeScanned,
   onCameraError,
   onClose,
@@ -44,8 +38,8 @@ export function ScannerViewfinder({
   const isForeground = useAppSelector((state) => state.connection.isForeground);
   const [hasTorch, setHasTorch] = useState(false);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const borderColor = outcomeStatus
-    ? tones[FRAME_TONE_BY_STATUS[outcomeStatus]].foreground
+  const borderColor = resultStatus
+    ? tones[APPEARANCE_BY_STATUS[resultStatus].tone].foreground
     : colors.onPrimary;
 
   return (
@@ -54,16 +48,7 @@ export function ScannerViewfinder({
         isTransparent
         title={t('scan.title')}
         onClose={onClose}
-        actions={
-          hasTorch && (
-            <IconButton
-              icon="flashlight"
-              variant={isTorchOn ? 'primary' : 'plain'}
-              label={isTorchOn ? t('scan.torchOff') : t('scan.torchOn')}
-              onPress={() => setIsTorchOn(!isTorchOn)}
-            />
-          )
-        }
+        actions={hasTorch && <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />}
       />
       <View style={styles.target}>
         {isCameraGranted && (

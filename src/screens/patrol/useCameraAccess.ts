@@ -4,7 +4,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useAppStore } from '../../hooks/useStore';
 import { reportError } from '../../services/reportError';
 
-export type CameraProblem = 'requestable' | 'blocked' | 'unavailable' | 'failed';
+export type CameraAccessProblem = 'requestable' | 'blocked' | 'unavailable' | 'failed';
 
 /**
  * Tells whether the scanner can run. It shows the primer when the screen opens, unless the user has
@@ -26,7 +26,7 @@ export function useCameraAccess() {
     }
   }, [isAsking, requestPermission]);
 
-  function getProblem(): CameraProblem | null {
+  function getProblem(): CameraAccessProblem | null {
     if (status === 'granted') {
       return hasFailed ? 'failed' : null;
     }

@@ -14,9 +14,9 @@ import { recordScan, scanQrCode, type ScanResult } from '../../store/thunks/patr
 /** After "Scan next", the label that was just recorded is often still in front of the camera. */
 const SAME_CODE_COOLDOWN_MS = 4 * SECOND_MS;
 
-export type ScanOutcome = ScanResult | { status: 'failed'; message?: string };
+export type ScanAttemptResult = ScanResult | { status: 'failed'; message?: string };
 
-/** Records a scanned or picked checkpoint, one at a time, and holds the outcome until cleared. */
+/** Records a scanned or picked checkpoint, one at a time, and holds the result until cleared. */
 export function useScanRecorder() {
   const { clock, system } = useDevice();
   const dispatch = useAppDispatch();
@@ -24,7 +24,7 @@ export function useScanRecorder() {
   const checkCanRecord = useRecordingGuard();
   const requestLocation = useLocationRequest();
   const getErrorMessage = useErrorMessage();
-  const [outcome, setOutcome] = useState<ScanOutcome | null>(null);
+  const [result, setResult] = useState<ScanAttemptResult | null>(null);
   const [isBusy, setIsBusy] = useState(false);
   // Refs, because further frames and taps arrive before the state has rendered.
   const phaseRef = useRef<'idle' | 'saving' | 'finished'>('idle');
@@ -32,22 +32,22 @@ export function useScanRecorder() {
 
   const getLocation = () => requestLocation().then(({ location }) => location);
 
-  async function runScan(scanThunk: AppThunk<Promise<ScanResult>>): Promise<ScanOutcome> {
+  async function runScan(scanThunk: AppThunk<Promise<ScanResult>>): Promise<ScanAttemptResult> {
     phaseRef.current = 'saving';
     setIsBusy(true);
-    const nextOutcome: ScanOutcome = checkCanRecord()
+    const nextResult: ScanAttemptResult = checkCanRecord()
       ? await dispatch(scanThunk).catch((error: unknown) => ({
           status: 'failed' as const,
           message: getErrorMessage(error),
         }))
       : { status: 'failed' };
-    if (nextOutcome.status === 'recorded') {
+    if (nextResult.status === 'recorded') {
       system.vibrateBriefly();
     }
     phaseRef.current = 'finished';
     setIsBusy(false);
-    setOutcome(nextOutcome);
-    return nextOutcome;
+    setResult(nextResult);
+    return nextResult;
   }
 
   async function recordQrCode(qrContent: string): Promise<void> {
@@ -69,10 +69,10 @@ export function useScanRecorder() {
     }
   }
 
-  function clearOutcome(): void {
+  function clearResult(): void {
     phaseRef.current = 'idle';
-    setOutcome(null);
+    setResult(null);
   }
 
-  return { outcome, isBusy, recordQrCode, recordManually, clearOutcome };
+  return { result, isBusy, recordQrCode, recordManually, clearResult };
 }

@@ -14,6 +14,7 @@ import type { DutyRecord } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useStore';
 import { useFormat } from '../../i18n/FormatProvider';
 import { selectOutboxItems } from '../../store/selectors/outbox';
+import { usePendingReasonText } from '../sync/usePendingReasonText';
 
 /** The sync state of the latest `record`, and when it was recorded and received. */
 export function DeliveryDetails({ record }: { record: DutyRecord }) {
@@ -50,17 +51,17 @@ export function DeliveryDetails({ record }: { record: DutyRecord }) {
 }
 
 function UnsentRow({ item }: { item: OutboxItem }) {
-  const { t } = useTranslation(['records', 'sync', 'errors']);
+  const { t } = useTranslation('records');
   const navigation = useNavigation();
   const reason = useAppSelector((state) => getPendingReason(item, state.connection));
-  const cause = t(`errors:code.${item.lastError}`, { defaultValue: item.lastError ?? '' });
+  const reasonText = usePendingReasonText(item, reason);
   const isRejected = item.state === 'rejected';
   return (
     <ListRow
       icon={isRejected ? 'alert-circle-outline' : 'clock-outline'}
       tone={isRejected ? 'danger' : 'warning'}
       title={t(isRejected ? 'syncState.rejected' : 'syncState.pending')}
-      subtitle={t(`sync:reason.${reason}`, { cause })}
+      subtitle={reasonText}
       maxLineCount={0}
       trailing={<Icon name="chevron-right" tone="secondary" />}
       onPress={() => navigation.navigate('PendingSync')}

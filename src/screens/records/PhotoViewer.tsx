@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Image, ScrollView, StyleSheet } from 'react-native';
 
+import { FullScreenModal } from '../../components/FullScreenModal';
 import { Header } from '../../components/Header';
 import { ThemeProvider } from '../../styles/ThemeProvider';
-import { FullScreenModal } from '../capture/FullScreenModal';
 
 /** Pinch to zoom, which `ScrollView` offers on iOS only. */
 const MAX_ZOOM_SCALE = 4;

@@ -7,13 +7,13 @@ import type { ScreenProps } from '../../navigation/routes';
 import { selectCanCorrect } from '../../store/selectors/corrections';
 import { selectHasPhoto } from '../../store/selectors/recordDetails';
 import { selectLatestVersion } from '../../store/selectors/records';
-import { CorrectionActions } from './CorrectionActions';
+import { CorrectionActions } from '../corrections/CorrectionActions';
+import { VersionHistory } from '../corrections/VersionHistory';
 import { DeliveryDetails } from './DeliveryDetails';
 import { getTypeLabel } from './describeRecord';
 import { RecordFields } from './RecordFields';
 import { RecordPhoto } from './RecordPhoto';
 import { RecordSummary } from './RecordSummary';
-import { VersionHistory } from './VersionHistory';
 
 export function RecordDetailScreen({ navigation, route }: ScreenProps<'RecordDetail'>) {
   const { t } = useTranslation('records');

@@ -83,7 +83,7 @@ function SearchExtension({ period }: { period: SearchPeriodState }) {
       {!period.isComplete && (
         <Banner isInline icon="cloud-off-outline" message={t('search.incomplete')} />
       )}
-      <ErrorText message={period.errorMessage ?? undefined} />
+      <ErrorText message={period.errorMessage} />
       {period.fromMs > 0 && (
         <Button
           variant="secondary"

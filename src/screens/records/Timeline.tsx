@@ -5,7 +5,7 @@ import { Banner } from '../../components/Banner';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { useAppSelector } from '../../hooks/useStore';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { DayList } from './DayList';
 import { EmptyRecords } from './EmptyRecords';
@@ -41,7 +41,7 @@ interface TimelineFooterProps {
 function TimelineFooter({ end, isEmpty, onRetry }: TimelineFooterProps) {
   const { t } = useTranslation(['records', 'common']);
   const getErrorMessage = useErrorMessage();
-  const isOnline = useAppSelector((state) => state.connection.isOnline);
+  const isOnline = useIsOnline();
   const retryAction = { label: t('common:actions.retry'), onPress: onRetry };
 
   switch (end.status) {

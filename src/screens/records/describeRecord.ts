@@ -1,13 +1,14 @@
 import type { TFunction } from 'i18next';
 
 import type { IconName } from '../../components/Icon';
-import { getPhotoKey } from '../../domain/outbox';
 import { getShiftDurationMs } from '../../domain/shiftHours';
 import type { AccessRecord, DutyRecord, Shift } from '../../domain/types';
 import { isCorrected } from '../../domain/versions';
 import { getVisitorLabel } from '../../domain/visitorKeys';
 import type { Formatters } from '../../i18n/createFormatters';
 import type { Tone } from '../../styles/theme';
+
+export const ICON_BY_SUBJECT = { person: 'account-outline', vehicle: 'car-outline' } as const;
 
 export interface RecordDescription {
   title: string;
@@ -23,8 +24,7 @@ export interface DescriptionContext {
   checkpointName?: string;
   /** For an exit whose entry is known. */
   timeOnSiteMs?: number;
-  /** Defaults to whether the record has a `photoKey`, which an unsent one lacks. */
-  hasPhoto?: boolean;
+  hasPhoto: boolean;
 }
 
 interface Summary extends Omit<RecordDescription, 'subtitle'> {
@@ -46,7 +46,7 @@ function summarizeAccess(record: AccessRecord, context: DescriptionContext): Sum
         ? record.destination
         : t('row.onSite', { duration: formatters.formatDuration(timeOnSiteMs) }),
     ],
-    icon: isVehicle ? 'car-outline' : 'account-outline',
+    icon: ICON_BY_SUBJECT[record.subject],
     tone: record.direction === 'in' ? 'success' : 'accent',
   };
 }
@@ -65,7 +65,7 @@ function summarizeShift(shift: Shift, { t, formatters }: DescriptionContext): Su
 }
 
 function summarizeRecord(record: DutyRecord, context: DescriptionContext): Summary {
-  const { t, checkpointName, hasPhoto = getPhotoKey(record) !== null } = context;
+  const { t, checkpointName, hasPhoto } = context;
   switch (record.kind) {
     case 'access':
       return summarizeAccess(record, context);

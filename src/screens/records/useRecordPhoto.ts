@@ -1,40 +1,31 @@
-import { useEffect, useState } from 'react';
+import { useCallback } from 'react';
 
 import type { DutyRecord } from '../../domain/types';
 import { useServices } from '../../hooks/useEnvironment';
-import { useAppSelector } from '../../hooks/useStore';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useLoad } from '../../hooks/useLoad';
 import { reportError } from '../../services/reportError';
 
 type PhotoState = { status: 'loading' | 'offline' | 'failed' } | { status: 'ready'; uri: string };
 
+const LOADING: PhotoState = { status: 'loading' };
+
 /** Finds the record's photo on the phone or downloads it. It tries again on reconnecting. */
 export function useRecordPhoto(record: DutyRecord) {
   const { photos } = useServices();
-  const isOnline = useAppSelector((state) => state.connection.isOnline);
-  const [photo, setPhoto] = useState<PhotoState>({ status: 'loading' });
-  const [retryCount, setRetryCount] = useState(0);
+  const isOnline = useIsOnline();
 
-  useEffect(() => {
-    let isCurrent = true;
-    void photos
-      .getPhotoUri(record)
-      .then(
-        (uri): PhotoState => (uri === null ? { status: 'failed' } : { status: 'ready', uri }),
-        (error: unknown): PhotoState => {
-          reportError(error);
-          return { status: isOnline ? 'failed' : 'offline' };
-        },
-      )
-      .then((nextPhoto) => isCurrent && setPhoto(nextPhoto));
-    return () => {
-      isCurrent = false;
-    };
-  }, [isOnline, photos, record, retryCount]);
+  const loadPhoto = useCallback(async (): Promise<PhotoState> => {
+    try {
+      const uri = await photos.getPhotoUri(record);
+      return uri === null ? { status: 'failed' } : { status: 'ready', uri };
+    } catch (error) {
+      reportError(error);
+      return { status: isOnline ? 'failed' : 'offline' };
+    }
+  }, [isOnline, photos, record]);
 
-  function retryLoading(): void {
-    setPhoto({ status: 'loading' });
-    setRetryCount((count) => count + 1);
-  }
-
-  return { photo, retryLoading };
+  const { data = LOADING, isLoading, reloadData } = useLoad(loadPhoto);
+  // A photo that is already shown stays while it loads again.
+  return { photo: isLoading && data.status !== 'ready' ? LOADING : data, retryLoading: reloadData };
 }

@@ -4,6 +4,7 @@ import { compareNewestFirst } from '../../domain/records';
 import { createRecordMatcher } from '../../domain/recordSearch';
 import { useAction } from '../../hooks/useAction';
 import { useFacility } from '../../hooks/useFacility';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectCheckpoints } from '../../store/selectors/account';
 import { searchOlderRecords, type OlderMatches } from '../../store/thunks/recordSearch';
@@ -20,7 +21,7 @@ export function useRecordSearch(filter: RecordFilter, query: string) {
   const { lists, loadedFromMs } = useLoadedRecords(filter);
   const checkpoints = useAppSelector((state) => selectCheckpoints(state, facilityId));
   const olderRevisions = useAppSelector((state) => state.history.olderRevisions);
-  const isOnline = useAppSelector((state) => state.connection.isOnline);
+  const isOnline = useIsOnline();
   const { runAction, isBusy, errorMessage } = useAction();
   const [olderSearch, setOlderSearch] = useState<(OlderMatches & { query: string }) | null>(null);
 

@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 
 import { useFacility } from '../../hooks/useFacility';
-import { useAppDispatch, useAppSelector, useAppStore } from '../../hooks/useStore';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useAppDispatch, useAppStore } from '../../hooks/useStore';
 import { selectLoadedFromMs } from '../../store/selectors/records';
 import { loadOlderRecords } from '../../store/thunks/history';
 import { listFilterKinds, type RecordFilter } from './recordFilters';
@@ -28,7 +29,7 @@ export function useTimeline(filter: RecordFilter) {
   const facilityId = useFacility().id;
   const isFocused = useIsFocused();
   const { lists, loadedFromMs } = useLoadedRecords(filter);
-  const isOnline = useAppSelector((state) => state.connection.isOnline);
+  const isOnline = useIsOnline();
   const [stoppedLoad, setStoppedLoad] = useState<StoppedLoad | null>(null);
 
   const conditions = `${loadedFromMs}/${isOnline}`;

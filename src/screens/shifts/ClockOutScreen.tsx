@@ -1,18 +1,16 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorText } from '../../components/ErrorText';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { toIsoTime } from '../../domain/time';
 import type { Shift } from '../../domain/types';
 import { MAX_LENGTH, optionalNoteSchema } from '../../domain/validation';
-import { useDraft } from '../../hooks/useDraft';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useLocationRequest } from '../../hooks/useLocation';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
@@ -22,7 +20,7 @@ import { reviseRecord } from '../../store/thunks/records';
 import { clockOut } from '../../store/thunks/shifts';
 import { HandoverSummary } from './HandoverSummary';
 import { LongShiftBanner } from './LongShiftBanner';
-import { ShiftCard } from './ShiftCard';
+import { ShiftHoursCard } from './ShiftHoursCard';
 
 const handoverSchema = z.object({ handoverNote: optionalNoteSchema });
 
@@ -66,12 +64,8 @@ function HandoverForm({ shift, onSaveStart, onClose }: HandoverFormProps) {
   const dispatch = useAppDispatch();
   const requestLocation = useLocationRequest();
   const { saveForm, isSaving, errorMessage } = useFormSave();
-  const { initialDraft, saveDraft, clearDraft } = useDraft<z.input<typeof handoverSchema>>(
-    `handover/${shift.id}`,
-  );
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(handoverSchema),
-    defaultValues: initialDraft ?? { handoverNote: '' },
+  const { form, clearDraft } = useDraftForm(`handover/${shift.id}`, zodResolver(handoverSchema), {
+    handoverNote: '',
   });
   const [correctedEndMs, setCorrectedEndMs] = useState<number | null>(null);
   const correctedEnd = correctedEndMs !== null && { endAt: toIsoTime(correctedEndMs) };
@@ -89,7 +83,7 @@ function HandoverForm({ shift, onSaveStart, onClose }: HandoverFormProps) {
     clearDraft();
   }
 
-  const submitForm = handleSubmit(({ handoverNote }) =>
+  const submitForm = form.handleSubmit(({ handoverNote }) =>
     saveForm(() => endShift(handoverNote), t('clockOut.saved')),
   );
 
@@ -99,22 +93,20 @@ function HandoverForm({ shift, onSaveStart, onClose }: HandoverFormProps) {
       onClose={onClose}
       ground="surface"
       footer={
-        <>
-          <ErrorText message={errorMessage ?? undefined} />
-          <Button
-            icon="clock-out"
-            label={t('clockOut.action')}
-            isBusy={isSaving}
-            onPress={() => void submitForm()}
-          />
-        </>
+        <SubmitFooter
+          icon="clock-out"
+          label={t('clockOut.action')}
+          isBusy={isSaving}
+          onPress={() => void submitForm()}
+          errorMessage={errorMessage}
+        />
       }
     >
       <LongShiftBanner shift={shift} correctedEndMs={correctedEndMs} onChange={setCorrectedEndMs} />
-      <ShiftCard shift={{ ...shift, ...correctedEnd }} />
+      <ShiftHoursCard shift={{ ...shift, ...correctedEnd }} />
       <HandoverSummary shift={shift} />
       <FormTextField
-        control={control}
+        control={form.control}
         name="handoverNote"
         label={t('handover.note')}
         isOptional
@@ -122,7 +114,6 @@ function HandoverForm({ shift, onSaveStart, onClose }: HandoverFormProps) {
         placeholder={t('clockOut.placeholder')}
         hint={t('clockOut.hint')}
         characterLimit={MAX_LENGTH.note}
-        onChangeText={(handoverNote) => saveDraft({ handoverNote })}
       />
     </Screen>
   );

@@ -2,24 +2,23 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
-import { Button } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
-import { ErrorText } from '../../components/ErrorText';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
+import { SubmitFooter } from '../../components/SubmitFooter';
+import { getPresetRange } from '../../domain/periods';
 import { isOpenShift } from '../../domain/records';
 import { isCountedShift } from '../../domain/shiftHours';
 import { useDevice } from '../../hooks/useEnvironment';
+import { useSharePdf } from '../../hooks/useSharePdf';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useFormat } from '../../i18n/FormatProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { renderHoursStatement } from '../../services/reports/hoursStatement';
 import { loadHoursStatement } from '../../store/thunks/reports';
 import { downloadShifts, readOwnShifts } from '../../store/thunks/shiftHistory';
-import { useSharePdf } from '../reports/useSharePdf';
 import { QueryBanner } from './QueryBanner';
 import { StatementPeriodField } from './StatementPeriodField';
-import { getStatementRange } from './statementPresets';
 import { StatementPreview } from './StatementPreview';
 import { useHistoryQuery } from './useHistoryQuery';
 
@@ -32,7 +31,7 @@ export function HoursStatementScreen({ navigation }: ScreenProps<'HoursStatement
   const dispatch = useAppDispatch();
   const { sharePdf, isBusy, errorMessage } = useSharePdf();
   const [range, setRange] = useState(() =>
-    getStatementRange(INITIAL_PRESET, clock.getTimeMs(), weekStartsOn),
+    getPresetRange(INITIAL_PRESET, clock.getTimeMs(), weekStartsOn),
   );
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
 
@@ -64,16 +63,14 @@ export function HoursStatementScreen({ navigation }: ScreenProps<'HoursStatement
       ground="surface"
       banner={<QueryBanner query={query} incompleteMessage={t('history.incomplete')} />}
       footer={
-        <>
-          <ErrorText message={errorMessage ?? undefined} />
-          <Button
-            icon="file-pdf-box"
-            label={t('statement.share')}
-            isBusy={isBusy}
-            isDisabled={shifts.every((shift) => excludedIds.includes(shift.facilityId))}
-            onPress={shareStatement}
-          />
-        </>
+        <SubmitFooter
+          icon="file-pdf-box"
+          label={t('statement.share')}
+          isBusy={isBusy}
+          isDisabled={shifts.every((shift) => excludedIds.includes(shift.facilityId))}
+          onPress={shareStatement}
+          errorMessage={errorMessage}
+        />
       }
     >
       <StatementPeriodField initialPreset={INITIAL_PRESET} range={range} onChange={setRange} />

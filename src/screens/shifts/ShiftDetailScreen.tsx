@@ -2,29 +2,28 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 
-import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { ErrorText } from '../../components/ErrorText';
 import { getRowPosition } from '../../components/RowFrame';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import { Text } from '../../components/Text';
+import { useListStyles } from '../../components/useListStyles';
+import { useSharePdf } from '../../hooks/useSharePdf';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { renderShiftReport } from '../../services/reports/shiftReport';
 import { selectLatestVersion } from '../../store/selectors/records';
 import { loadShiftReport } from '../../store/thunks/reports';
 import { RecordRow } from '../records/RecordRow';
-import { useSharePdf } from '../reports/useSharePdf';
 import { NoteBlock } from './NoteBlock';
 import { QueryBanner } from './QueryBanner';
 import { RoundList } from './RoundList';
-import { ShiftCard } from './ShiftCard';
+import { ShiftHoursCard } from './ShiftHoursCard';
 import { ShiftRecordDetails } from './ShiftRecordDetails';
 import { SummaryGrid } from './SummaryGrid';
-import { useListStyles } from './useListStyles';
 import { useShiftActivity } from './useShiftActivity';
 
 const PANES = ['summary', 'timeline'] as const;
@@ -65,15 +64,13 @@ export function ShiftDetailScreen({ navigation, route }: ScreenProps<'ShiftDetai
       body="plain"
       banner={<QueryBanner query={query} incompleteMessage={t('detail.incomplete')} />}
       footer={
-        <>
-          <ErrorText message={errorMessage ?? undefined} />
-          <Button
-            icon="file-pdf-box"
-            label={t('detail.share')}
-            isBusy={isBusy}
-            onPress={shareReport}
-          />
-        </>
+        <SubmitFooter
+          icon="file-pdf-box"
+          label={t('detail.share')}
+          isBusy={isBusy}
+          onPress={shareReport}
+          errorMessage={errorMessage}
+        />
       }
     >
       <SectionList
@@ -86,7 +83,7 @@ export function ShiftDetailScreen({ navigation, route }: ScreenProps<'ShiftDetai
             isSubtle
             title={section.title}
             detail={String(section.data.length)}
-            style={styles.sectionHeader}
+            style={styles.subtleSectionHeader}
           />
         )}
         renderItem={({ item, index, section }) => (
@@ -94,7 +91,7 @@ export function ShiftDetailScreen({ navigation, route }: ScreenProps<'ShiftDetai
         )}
         ListHeaderComponent={
           <View style={styles.header}>
-            <ShiftCard shift={shift} />
+            <ShiftHoursCard shift={shift} />
             <SegmentedControl
               label={t('detail.title')}
               options={PANES.map((value) => ({ value, label: t(`detail.${value}`) }))}

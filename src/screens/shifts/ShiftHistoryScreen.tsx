@@ -11,6 +11,7 @@ import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
+import { useListStyles } from '../../components/useListStyles';
 import type { TotalsPeriod } from '../../domain/shiftHours';
 import { HOUR_MS } from '../../domain/time';
 import { useNow } from '../../hooks/useNow';
@@ -19,7 +20,6 @@ import type { ScreenProps } from '../../navigation/routes';
 import { PeriodTotals } from './PeriodTotals';
 import { QueryBanner } from './QueryBanner';
 import { ShiftRow } from './ShiftRow';
-import { useListStyles } from './useListStyles';
 import { useShiftHistory } from './useShiftHistory';
 
 const PERIODS: readonly TotalsPeriod[] = ['week', 'month'];
@@ -99,7 +99,7 @@ export function ShiftHistoryScreen({ navigation }: ScreenProps<'ShiftHistory'>) 
             isSubtle
             title={section.title}
             detail={section.total}
-            style={styles.sectionHeader}
+            style={styles.subtleSectionHeader}
           />
         )}
         renderItem={({ item, index, section }) => (

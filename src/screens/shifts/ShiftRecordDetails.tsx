@@ -4,10 +4,10 @@ import { DetailRow } from '../../components/DetailRow';
 import { ListGroup } from '../../components/ListGroup';
 import { SectionHeader } from '../../components/SectionHeader';
 import type { Loc, Shift } from '../../domain/types';
-import { CorrectionActions } from '../records/CorrectionActions';
+import { CorrectionActions } from '../corrections/CorrectionActions';
+import { VersionHistory } from '../corrections/VersionHistory';
 import { DeliveryDetails } from '../records/DeliveryDetails';
 import { formatCoordinates } from '../records/formatCoordinates';
-import { VersionHistory } from '../records/VersionHistory';
 
 /** Where `shift` began and ended, how it reached the server, and its corrections. */
 export function ShiftRecordDetails({ shift }: { shift: Shift }) {

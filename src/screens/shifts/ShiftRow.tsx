@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { ListRow } from '../../components/ListRow';
 import type { RowPosition } from '../../components/RowFrame';
 import { Text } from '../../components/Text';
-import { getShiftDurationMs } from '../../domain/shiftHours';
+import { getShiftDurationMs, isCountedShift } from '../../domain/shiftHours';
 import type { Shift } from '../../domain/types';
 import { useFormat } from '../../i18n/FormatProvider';
 import { createThemedStyles } from '../../styles/createThemedStyles';
@@ -40,7 +40,7 @@ export const ShiftRow = memo(function ShiftRow({ shift, nowMs, position }: Shift
       trailing={
         <>
           <View style={styles.amount}>
-            {shift.endAt !== null && !shift.isVoided && (
+            {isCountedShift(shift) && (
               <Text variant="labelStrong" isTabular maxFontSizeMultiplier={1.4}>
                 {formatDuration(getShiftDurationMs(shift))}
               </Text>

@@ -3,11 +3,10 @@ import { useTranslation } from 'react-i18next';
 
 import { DateRangeField } from '../../components/pickers/DateRangeField';
 import { SegmentedControl } from '../../components/SegmentedControl';
-import { getDaysRange } from '../../domain/exportPeriod';
+import { getPresetRange, STATEMENT_PRESETS, type StatementPreset } from '../../domain/periods';
 import type { TimeRange } from '../../domain/types';
 import { useDevice } from '../../hooks/useEnvironment';
 import { useFormat } from '../../i18n/FormatProvider';
-import { getStatementRange, STATEMENT_PRESETS, type StatementPreset } from './statementPresets';
 
 interface StatementPeriodFieldProps {
   /** The preset that `range` starts as. */
@@ -37,16 +36,16 @@ export function StatementPeriodField({
         onChange={(nextPreset) => {
           setPreset(nextPreset);
           if (nextPreset !== 'custom') {
-            onChange(getStatementRange(nextPreset, clock.getTimeMs(), weekStartsOn));
+            onChange(getPresetRange(nextPreset, clock.getTimeMs(), weekStartsOn));
           }
         }}
       />
       <DateRangeField
         label={t('statement.period')}
-        range={{ startMs: range.fromMs, endMs: range.toMs - 1 }}
-        onChange={({ startMs, endMs }) => {
+        range={range}
+        onChange={(customRange) => {
           setPreset('custom');
-          onChange(getDaysRange(startMs, endMs));
+          onChange(customRange);
         }}
       />
     </>

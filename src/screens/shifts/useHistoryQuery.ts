@@ -2,7 +2,9 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useEffect, useState } from 'react';
 
 import { useErrorMessage } from '../../hooks/useErrorMessage';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { selectUnsyncedCount } from '../../store/selectors/outbox';
 import type { AppThunk } from '../../store/store';
 import type { LoadResult } from '../../store/thunks/history';
 
@@ -32,8 +34,8 @@ export function useHistoryQuery<Data>(query: HistoryQuery<Data>) {
   const [attemptCount, setAttemptCount] = useState(0);
 
   const isComplete = download?.query === query ? download.isComplete : undefined;
-  const isOnline = useAppSelector((state) => state.connection.isOnline);
-  const unsentCount = useAppSelector((state) => state.outbox.items.length);
+  const isOnline = useIsOnline();
+  const unsentCount = useAppSelector(selectUnsyncedCount);
   // Each page of a download changes the history; one read at its end is enough.
   const history = useAppSelector((state) => (isComplete === undefined ? null : state.history));
 

@@ -1,17 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
 import type { Shift } from '../../domain/types';
+import { isCorrected } from '../../domain/versions';
 import { useFormat } from '../../i18n/FormatProvider';
 import { formatEndTime } from '../../services/reports/formatShiftTimes';
 
-function getShiftStatus({ isVoided, endAt, correctionReason }: Shift) {
-  if (isVoided) {
+function getShiftStatus(shift: Shift) {
+  if (shift.isVoided) {
     return 'voided';
   }
-  if (endAt === null) {
+  if (shift.endAt === null) {
     return 'open';
   }
-  return correctionReason === null ? null : 'corrected';
+  return isCorrected(shift) ? 'corrected' : null;
 }
 
 /** Returns the `times` of `shift` as text, and its `status`, which is null for an ordinary one. */

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Text } from '../../components/Text';
+import { isPlanInactive } from '../../domain/subscription';
 import { PlanStatus } from './PlanStatus';
 import type { PlanSummary } from './usePlanSummary';
 
@@ -11,12 +12,11 @@ import type { PlanSummary } from './usePlanSummary';
 export function PlanOverview({ summary }: { summary: PlanSummary }) {
   const { t } = useTranslation('subscription');
   const navigation = useNavigation();
-  const isBlocked = summary.state === 'lapsed' || summary.state === 'trial-ended';
   return (
     <Card variant="accent">
       <PlanStatus summary={summary} />
       <Text variant="secondary">{t(`explanation.${summary.state}`)}</Text>
-      {isBlocked && (
+      {isPlanInactive(summary.state) && (
         <Button
           label={t('exportRecords')}
           icon="tray-arrow-up"

@@ -12,15 +12,15 @@ import { PlanOverview } from './PlanOverview';
 import { PlanScreenFrame } from './PlanScreenFrame';
 import { ProductChoices } from './ProductChoices';
 import type { PlanSummary } from './usePlanSummary';
-import { usePurchase, type StoreOutcome } from './usePurchase';
+import { usePurchase, type StoreStatus } from './usePurchase';
 
-const OUTCOME_TONES = {
+const RESULT_TONES = {
   pending: 'warning',
   cancelled: 'info',
   failed: 'danger',
   'no-purchase': 'info',
   'store-unavailable': 'danger',
-} as const satisfies Record<StoreOutcome, string>;
+} as const satisfies Record<StoreStatus, string>;
 
 interface StorePlanProps {
   billing: StoreBilling;
@@ -32,7 +32,7 @@ interface StorePlanProps {
 export function StorePlan({ billing, orgId, summary }: StorePlanProps) {
   const { t } = useTranslation(['subscription', 'common']);
   const purchase = usePurchase(billing, orgId);
-  const { outcome, errorMessage, hasSavedReceipt, isBusy } = purchase;
+  const { result, errorMessage, hasSavedReceipt, isBusy } = purchase;
   const isActive = summary.state === 'active';
   const products = useListProductsQuery(undefined, { skip: isActive });
   const [selectedId, setSelectedId] = useState<string>();
@@ -54,7 +54,7 @@ export function StorePlan({ billing, orgId, summary }: StorePlanProps) {
       <Banner
         isInline
         tone="warning"
-        message={t('outcome.store-unavailable')}
+        message={t('result.store-unavailable')}
         action={{ label: t('common:actions.retry'), onPress: () => void products.refetch() }}
       />
     );
@@ -62,9 +62,7 @@ export function StorePlan({ billing, orgId, summary }: StorePlanProps) {
 
   const footer = (
     <>
-      {outcome && (
-        <Banner isInline tone={OUTCOME_TONES[outcome]} message={t(`outcome.${outcome}`)} />
-      )}
+      {result && <Banner isInline tone={RESULT_TONES[result]} message={t(`result.${result}`)} />}
       {isAwaitingServer && <Banner isInline tone="warning" message={t('store.unconfirmed')} />}
       {errorMessage ? <Banner isInline tone="danger" message={errorMessage} /> : null}
       {canSubscribe && (

@@ -1,16 +1,14 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import type { Membership, Subscription } from '../../domain/types';
+import { useAccountRefresh } from '../../hooks/useAccountRefresh';
 import { useDevice } from '../../hooks/useEnvironment';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
-import { reportError } from '../../services/reportError';
 import { selectMembership, selectSubscription } from '../../store/selectors/account';
-import { refreshAccount } from '../../store/thunks/account';
 import { ContactCard } from './ContactCard';
 import { PlanBenefits } from './PlanBenefits';
 import { PlanOverview } from './PlanOverview';
@@ -20,13 +18,10 @@ import { usePlanSummary } from './usePlanSummary';
 
 export function SubscriptionScreen({ navigation }: ScreenProps<'Subscription'>) {
   const { t } = useTranslation('errors');
-  const dispatch = useAppDispatch();
   const membership = useAppSelector(selectMembership);
   const subscription = useAppSelector(selectSubscription);
 
-  useEffect(() => {
-    dispatch(refreshAccount()).catch(reportError);
-  }, [dispatch]);
+  useAccountRefresh();
 
   if (membership && subscription) {
     return <MemberPlan membership={membership} subscription={subscription} />;

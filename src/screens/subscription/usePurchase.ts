@@ -7,10 +7,10 @@ import { useSavedFeedback } from '../../hooks/useSavedFeedback';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { redeemReceipt, selectSavedReceipt } from '../../store/thunks/purchases';
 
-type StoreResult = PurchaseResult | { status: 'no-purchase' | 'store-unavailable' };
+type StoreResponse = PurchaseResult | { status: 'no-purchase' | 'store-unavailable' };
 
 /** An answer of the store that carries no receipt. */
-export type StoreOutcome = Exclude<StoreResult['status'], 'purchased'>;
+export type StoreStatus = Exclude<StoreResponse['status'], 'purchased'>;
 
 /** Buys or restores the plan of `orgId`, and has the server confirm the store's receipt. */
 export function usePurchase(billing: StoreBilling, orgId: string) {
@@ -18,25 +18,25 @@ export function usePurchase(billing: StoreBilling, orgId: string) {
   const dispatch = useAppDispatch();
   const confirmSaved = useSavedFeedback();
   const { runAction, isBusy, errorMessage } = useAction();
-  const [outcome, setOutcome] = useState<StoreOutcome | null>(null);
+  const [result, setResult] = useState<StoreStatus | null>(null);
   const savedReceipt = useAppSelector((state) => selectSavedReceipt(state, orgId));
 
-  function runStoreRequest(sendRequest: () => Promise<StoreResult>): void {
+  function runStoreRequest(sendRequest: () => Promise<StoreResponse>): void {
     void runAction(async () => {
-      setOutcome(null);
-      const result = await sendRequest().catch(() => ({ status: 'store-unavailable' as const }));
-      if (result.status !== 'purchased') {
-        setOutcome(result.status);
+      setResult(null);
+      const response = await sendRequest().catch(() => ({ status: 'store-unavailable' as const }));
+      if (response.status !== 'purchased') {
+        setResult(response.status);
         return;
       }
-      if (await dispatch(redeemReceipt(orgId, result.receipt))) {
-        confirmSaved(t('outcome.activated'));
+      if (await dispatch(redeemReceipt(orgId, response.receipt))) {
+        confirmSaved(t('result.activated'));
       }
     });
   }
 
   /** Takes the receipt that is saved on the phone, or else the store account's latest. */
-  async function findReceipt(): Promise<StoreResult> {
+  async function findReceipt(): Promise<StoreResponse> {
     const receipt = savedReceipt ?? (await billing.restorePurchase());
     return receipt ? { status: 'purchased', receipt } : { status: 'no-purchase' };
   }
@@ -47,7 +47,7 @@ export function usePurchase(billing: StoreBilling, orgId: string) {
     restorePurchase: () => runStoreRequest(findReceipt),
     hasSavedReceipt: savedReceipt !== undefined,
     isBusy,
-    outcome,
+    result,
     errorMessage,
   };
 }

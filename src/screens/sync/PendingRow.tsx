@@ -7,8 +7,9 @@ import type { RowPosition } from '../../components/RowFrame';
 import { Text } from '../../components/Text';
 import type { OutboxItem, PendingReason } from '../../domain/outbox';
 import { useFormat } from '../../i18n/FormatProvider';
-import { useDescribeRecord } from '../records/useDescribeRecord';
+import { useRecordDescription } from '../records/useRecordDescription';
 import { RejectedItemActions } from './RejectedItemActions';
+import { usePendingReasonText } from './usePendingReasonText';
 
 const ICON_BY_DIRECTION = { in: 'login', out: 'logout' } as const;
 
@@ -19,10 +20,11 @@ interface PendingRowProps {
 }
 
 export const PendingRow = memo(function PendingRow({ item, reason, position }: PendingRowProps) {
-  const { t } = useTranslation(['sync', 'errors']);
+  const { t } = useTranslation('sync');
   const { formatTime } = useFormat();
   const record = item.payload;
-  const description = useDescribeRecord()(record);
+  const description = useRecordDescription(record);
+  const reasonText = usePendingReasonText(item, reason);
   const isRejected = item.state === 'rejected';
 
   /** Names the change that the item carries, since one record can have several waiting. */
@@ -37,11 +39,10 @@ export const PendingRow = memo(function PendingRow({ item, reason, position }: P
   }
 
   const title = getTitle();
-  const cause = t(`errors:code.${item.lastError}`, { defaultValue: item.lastError ?? '' });
   return (
     <ListRow
       title={title}
-      subtitle={t(`reason.${reason}`, { cause })}
+      subtitle={reasonText}
       subtitleTone={isRejected ? 'danger' : 'secondary'}
       icon={record.kind === 'access' ? ICON_BY_DIRECTION[record.direction] : description.icon}
       tone={isRejected ? 'danger' : description.tone}

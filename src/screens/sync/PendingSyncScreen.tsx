@@ -6,12 +6,12 @@ import { EmptyState } from '../../components/EmptyState';
 import { getRowPosition } from '../../components/RowFrame';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { useListStyles } from '../../components/useListStyles';
 import { getItemKey, getPendingReason, type OutboxItem } from '../../domain/outbox';
 import { useAppSelector } from '../../hooks/useStore';
 import { useFormat } from '../../i18n/FormatProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectOutboxItems } from '../../store/selectors/outbox';
-import { createThemedStyles } from '../../styles/createThemedStyles';
 import { PendingRow } from './PendingRow';
 import { StatusBanner } from './StatusBanner';
 import { SyncSummaryCard } from './SyncSummaryCard';
@@ -27,7 +27,7 @@ function buildSections(items: readonly OutboxItem[]) {
 export function PendingSyncScreen({ navigation }: ScreenProps<'PendingSync'>) {
   const { t } = useTranslation(['sync', 'common']);
   const { formatNumber } = useFormat();
-  const styles = useStyles();
+  const styles = useListStyles();
   const items = useAppSelector(selectOutboxItems);
   const connection = useAppSelector((state) => state.connection);
   const sections = useMemo(() => buildSections(items), [items]);
@@ -73,8 +73,3 @@ export function PendingSyncScreen({ navigation }: ScreenProps<'PendingSync'>) {
     </Screen>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  content: { flexGrow: 1, padding: spacing.lg },
-  sectionHeader: { marginTop: spacing.lg, marginBottom: spacing.md },
-}));

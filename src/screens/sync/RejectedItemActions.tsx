@@ -4,15 +4,15 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { useConfirm } from '../../components/DialogProvider';
 import { ErrorText } from '../../components/ErrorText';
+import { useControlRowStyles } from '../../components/useControlRowStyles';
 import { isRejectedForPhoto, type OutboxItem } from '../../domain/outbox';
 import { useAction } from '../../hooks/useAction';
 import { useAppDispatch } from '../../hooks/useStore';
 import { discardItem, retryItems, sendWithoutPhoto } from '../../store/thunks/outbox';
-import { createThemedStyles } from '../../styles/createThemedStyles';
 
 export function RejectedItemActions({ item, title }: { item: OutboxItem; title: string }) {
   const { t } = useTranslation(['sync', 'common']);
-  const styles = useStyles();
+  const styles = useControlRowStyles();
   const dispatch = useAppDispatch();
   const confirmAction = useConfirm();
   const { runAction, errorMessage } = useAction();
@@ -39,7 +39,7 @@ export function RejectedItemActions({ item, title }: { item: OutboxItem; title: 
 
   return (
     <>
-      <ErrorText message={errorMessage ?? undefined} />
+      <ErrorText message={errorMessage} />
       {isRejectedForPhoto(item) && (
         <Button
           {...getButtonProps(t('sendWithoutPhoto'), () => dispatch(sendWithoutPhoto(item)))}
@@ -49,19 +49,14 @@ export function RejectedItemActions({ item, title }: { item: OutboxItem; title: 
         <Button
           {...getButtonProps(t('common:actions.retry'), () => dispatch(retryItems([item])))}
           variant="tinted"
-          style={styles.button}
+          style={styles.control}
         />
         <Button
           {...getButtonProps(t('common:actions.discard'), confirmDiscard)}
           variant="danger"
-          style={styles.button}
+          style={styles.control}
         />
       </View>
     </>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1, minWidth: '45%' },
-}));

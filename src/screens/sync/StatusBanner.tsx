@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { MINUTE_MS } from '../../domain/time';
 import { useNow } from '../../hooks/useNow';
+import { getBlockRouteName } from '../../hooks/useRecordingGuard';
+import { useSignInAgain } from '../../hooks/useSignInAgain';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectFacility, selectRecordingBlock } from '../../store/selectors/account';
-import { useSignInAgain } from './useSignInAgain';
 
 /** Shows what stops syncing or recording, with its remedy. Draws nothing when all is well. */
 export function StatusBanner() {
@@ -39,7 +40,7 @@ export function StatusBanner() {
       message={t(`banner.${block}`)}
       action={{
         label: t(`errors:blocked.${block}.action`),
-        onPress: () => navigation.navigate(block === 'deactivated' ? 'Export' : 'Subscription'),
+        onPress: () => navigation.navigate(getBlockRouteName(block)),
       }}
     />
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../components/Badge';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppSelector } from '../../hooks/useStore';
 import { useFormat } from '../../i18n/FormatProvider';
 import { selectOutboxItems } from '../../store/selectors/outbox';
@@ -12,7 +13,7 @@ export function SyncBadge() {
   const { formatNumber } = useFormat();
   const navigation = useNavigation();
   const items = useAppSelector(selectOutboxItems);
-  const isOnline = useAppSelector((state) => state.connection.isOnline);
+  const isOnline = useIsOnline();
   const isTokenExpired = useAppSelector((state) => state.connection.isTokenExpired);
 
   function getAppearance() {

@@ -8,14 +8,14 @@ import { IconTile } from '../../components/IconTile';
 import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { useAction } from '../../hooks/useAction';
+import { useDevice } from '../../hooks/useEnvironment';
+import { useSignInAgain } from '../../hooks/useSignInAgain';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { useFormat } from '../../i18n/FormatProvider';
 import { selectOutboxItems } from '../../store/selectors/outbox';
 import type { RootState } from '../../store/store';
 import { retryItems } from '../../store/thunks/outbox';
 import { createThemedStyles } from '../../styles/createThemedStyles';
-import { useFormatRecentTime } from './useFormatRecentTime';
-import { useSignInAgain } from './useSignInAgain';
 
 function selectLastSyncMs({ account, syncTimes }: RootState): number | undefined {
   return syncTimes.pulledAtMs[account.selectedFacilityId ?? ''];
@@ -24,8 +24,8 @@ function selectLastSyncMs({ account, syncTimes }: RootState): number | undefined
 /** How much is waiting, when it goes, and the action that sends it sooner. */
 export function SyncSummaryCard({ itemCount }: { itemCount: number }) {
   const { t } = useTranslation(['sync', 'common']);
-  const { formatNumber, formatTime } = useFormat();
-  const formatRecentTime = useFormatRecentTime();
+  const { formatNumber, formatRecentTime, formatTime } = useFormat();
+  const { clock } = useDevice();
   const styles = useStyles();
   const store = useAppStore();
   const signInAgain = useSignInAgain();
@@ -45,7 +45,8 @@ export function SyncSummaryCard({ itemCount }: { itemCount: number }) {
   }
 
   const detailLines = [
-    lastSyncMs !== undefined && t('summary.lastSynced', { time: formatRecentTime(lastSyncMs) }),
+    lastSyncMs !== undefined &&
+      t('summary.lastSynced', { time: formatRecentTime(lastSyncMs, clock.getTimeMs()) }),
     !isOnline && t('summary.offline'),
     isOnline &&
       !isTokenExpired &&
@@ -68,7 +69,7 @@ export function SyncSummaryCard({ itemCount }: { itemCount: number }) {
           ))}
         </View>
       </View>
-      <ErrorText message={errorMessage ?? undefined} />
+      <ErrorText message={errorMessage} />
       {isTokenExpired ? (
         <Button label={t('reason.sign-in-again')} icon="login" onPress={signInAgain} />
       ) : (

@@ -1,12 +1,12 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { EMAIL_INPUT_PROPS } from '../../components/emailInputProps';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import type { ScreenProps } from '../../navigation/routes';
-import { ConnectionBanner } from '../account/ConnectionBanner';
-import { EMAIL_INPUT_PROPS } from '../auth/emailInputProps';
-import { SubmitFooter } from '../auth/SubmitFooter';
+import { ConnectionBanner } from '../sync/ConnectionBanner';
 import { AssignmentFields } from './AssignmentFields';
 import { useInvitationForm } from './useInvitationForm';
 

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
 import { FormTextField } from '../../components/FormTextField';
+import { PersonIdentity } from '../../components/PersonIdentity';
 import { Screen } from '../../components/Screen';
+import { SubmitFooter } from '../../components/SubmitFooter';
 import type { ScreenProps } from '../../navigation/routes';
-import { ConnectionBanner } from '../account/ConnectionBanner';
-import { SubmitFooter } from '../auth/SubmitFooter';
+import { ConnectionBanner } from '../sync/ConnectionBanner';
 import { AssignmentFields } from './AssignmentFields';
-import { MemberIdentity } from './MemberIdentity';
+import { getMemberTone } from './roleAppearance';
 import { useMemberEditor } from './useMemberEditor';
 
 export function MemberEditorScreen({ navigation, route }: ScreenProps<'MemberEditor'>) {
@@ -32,7 +33,7 @@ export function MemberEditorScreen({ navigation, route }: ScreenProps<'MemberEdi
         />
       }
     >
-      <MemberIdentity member={member} />
+      <PersonIdentity name={member.displayName} email={member.email} tone={getMemberTone(member)} />
       {!member.active && (
         <Banner
           isInline

@@ -10,7 +10,7 @@ import type { RowPosition } from '../../components/RowFrame';
 import type { Member } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectFacilityById, selectUserId } from '../../store/selectors/account';
-import { ROLE_APPEARANCES } from './roleAppearance';
+import { getMemberTone } from './roleAppearance';
 
 interface MemberRowProps {
   member: Member;
@@ -42,9 +42,7 @@ export const MemberRow = memo(function MemberRow({ member, position }: MemberRow
       title={displayName}
       subtitle={`${t(`role.${role}.name`)} · ${describeFacilities()}`}
       subtitleTone={active && facilityIds.length === 0 ? 'warning' : 'secondary'}
-      leading={
-        <Avatar name={displayName} tone={active ? ROLE_APPEARANCES[role].tone : 'neutral'} />
-      }
+      leading={<Avatar name={displayName} tone={getMemberTone(member)} />}
       trailing={
         <>
           {isSelf && <Badge isCompact label={t('you')} tone="neutral" />}

@@ -3,14 +3,14 @@ import { ScrollView } from 'react-native';
 
 import { ErrorState } from '../../components/ErrorState';
 import { Skeleton } from '../../components/Skeleton';
+import { useListStyles } from '../../components/useListStyles';
 import { useErrorMessage } from '../../hooks/useErrorMessage';
-import { createThemedStyles } from '../../styles/createThemedStyles';
 import type { useMembers } from './useMembers';
 
 /** The first load of the members, or its failure. */
 export function MembersPlaceholder({ query }: { query: ReturnType<typeof useMembers> }) {
   const { t } = useTranslation('team');
-  const styles = useStyles();
+  const styles = useListStyles();
   const getErrorMessage = useErrorMessage();
   return (
     <ScrollView contentContainerStyle={styles.content}>
@@ -26,7 +26,3 @@ export function MembersPlaceholder({ query }: { query: ReturnType<typeof useMemb
     </ScrollView>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  content: { flexGrow: 1, padding: spacing.lg },
-}));

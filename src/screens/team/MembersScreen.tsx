@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
-import { ConnectionBanner } from '../account/ConnectionBanner';
+import { ConnectionBanner } from '../sync/ConnectionBanner';
 import { MemberList } from './MemberList';
 import { MembersPlaceholder } from './MembersPlaceholder';
 import { useMembers } from './useMembers';

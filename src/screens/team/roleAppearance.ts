@@ -1,5 +1,5 @@
 import type { IconName } from '../../components/Icon';
-import type { Role } from '../../domain/types';
+import type { Member, Role } from '../../domain/types';
 import type { Tone } from '../../styles/theme';
 
 export const ROLE_APPEARANCES: Record<Role, { icon: IconName; tone: Tone }> = {
@@ -7,3 +7,7 @@ export const ROLE_APPEARANCES: Record<Role, { icon: IconName; tone: Tone }> = {
   supervisor: { icon: 'account-tie-outline', tone: 'patrol' },
   client: { icon: 'monitor-eye', tone: 'success' },
 };
+
+export function getMemberTone({ role, active }: Member): Tone {
+  return active ? ROLE_APPEARANCES[role].tone : 'neutral';
+}

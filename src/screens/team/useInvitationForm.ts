@@ -4,6 +4,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { invitationSchema, type Invitation } from '../../domain/members';
+import { readValidValues } from '../../hooks/readValidValues';
 import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
 import { useFacility } from '../../hooks/useFacility';
@@ -28,7 +29,7 @@ export function useInvitationForm() {
       facilityIds: [facilityId],
     },
   });
-  const { handleSubmit, reset, setFocus, subscribe } = form;
+  const { reset, setFocus, subscribe } = form;
 
   useEffect(
     () =>
@@ -44,17 +45,11 @@ export function useInvitationForm() {
 
   // `reset` runs after `handleSubmit` has ended, or the emptied fields would validate while typing.
   async function submitForm(): Promise<void> {
-    let sentInvitation: Invitation | undefined;
-    await handleSubmit((invitation) =>
-      runAction(async () => {
-        await inviteMember({ orgId, invitation }).unwrap();
-        sentInvitation = invitation;
-      }),
-    )();
-    if (sentInvitation) {
+    const invitation = await readValidValues(form);
+    if (invitation && (await runAction(() => inviteMember({ orgId, invitation }).unwrap()))) {
       setHasInvited(true);
-      confirmSaved(t('invite.sent', { email: sentInvitation.email }));
-      reset({ ...sentInvitation, email: '', displayName: '' }, { keepFieldsRef: true });
+      confirmSaved(t('invite.sent', { email: invitation.email }));
+      reset({ ...invitation, email: '', displayName: '' }, { keepFieldsRef: true });
       setFocus('email');
     }
   }

@@ -1,12 +1,12 @@
 import { useEffect } from 'react';
 
 import { useFacility } from '../../hooks/useFacility';
-import { useAppSelector } from '../../hooks/useStore';
+import { useIsOnline } from '../../hooks/useIsOnline';
 import { useListMembersQuery } from '../../store/membersApi';
 
 /** Loads the members of the selected facility's organization, and again after a reconnect. */
 export function useMembers() {
-  const isOnline = useAppSelector((state) => state.connection.isOnline);
+  const isOnline = useIsOnline();
   const query = useListMembersQuery(useFacility().orgId);
   const { refetch } = query;
   useEffect(() => {

@@ -1,16 +1,20 @@
 import { useMemo } from 'react';
 
-import { groupFacilities } from '../../domain/facilities';
+import { sortByName } from '../../domain/text';
 import type { Facility } from '../../domain/types';
+import { useFacility } from '../../hooks/useFacility';
 import { useAppSelector } from '../../hooks/useStore';
-import { selectMembership } from '../../store/selectors/account';
 
 /** Returns the facilities of the selected facility's organization, sorted by name. */
 export function useTeamFacilities(): Facility[] {
-  const membership = useAppSelector(selectMembership);
+  const { orgId } = useFacility();
   const facilities = useAppSelector((state) => state.account.facilities);
   return useMemo(
-    () => groupFacilities(membership ? [membership] : [], facilities, '')[0]?.facilities ?? [],
-    [facilities, membership],
+    () =>
+      sortByName(
+        facilities.filter((facility) => facility.orgId === orgId),
+        ({ name }) => name,
+      ),
+    [facilities, orgId],
   );
 }

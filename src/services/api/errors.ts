@@ -36,3 +36,7 @@ export function isRequestError(error: unknown): error is ApiError | ConnectionEr
 export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && (error.status === 403 || error.status === 422);
 }
+
+export function hasErrorCode(error: unknown, code: ApiError['code']): boolean {
+  return error instanceof ApiError && error.code === code;
+}

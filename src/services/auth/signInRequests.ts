@@ -1,5 +1,5 @@
 import type { ApiClient } from '../api/client';
-import { ApiError } from '../api/errors';
+import { hasErrorCode } from '../api/errors';
 
 export interface Credentials {
   email: string;
@@ -9,10 +9,6 @@ export interface Credentials {
 export interface Registration {
   displayName: string;
   organizationName: string;
-}
-
-export function hasErrorCode(error: unknown, code: ApiError['code']): boolean {
-  return error instanceof ApiError && error.code === code;
 }
 
 /**

@@ -57,8 +57,8 @@ export type ExportRow = {
 export interface RowContext {
   facilityName: string;
   checkpointNameById: ReadonlyMap<string, string>;
-  /** The ids of records whose photo is still only on the phone. */
-  unsentPhotoIds: ReadonlySet<string>;
+  /** Also true while the photo is only on the phone. */
+  hasPhoto(record: LogRecord): boolean;
   getSyncState(recordId: string): SyncState;
 }
 
@@ -115,7 +115,7 @@ function getKindCells(record: LogRecord, context: RowContext): ExportRow {
     };
   }
 
-  const photo = record.photoKey !== null || context.unsentPhotoIds.has(record.id) ? 'Yes' : 'No';
+  const photo = context.hasPhoto(record) ? 'Yes' : 'No';
   if (record.kind === 'log-note') {
     return { ...cells, Type: 'Log note', Note: record.text, Photo: photo };
   }

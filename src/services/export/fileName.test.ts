@@ -1,4 +1,5 @@
-import { ALL_TIME, getDaysRange } from '../../domain/exportPeriod';
+import { test } from '../../../e2e/support/playwright/index';
+import { ALL_TIME, getDaysRange } from '../../domain/periods';
 import { getExportFileName } from './fileName';
 
 test('names the title and both end days', () => {

@@ -1,5 +1,6 @@
 import { getShiftDurationMs, sumShifts } from '../../domain/shiftHours';
 import type { Shift, TimeRange } from '../../domain/types';
+import { isCorrected } from '../../domain/versions';
 import { lightTheme } from '../../styles/theme';
 import { formatDecimalHours, formatEndTime } from './formatShiftTimes';
 import { html, renderUserText, type Content } from './html';
@@ -67,10 +68,7 @@ function formatAmounts({ formatters }: ReportContext, durationMs: number): strin
 
 function renderShiftRow(context: ReportContext, shift: Shift, isUnsynced: boolean) {
   const { t, formatters } = context;
-  const marks = [
-    shift.correctionReason !== null && t('shifts:status.corrected'),
-    isUnsynced && t('notSynced'),
-  ];
+  const marks = [isCorrected(shift) && t('shifts:status.corrected'), isUnsynced && t('notSynced')];
   const markText = marks.filter(Boolean).join(' · ');
   return renderRow('', [
     html`${formatters.formatDate(shift.startAt)} <span class="mark">${markText}</span>`,

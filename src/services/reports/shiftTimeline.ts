@@ -2,6 +2,8 @@ import { isSameDay } from 'date-fns';
 
 import type { ActivityRecord } from '../../domain/shiftActivity';
 import type { Checkpoint, DutyRecord } from '../../domain/types';
+import { isCorrected } from '../../domain/versions';
+import { getVisitorLabel } from '../../domain/visitorKeys';
 import { splitIntoChunks } from '../splitIntoChunks';
 import { html, renderUserText, type Content } from './html';
 import { renderSection } from './letterhead';
@@ -25,9 +27,13 @@ function getCheckpointName({ t }: ReportContext, timeline: Timeline, checkpointI
 
 /** Renders "Corrected" or "Voided" with the reason; nothing for a record that is neither. */
 export function renderCorrection({ t }: ReportContext, record: DutyRecord): Content {
+  if (!record.isVoided && !isCorrected(record)) {
+    return null;
+  }
   const label = t(record.isVoided ? 'shifts:status.voided' : 'shifts:status.corrected');
   const reason = renderUserText(record.correctionReason);
-  return reason && html`<p class="mark">${label}: ${reason}</p>`;
+  // A clock-out clears the reason of an earlier correction.
+  return html`<p class="mark">${label}${reason && [': ', reason]}</p>`;
 }
 
 function getRecordType(record: ActivityRecord) {
@@ -53,7 +59,7 @@ function renderDetails(context: ReportContext, timeline: Timeline, record: Activ
         record.docId && [t('shift.document'), ' ', renderUserText(record.docId)],
         record.destination && [t('shift.destination'), ': ', renderUserText(record.destination)],
       ].map((field) => field && [' · ', field]);
-      const title = renderUserText(record.plate ?? record.name);
+      const title = renderUserText(getVisitorLabel(record));
       return html`<p><b>${title}</b><span class="muted">${fields}</span></p>
         <p>${renderUserText(record.note)}</p>`;
     }
@@ -103,7 +109,7 @@ export function renderTimeline(context: ReportContext, timeline: Timeline) {
 
 export function renderPhotos({ t, formatters }: ReportContext, timeline: Timeline): Content {
   const figures = listIncludedPhotos(timeline).map(({ record, dataUri }, index) => {
-    const subject = record.kind === 'access' ? (record.plate ?? record.name) : null;
+    const subject = record.kind === 'access' ? getVisitorLabel(record) : null;
     const caption = `${formatters.formatTime(record.occurredAt)} · ${t(`shift.${getRecordType(record)}`)}`;
     return html`<div class="photo small">
       <img src="${dataUri}" alt="" />

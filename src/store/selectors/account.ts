@@ -1,4 +1,4 @@
-import { getPlanState } from '../../domain/subscription';
+import { getPlanState, isPlanInactive } from '../../domain/subscription';
 import type { Checkpoint, Facility, Membership, Subscription } from '../../domain/types';
 import type { RootState } from '../store';
 
@@ -54,7 +54,7 @@ export function selectRecordingBlock(state: RootState, nowMs: number): Recording
   }
   const subscription = selectSubscription(state);
   const planState = subscription && getPlanState(subscription, nowMs);
-  return planState === 'lapsed' || planState === 'trial-ended' ? planState : null;
+  return isPlanInactive(planState) ? planState : null;
 }
 
 /** Returns a facility's checkpoints in patrol order, retired ones included. */

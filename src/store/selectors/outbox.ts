@@ -23,3 +23,7 @@ const selectSyncStateById = createSelector(
 export function selectSyncState(state: RootState, recordId: string): SyncState {
   return selectSyncStateById(state).get(recordId) ?? 'synced';
 }
+
+export function selectUnsyncedCount(state: RootState): number {
+  return state.outbox.items.length;
+}

@@ -14,6 +14,6 @@ export const selectSupervisedMemberships = createSelector(
   (memberships) => memberships.filter(({ role, active }) => role === 'supervisor' && active),
 );
 
-export function selectUnsyncedCount(state: RootState): number {
-  return state.outbox.items.length;
+export function selectIsSupervisorAnywhere(state: RootState): boolean {
+  return selectSupervisedMemberships(state).length > 0;
 }

@@ -1,12 +1,12 @@
 import { toIsoTime } from '../../domain/time';
 import type { AccessRecord } from '../../domain/types';
-import type { AccessFields } from '../../domain/validation';
+import type { ValidAccessFields } from '../../domain/validation';
 import type { AppThunk } from '../store';
 import { createRecord, type Attachments } from './records';
 
 /** Saves an entry or an exit at the current time. `entryId` is the entry that an exit ends. */
 export function saveAccess(
-  fields: AccessFields,
+  fields: ValidAccessFields,
   entryId: string | null,
   attachments: Attachments,
 ): AppThunk<Promise<AccessRecord>> {

@@ -2,7 +2,7 @@ import Papa from 'papaparse';
 
 import { createTeam, putRecord } from '../../../e2e/support/builders';
 import { openHeadlessPhone, type HeadlessPhone } from '../../../e2e/support/headlessPhone';
-import { ALL_TIME } from '../../domain/exportPeriod';
+import { ALL_TIME } from '../../domain/periods';
 import { HOUR_MS, toIsoTime } from '../../domain/time';
 import { writeExport } from './export';
 

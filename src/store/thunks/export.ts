@@ -1,17 +1,18 @@
 import type { SharedFile } from '../../device/sharing';
 import { compareNewestFirst, LOG_KINDS } from '../../domain/records';
 import type { Facility, LogRecord, TimeRange } from '../../domain/types';
-import { isRequestError } from '../../services/api/errors';
 import { formatCsvHeader, formatCsvRows, type Delimiter } from '../../services/export/csv';
 import { buildExportRow, type RowContext } from '../../services/export/exportRow';
 import { getExportFileName } from '../../services/export/fileName';
 import { planSlices } from '../../services/export/slices';
 import { splitIntoChunks } from '../../services/splitIntoChunks';
 import { selectCheckpoints } from '../selectors/account';
-import { selectOutboxItems, selectSyncState } from '../selectors/outbox';
+import { selectSyncState } from '../selectors/outbox';
+import { selectHasPhoto } from '../selectors/recordDetails';
 import type { AppThunk, RootState } from '../store';
 import { refreshCheckpoints } from './account';
 import { downloadRecords, readRecords } from './history';
+import { tryRequest } from './tryRequest';
 
 const ROWS_PER_WRITE = 500;
 
@@ -52,17 +53,11 @@ function downloadFacility(
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { device, downloader }) => {
     const facilityId = facility.id;
-    try {
-      // The feed brings what changed in the days that the phone downloaded earlier.
-      await Promise.all([
-        downloader.pullFeed(facilityId),
-        dispatch(refreshCheckpoints(facilityId)),
-      ]);
-    } catch (error) {
-      if (isRequestError(error)) {
-        return false;
-      }
-      throw error;
+    // The feed brings what changed in the days that the phone downloaded earlier.
+    const refreshFacility = () =>
+      Promise.all([downloader.pullFeed(facilityId), dispatch(refreshCheckpoints(facilityId))]);
+    if (!(await dispatch(tryRequest(refreshFacility)))) {
+      return false;
     }
 
     const newestMs = Math.min(range.toMs, device.clock.getTimeMs());
@@ -102,12 +97,11 @@ export function downloadExport(
 }
 
 function createRowContext(state: RootState, facility: Facility): RowContext {
-  const photoItems = selectOutboxItems(state).filter((item) => item.photoLocalPath !== null);
   const checkpoints = selectCheckpoints(state, facility.id);
   return {
     facilityName: facility.name,
     checkpointNameById: new Map(checkpoints.map(({ id, name }) => [id, name])),
-    unsentPhotoIds: new Set(photoItems.map((item) => item.payload.id)),
+    hasPhoto: (record) => selectHasPhoto(state, record),
     getSyncState: (recordId) => selectSyncState(state, recordId),
   };
 }

@@ -25,8 +25,10 @@ export function createFacility(orgId: string, name: string): AppThunk<Promise<st
 export function switchToFirstFacility(orgId: string, facilityId: string): AppThunk<void> {
   return (dispatch, getState) => {
     const state = getState();
-    const siblings = state.account.facilities.filter((facility) => facility.orgId === orgId);
-    if (!selectFacility(state) || siblings.length === 1) {
+    const organizationFacilities = state.account.facilities.filter(
+      (facility) => facility.orgId === orgId,
+    );
+    if (!selectFacility(state) || organizationFacilities.length === 1) {
       dispatch(setSelectedFacilityId(facilityId));
     }
   };

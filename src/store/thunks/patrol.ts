@@ -2,12 +2,12 @@ import { formatQrContent, isCodeOfFacility } from '../../domain/checkpointCode';
 import { findRepeatedScan } from '../../domain/patrol';
 import { toIsoTime } from '../../domain/time';
 import type { Checkpoint, Loc, PatrolScan } from '../../domain/types';
-import { isRequestError } from '../../services/api/errors';
 import { selectCheckpoints, selectUserId } from '../selectors/account';
 import { selectRecords } from '../selectors/records';
 import type { AppThunk } from '../store';
 import { refreshCheckpoints } from './account';
 import { createRecord } from './records';
+import { tryRequest } from './tryRequest';
 
 /**
  * `foreign`: no code of this facility. `replaced`: the server no longer knows the code.
@@ -44,24 +44,6 @@ export function recordScan(
   };
 }
 
-/** Resolves with false when the server could not be reached. */
-function tryRefreshCheckpoints(facilityId: string): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState) => {
-    if (!getState().connection.isOnline) {
-      return false;
-    }
-    try {
-      await dispatch(refreshCheckpoints(facilityId));
-      return true;
-    } catch (error) {
-      if (isRequestError(error)) {
-        return false;
-      }
-      throw error;
-    }
-  };
-}
-
 /**
  * Records the checkpoint whose label holds `qrContent`. A code of `facilityId` that matches no
  * active checkpoint refreshes the list once before it is refused.
@@ -81,7 +63,8 @@ export function scanQrCode(
       );
 
     const isListRefreshed =
-      !findCheckpoint()?.active && (await dispatch(tryRefreshCheckpoints(facilityId)));
+      !findCheckpoint()?.active &&
+      (await dispatch(tryRequest(() => dispatch(refreshCheckpoints(facilityId)))));
     const checkpoint = findCheckpoint();
     if (!checkpoint) {
       return { status: 'refused', reason: isListRefreshed ? 'replaced' : 'unverified' };

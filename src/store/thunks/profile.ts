@@ -1,4 +1,4 @@
-import { hasErrorCode } from '../../services/auth/signInRequests';
+import { hasErrorCode } from '../../services/api/errors';
 import type { AppThunk } from '../store';
 import { refreshAccount } from './account';
 

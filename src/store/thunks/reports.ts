@@ -1,5 +1,5 @@
-import { getPhotoKey } from '../../domain/outbox';
 import { getShiftEndMs, groupShifts, isCountedShift } from '../../domain/shiftHours';
+import { sortByName } from '../../domain/text';
 import type { Shift, TimeRange } from '../../domain/types';
 import type { HoursStatement } from '../../services/reports/hoursStatement';
 import { loadReportPhotos } from '../../services/reports/reportPhotos';
@@ -12,6 +12,7 @@ import {
   selectUserId,
 } from '../selectors/account';
 import { selectOutboxItems } from '../selectors/outbox';
+import { selectHasPhoto } from '../selectors/recordDetails';
 import type { AppThunk, RootState } from '../store';
 import {
   downloadShiftActivity,
@@ -40,12 +41,8 @@ export function loadShiftReport(shift: Shift): AppThunk<Promise<ShiftReport>> {
     const { isComplete } = await dispatch(downloadShiftActivity(shift));
     const records = (await dispatch(readShiftActivity(shift))).records.reverse();
     const state = getState();
-    const unsentPhotoIds = new Set(
-      selectOutboxItems(state).flatMap((item) => (item.photoLocalPath ? [item.payload.id] : [])),
-    );
     const recordsWithPhoto = records.filter(
-      (record) =>
-        !record.isVoided && (getPhotoKey(record) !== null || unsentPhotoIds.has(record.id)),
+      (record) => !record.isVoided && selectHasPhoto(state, record),
     );
     return {
       shift,
@@ -74,18 +71,17 @@ export function loadHoursStatement(
     const state = getState();
     const groups = groupShifts(shifts, (shift) => shift.facilityId);
     const memberships = new Set(groups.map(({ key }) => selectMembershipAt(state, key)));
-    const [membership = selectMembership(state)] = memberships;
+    const membership = [...memberships][0] ?? selectMembership(state);
+    const facilities = groups.map((group) => ({
+      name: selectFacilityById(state, group.key)?.name ?? '',
+      shifts: group.shifts,
+    }));
     return {
       workerName: membership?.displayName ?? state.account.email,
       // Hours worked for several organizations are issued by none of them.
       organizationName: memberships.size > 1 ? undefined : membership?.organizationName,
       range,
-      facilities: groups
-        .map((group) => ({
-          name: selectFacilityById(state, group.key)?.name ?? '',
-          shifts: group.shifts,
-        }))
-        .sort((first, second) => first.name.localeCompare(second.name)),
+      facilities: sortByName(facilities, ({ name }) => name),
       unsyncedIds: selectUnsyncedIds(state),
       isComplete,
     };

@@ -9,11 +9,11 @@ import {
 } from '../../domain/shiftActivity';
 import { DAY_MS } from '../../domain/time';
 import type { RecordKind, Shift, TimeRange } from '../../domain/types';
-import { isRequestError } from '../../services/api/errors';
 import { selectUserId } from '../selectors/account';
 import type { AppThunk, RootState } from '../store';
 import { refreshCheckpoints } from './account';
 import { downloadRecords, readRecords, type LoadResult } from './history';
+import { tryRequest } from './tryRequest';
 
 const MAX_CONCURRENT_FACILITY_COUNT = 4;
 
@@ -35,21 +35,6 @@ function listFacilityIds(state: RootState): string[] {
   return state.account.facilities.map((facility) => facility.id);
 }
 
-/** Runs `request` while online. A failed request leaves the phone's own copy in use. */
-function refreshIfOnline(request: () => Promise<unknown>): AppThunk {
-  return async (_dispatch, getState) => {
-    try {
-      if (getState().connection.isOnline) {
-        await request();
-      }
-    } catch (error) {
-      if (!isRequestError(error)) {
-        throw error;
-      }
-    }
-  };
-}
-
 /** Pulls the feed too, because a supervisor's other facilities do not sync in the background. */
 function downloadCurrentRecords(
   facilityId: string,
@@ -57,7 +42,7 @@ function downloadCurrentRecords(
   range: TimeRange,
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, _getState, { downloader }) => {
-    await dispatch(refreshIfOnline(() => downloader.pullFeed(facilityId)));
+    await dispatch(tryRequest(() => downloader.pullFeed(facilityId)));
     const results = await Promise.all(
       kinds.map((kind) => dispatch(downloadRecords({ facilityId, kind }, range))),
     );
@@ -106,7 +91,7 @@ export function downloadShiftActivity(shift: Shift): AppThunk<Promise<LoadResult
   return async (dispatch) => {
     const [isComplete] = await Promise.all([
       dispatch(downloadCurrentRecords(shift.facilityId, ACTIVITY_KINDS, getActivityRange(shift))),
-      dispatch(refreshIfOnline(() => dispatch(refreshCheckpoints(shift.facilityId)))),
+      dispatch(tryRequest(() => dispatch(refreshCheckpoints(shift.facilityId)))),
     ]);
     return { isComplete };
   };

@@ -1,4 +1,5 @@
-import { getPresetRange } from './exportPeriod';
+import { test } from '../../e2e/support/playwright/index';
+import { getPresetRange } from './periods';
 
 const parseLocalMs = (day: string) => Date.parse(`${day}T00:00`);
 
@@ -15,3 +16,17 @@ test.each([
     toMs: parseLocalMs(toDay),
   });
 });
+
+test.each([
+  ['thisWeek', 1, '2026-10-26', '2026-10-27'],
+  ['thisWeek', 0, '2026-10-25', '2026-10-27'],
+  ['lastWeek', 1, '2026-10-19', '2026-10-26'],
+] as const)(
+  '%s with weekStartsOn %d runs from %s to %s',
+  (preset, weekStartsOn, fromDay, toDay) => {
+    expect(getPresetRange(preset, Date.parse('2026-10-26T00:20'), weekStartsOn)).toEqual({
+      fromMs: parseLocalMs(fromDay),
+      toMs: parseLocalMs(toDay),
+    });
+  },
+);

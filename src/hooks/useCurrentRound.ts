@@ -1,13 +1,13 @@
 import { useMemo } from 'react';
 
-import { getRoundProgress, listPatrolScans, type RoundProgress } from '../../domain/patrol';
-import { MINUTE_MS } from '../../domain/time';
-import { useNow } from '../../hooks/useNow';
-import { useRecords } from '../../hooks/useRecords';
-import { useAppSelector } from '../../hooks/useStore';
-import { selectUserId } from '../../store/selectors/account';
-import { selectOpenShift } from '../../store/selectors/records';
-import { useActiveCheckpoints } from './useActiveCheckpoints';
+import { getRoundProgress, listPatrolScans, type RoundProgress } from '../domain/patrol';
+import { MINUTE_MS } from '../domain/time';
+import { selectUserId } from '../store/selectors/account';
+import { selectOpenShift } from '../store/selectors/records';
+import { useActiveCheckpoints } from './useCheckpoints';
+import { useNow } from './useNow';
+import { useRecords } from './useRecords';
+import { useAppSelector } from './useStore';
 
 /** Returns the progress of the user's round at the selected facility, on shift or not. */
 export function useCurrentRound(): RoundProgress {

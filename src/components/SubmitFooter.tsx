@@ -1,7 +1,7 @@
 import type { ComponentProps } from 'react';
 
-import { Button } from '../../components/Button';
-import { ErrorText } from '../../components/ErrorText';
+import { Button } from './Button';
+import { ErrorText } from './ErrorText';
 
 interface SubmitFooterProps extends ComponentProps<typeof Button> {
   errorMessage: string | null;
@@ -11,7 +11,7 @@ interface SubmitFooterProps extends ComponentProps<typeof Button> {
 export function SubmitFooter({ errorMessage, ...buttonProps }: SubmitFooterProps) {
   return (
     <>
-      <ErrorText message={errorMessage ?? undefined} />
+      <ErrorText message={errorMessage} />
       <Button {...buttonProps} />
     </>
   );

@@ -1,7 +1,7 @@
 import type { Checkpoint } from '../../domain/types';
 import { useFacility } from '../../hooks/useFacility';
+import { useSharePdf } from '../../hooks/useSharePdf';
 import { renderLabelSheet } from '../../services/reports/labelSheet';
-import { useSharePdf } from './useSharePdf';
 
 /** Returns `shareLabelSheet`, which shares printable labels of the selected facility's checkpoints. */
 export function useShareLabelSheet() {

@@ -14,7 +14,7 @@ import { useShiftLabels } from './useShiftLabels';
 const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
 
 /** The day, duration, times and facility of `shift`. */
-export function ShiftCard({ shift }: { shift: Shift }) {
+export function ShiftHoursCard({ shift }: { shift: Shift }) {
   const { t } = useTranslation('shifts');
   const { formatDayHeading } = useFormat();
   const nowMs = useNow(REFRESH_INTERVAL_MS);

@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import { Text } from '../../components/Text';
-import { createThemedStyles } from '../../styles/createThemedStyles';
-import type { Tone } from '../../styles/theme';
-import { useTheme } from '../../styles/ThemeProvider';
+import { createThemedStyles } from '../styles/createThemedStyles';
+import type { Tone } from '../styles/theme';
+import { useTheme } from '../styles/ThemeProvider';
+import { Text } from './Text';
 
 interface PositionTileProps {
   /** The checkpoint's index in the patrol order. It is shown from 1. */

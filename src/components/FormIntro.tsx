@@ -1,9 +1,9 @@
 import { View } from 'react-native';
 
-import type { IconName } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
-import { Text } from '../../components/Text';
-import { createThemedStyles } from '../../styles/createThemedStyles';
+import { createThemedStyles } from '../styles/createThemedStyles';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
 
 interface FormIntroProps {
   icon: IconName;

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useAction } from '../../hooks/useAction';
-import { useDevice } from '../../hooks/useEnvironment';
-import { useFormat } from '../../i18n/FormatProvider';
-import type { ReportContext, ReportDocument } from '../../services/reports/reportContext';
+import { useFormat } from '../i18n/FormatProvider';
+import type { ReportContext, ReportDocument } from '../services/reports/reportContext';
+import { useAction } from './useAction';
+import { useDevice } from './useEnvironment';
 
 type RenderDocument = (context: ReportContext) => ReportDocument | Promise<ReportDocument>;
 

@@ -1,10 +1,10 @@
 import { useMemo } from 'react';
 
-import { listOnSiteNow } from '../../domain/onSite';
-import { HOUR_MS } from '../../domain/time';
-import type { AccessRecord } from '../../domain/types';
-import { useNow } from '../../hooks/useNow';
-import { useRecords } from '../../hooks/useRecords';
+import { listOnSiteNow } from '../domain/onSite';
+import { HOUR_MS } from '../domain/time';
+import type { AccessRecord } from '../domain/types';
+import { useNow } from './useNow';
+import { useRecords } from './useRecords';
 
 /** Returns the entries of those on site at the selected facility, newest first. */
 export function useOnSiteNow(): AccessRecord[] {

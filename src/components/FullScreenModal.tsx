@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Modal, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { createThemedStyles } from '../../styles/createThemedStyles';
+import { createThemedStyles } from '../styles/createThemedStyles';
 
 interface FullScreenModalProps {
   /** Names the modal for screen readers. */

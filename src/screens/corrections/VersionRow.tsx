@@ -9,7 +9,7 @@ import type { DutyRecord } from '../../domain/types';
 import { getVersionAction } from '../../domain/versions';
 import { useFormat } from '../../i18n/FormatProvider';
 import { createThemedStyles } from '../../styles/createThemedStyles';
-import { listRecordFields, type RecordField } from './listRecordFields';
+import { listRecordFields, type RecordField } from '../records/listRecordFields';
 
 const TILE_BY_ACTION = {
   created: { icon: 'plus', tone: 'neutral' },

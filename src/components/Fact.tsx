@@ -1,10 +1,10 @@
 import { View } from 'react-native';
 
-import type { IconName } from '../../components/Icon';
-import { IconTile } from '../../components/IconTile';
-import { Text } from '../../components/Text';
-import { createThemedStyles } from '../../styles/createThemedStyles';
-import type { Tone } from '../../styles/theme';
+import { createThemedStyles } from '../styles/createThemedStyles';
+import type { Tone } from '../styles/theme';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
 
 interface FactProps {
   icon: IconName;

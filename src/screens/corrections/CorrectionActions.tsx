@@ -4,18 +4,18 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { Button } from '../../components/Button';
+import { useControlRowStyles } from '../../components/useControlRowStyles';
 import { isCorrectable } from '../../domain/corrections';
 import type { DutyRecord } from '../../domain/types';
 import { useRecordingGuard } from '../../hooks/useRecordingGuard';
 import { useAppSelector } from '../../hooks/useStore';
 import { selectCanCorrect, selectIsCorrectionRefused } from '../../store/selectors/corrections';
-import { createThemedStyles } from '../../styles/createThemedStyles';
-import { VoidSheet } from '../corrections/VoidSheet';
+import { VoidSheet } from './VoidSheet';
 
 /** The Correct and Void buttons for the latest `record`. Draws nothing for a user who may do neither. */
 export function CorrectionActions({ record }: { record: DutyRecord }) {
   const { t } = useTranslation('corrections');
-  const styles = useStyles();
+  const styles = useControlRowStyles();
   const navigation = useNavigation();
   const checkCanRecord = useRecordingGuard();
   const canCorrect = useAppSelector((state) => selectCanCorrect(state, record));
@@ -39,21 +39,16 @@ export function CorrectionActions({ record }: { record: DutyRecord }) {
         icon="pencil-outline"
         label={t('correct')}
         onPress={() => startIfAllowed(() => navigation.navigate('Correction', { record }))}
-        style={styles.button}
+        style={styles.control}
       />
       <Button
         variant="danger"
         icon="cancel"
         label={t('void.action')}
         onPress={() => startIfAllowed(() => setIsVoiding(true))}
-        style={styles.button}
+        style={styles.control}
       />
       {isVoiding && <VoidSheet record={record} onClose={() => setIsVoiding(false)} />}
     </View>
   );
 }
-
-const useStyles = createThemedStyles(({ spacing }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.md },
-  button: { flexGrow: 1 },
-}));

@@ -1,8 +1,18 @@
-import { endOfDay, endOfMonth, startOfDay, startOfMonth, subDays, subMonths } from 'date-fns';
+import {
+  endOfDay,
+  endOfMonth,
+  endOfWeek,
+  startOfDay,
+  startOfMonth,
+  startOfWeek,
+  subDays,
+  subMonths,
+  subWeeks,
+} from 'date-fns';
 
 import type { TimeRange } from './types';
 
-export const PERIOD_PRESETS = [
+export const EXPORT_PRESETS = [
   'today',
   'yesterday',
   'last7Days',
@@ -11,7 +21,10 @@ export const PERIOD_PRESETS = [
   'allTime',
 ] as const;
 
-export type PeriodPreset = (typeof PERIOD_PRESETS)[number];
+export const STATEMENT_PRESETS = ['thisMonth', 'lastMonth', 'thisWeek', 'lastWeek'] as const;
+
+export type ExportPreset = (typeof EXPORT_PRESETS)[number];
+export type StatementPreset = (typeof STATEMENT_PRESETS)[number];
 
 export const ALL_TIME: TimeRange = { fromMs: 0, toMs: Infinity };
 
@@ -20,7 +33,12 @@ export function getDaysRange(firstDay: Date | number, lastDay: Date | number): T
   return { fromMs: startOfDay(firstDay).getTime(), toMs: endOfDay(lastDay).getTime() + 1 };
 }
 
-export function getPresetRange(preset: PeriodPreset, nowMs: number): TimeRange {
+/** Returns the whole local days of `preset`. A current period ends with the day of `nowMs`. */
+export function getPresetRange(
+  preset: ExportPreset | StatementPreset,
+  nowMs: number,
+  weekStartsOn: 0 | 1 = 1,
+): TimeRange {
   switch (preset) {
     case 'today':
       return getDaysRange(nowMs, nowMs);
@@ -28,6 +46,12 @@ export function getPresetRange(preset: PeriodPreset, nowMs: number): TimeRange {
       return getDaysRange(subDays(nowMs, 1), subDays(nowMs, 1));
     case 'last7Days':
       return getDaysRange(subDays(nowMs, 6), nowMs);
+    case 'thisWeek':
+      return getDaysRange(startOfWeek(nowMs, { weekStartsOn }), nowMs);
+    case 'lastWeek': {
+      const day = subWeeks(nowMs, 1);
+      return getDaysRange(startOfWeek(day, { weekStartsOn }), endOfWeek(day, { weekStartsOn }));
+    }
     case 'thisMonth':
       return getDaysRange(startOfMonth(nowMs), nowMs);
     case 'lastMonth':

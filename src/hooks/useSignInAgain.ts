@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useAppSelector } from '../../hooks/useStore';
+import { useAppSelector } from './useStore';
 
 /** Returns the function that opens Sign in with the user's address, after the token has expired. */
 export function useSignInAgain() {

@@ -10,46 +10,53 @@ import type { Formatters } from '../../i18n/createFormatters';
 import { useFormat } from '../../i18n/FormatProvider';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import type { Tone } from '../../styles/theme';
-import type { ScanOutcome } from './useScanRecorder';
+import type { ScanAttemptResult } from './useScanRecorder';
 
 const TILE_SIZE = 52;
 
-const APPEARANCE_BY_STATUS: Record<ScanOutcome['status'], { icon: IconName; tone: Tone }> = {
+export const APPEARANCE_BY_STATUS: Record<
+  ScanAttemptResult['status'],
+  { icon: IconName; tone: Tone }
+> = {
   recorded: { icon: 'check-bold', tone: 'success' },
   repeated: { icon: 'history', tone: 'warning' },
   refused: { icon: 'qrcode-remove', tone: 'danger' },
   failed: { icon: 'alert-circle-outline', tone: 'danger' },
 };
 
-function describeOutcome(outcome: ScanOutcome, t: TFunction<'patrol'>, { formatTime }: Formatters) {
-  switch (outcome.status) {
+function describeResult(
+  result: ScanAttemptResult,
+  t: TFunction<'patrol'>,
+  { formatTime }: Formatters,
+) {
+  switch (result.status) {
     case 'recorded':
       return {
-        title: outcome.checkpoint.name,
-        detail: t('outcome.recorded', { time: formatTime(outcome.scan.occurredAt) }),
+        title: result.checkpoint.name,
+        detail: t('result.recorded', { time: formatTime(result.scan.occurredAt) }),
       };
     case 'repeated':
       return {
-        title: t('outcome.repeated'),
-        detail: `${outcome.checkpoint.name} · ${formatTime(outcome.scan.occurredAt)}`,
+        title: t('result.repeated'),
+        detail: `${result.checkpoint.name} · ${formatTime(result.scan.occurredAt)}`,
       };
     case 'refused':
-      return { title: t('outcome.refused'), detail: t(`outcome.reason.${outcome.reason}`) };
+      return { title: t('result.refused'), detail: t(`result.reason.${result.reason}`) };
     case 'failed':
-      return { title: t('outcome.failed'), detail: outcome.message };
+      return { title: t('result.failed'), detail: result.message };
   }
 }
 
-export function ScanOutcomeHeading({ outcome }: { outcome: ScanOutcome }) {
+export function ScanResultHeading({ result }: { result: ScanAttemptResult }) {
   const { t } = useTranslation('patrol');
   const styles = useStyles();
-  const { title, detail } = describeOutcome(outcome, t, useFormat());
+  const { title, detail } = describeResult(result, t, useFormat());
   useAnnouncement(detail ? `${title}. ${detail}` : title);
   return (
     <View style={styles.row}>
-      <IconTile {...APPEARANCE_BY_STATUS[outcome.status]} size={TILE_SIZE} />
+      <IconTile {...APPEARANCE_BY_STATUS[result.status]} size={TILE_SIZE} />
       <View style={styles.texts}>
-        <Text role="heading" variant={outcome.status === 'refused' ? 'header' : 'subtitle'}>
+        <Text role="heading" variant={result.status === 'refused' ? 'header' : 'subtitle'}>
           {title}
         </Text>
         {detail ? <Text tone="secondary">{detail}</Text> : null}

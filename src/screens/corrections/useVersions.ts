@@ -1,7 +1,8 @@
 import { useEffect, useState } from 'react';
 
 import type { DutyRecord } from '../../domain/types';
-import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useAppDispatch } from '../../hooks/useStore';
 import { reportError } from '../../services/reportError';
 import { downloadVersions, readVersions } from '../../store/thunks/versions';
 
@@ -11,7 +12,7 @@ import { downloadVersions, readVersions } from '../../store/thunks/versions';
  */
 export function useVersions(record: DutyRecord) {
   const dispatch = useAppDispatch();
-  const isOnline = useAppSelector((state) => state.connection.isOnline);
+  const isOnline = useIsOnline();
   const [versions, setVersions] = useState<readonly DutyRecord[]>([record]);
   const [isLoading, setIsLoading] = useState(true);
 
