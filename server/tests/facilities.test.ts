@@ -119,4 +119,19 @@ describe('checkpoints', () => {
 
     expect(await listCheckpoints()).toMatchObject([{ active: false }]);
   });
+
+  test('carry the time at which they were retired', async () => {
+    await update(await team.addCheckpoint(), { active: false });
+
+    expect(await listCheckpoints()).toMatchObject([{ retiredAt: expect.any(String) }]);
+  });
+
+  test('lose that time when restored', async () => {
+    const checkpoint = await team.addCheckpoint();
+    await update(checkpoint, { active: false });
+
+    await update(checkpoint, { active: true });
+
+    expect(await listCheckpoints()).toMatchObject([{ retiredAt: null }]);
+  });
 });

@@ -73,6 +73,9 @@ async function insertSampleTeam(database: Database, mediaDirectory: string): Pro
   await createFacility(database, { orgId, name: 'Riverside Depot' });
   await updateFacility(database, facility.id, { instructions: INSTRUCTIONS });
   const checkpoints = await appendCheckpoints(database, facility.id, CHECKPOINT_NAMES);
+  // A shift is measured against the checkpoints that existed when it ended.
+  await database.execute(sql`
+    UPDATE checkpoints SET created_at = now() - interval '1 month' WHERE facility_id = ${facility.id}`);
 
   const authors = {
     supervisor: await addMember(database, SAMPLE_MEMBERS.supervisor, facility),

@@ -113,6 +113,8 @@ export const checkpoints = pgTable(
     code: text().notNull(),
     order: integer().notNull(),
     active: boolean().notNull().default(true),
+    createdAt: defineInstant().notNull().defaultNow(),
+    retiredAt: defineInstant(),
   },
   (table) => [index().on(table.facilityId)],
 );

@@ -57,6 +57,8 @@ export const checkpointSchema = z
     code: z.string().describe('16 letters and digits. The QR code is `cp:<facilityId>:<code>`.'),
     order: z.int(),
     active: z.boolean(),
+    createdAt: instantSchema,
+    retiredAt: instantSchema.nullable().describe('Null while the checkpoint is active.'),
   })
   .openapi('Checkpoint');
 

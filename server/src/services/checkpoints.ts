@@ -13,12 +13,25 @@ type CheckpointChanges = Partial<Pick<Checkpoint, 'name' | 'order' | 'active'>> 
 
 const generateCode = () => randomBytes(CODE_BYTES).toString('hex');
 
-export function listCheckpoints(database: Queryable, facilityId: string): Promise<Checkpoint[]> {
-  return database
+function toCheckpoint(row: typeof checkpoints.$inferSelect): Checkpoint {
+  const { createdAt, retiredAt } = row;
+  return {
+    ...row,
+    createdAt: createdAt.toISOString(),
+    retiredAt: retiredAt?.toISOString() ?? null,
+  };
+}
+
+export async function listCheckpoints(
+  database: Queryable,
+  facilityId: string,
+): Promise<Checkpoint[]> {
+  const rows = await database
     .select()
     .from(checkpoints)
     .where(eq(checkpoints.facilityId, facilityId))
     .orderBy(checkpoints.order, checkpoints.id);
+  return rows.map(toCheckpoint);
 }
 
 /** Lists the checkpoints, and makes other changes to their order wait for `transaction`. */
@@ -35,7 +48,7 @@ async function lockCheckpoints(transaction: Queryable, facilityId: string) {
 export async function getCheckpoint(database: Database, id: string): Promise<Checkpoint> {
   const [checkpoint] = await database.select().from(checkpoints).where(eq(checkpoints.id, id));
   if (!checkpoint) throw new ApiError('not_found', 'No checkpoint has this id');
-  return checkpoint;
+  return toCheckpoint(checkpoint);
 }
 
 /** Appends one checkpoint for each of `names` and returns the new ones. */
@@ -48,7 +61,7 @@ export function appendCheckpoints(database: Database, facilityId: string, names:
       code: generateCode(),
       order: lastOrder + index + 1,
     }));
-    return transaction.insert(checkpoints).values(rows).returning();
+    return (await transaction.insert(checkpoints).values(rows).returning()).map(toCheckpoint);
   });
 }
 
@@ -71,10 +84,15 @@ export function updateCheckpoint(
   id: string,
   { replaceCode, ...changes }: CheckpointChanges,
 ): Promise<Checkpoint> {
+  const isActive = changes.active ?? checkpoints.active;
   return database
     .update(checkpoints)
-    .set({ ...changes, code: replaceCode ? generateCode() : checkpoints.code })
+    .set({
+      ...changes,
+      code: replaceCode ? generateCode() : checkpoints.code,
+      retiredAt: sql`CASE WHEN NOT ${isActive} THEN coalesce(${checkpoints.retiredAt}, now()) END`,
+    })
     .where(eq(checkpoints.id, id))
     .returning()
-    .then(getOnlyRow);
+    .then((rows) => toCheckpoint(getOnlyRow(rows)));
 }
