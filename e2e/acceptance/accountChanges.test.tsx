@@ -5,31 +5,22 @@ import {
   addMember,
   callApi,
   createTeam,
+  enterLatestCode,
   getServerRecords,
   launchApp,
+  openFromMore,
+  pressButton,
   putRecord,
+  queueNotes,
+  requestCode,
+  saveNote,
   updateMember,
   type TestTeam,
 } from '../support/jest';
-import {
-  enterLatestCode,
-  fillField,
-  openFromMore,
-  pressButton,
-  queueNotes,
-  requestCode,
-} from '../support/jest/accountSteps';
 
 async function waitForServerNotes(team: TestTeam, expectedCount: number) {
   await waitFor(async () => expect(await getServerRecords(team)).toHaveLength(expectedCount));
   return getServerRecords(team);
-}
-
-async function saveNote(text: string) {
-  await pressButton('Add log note');
-  await fillField('What happened', text);
-  await pressButton('Save note');
-  await screen.findByText('Note saved');
 }
 
 describe('a phone that two guards share', () => {

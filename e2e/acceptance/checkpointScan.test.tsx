@@ -1,12 +1,13 @@
 import { screen } from '@testing-library/react-native';
-import { addCheckpoints, addFacility } from '../support/jest';
 import {
+  addCheckpoints,
+  addFacility,
   finishAndOpenRecords,
   launchWithCheckpoints,
   pressButton,
   scanCode,
   setClockHour,
-} from '../support/jest/patrolSteps';
+} from '../support/jest';
 
 it('refuses the code of another facility and stores nothing', async () => {
   const { device, team } = await launchWithCheckpoints();

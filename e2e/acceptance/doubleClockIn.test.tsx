@@ -1,6 +1,11 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { createTeam, getServerRecords, launchApp, putRecord } from '../support/jest';
-import { waitForSyncedBadge } from '../support/jest/accessSteps';
+import {
+  createTeam,
+  getServerRecords,
+  launchApp,
+  putRecord,
+  waitForSyncedBadge,
+} from '../support/jest';
 
 it('offers only Clock out while a shift is open', async () => {
   const team = await createTeam();

@@ -1,16 +1,19 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   addCheckpoints,
+  chooseOption,
   createTeam,
-  getServerRecords,
   lapsePlan,
   launchApp,
+  openChat,
+  openFromMore,
+  openTab,
+  pressButton,
   putRecord,
+  shareCsv,
+  waitForServerRecords,
   type TestTeam,
 } from '../support/jest';
-import { openFromMore, pressButton } from '../support/jest/accountSteps';
-import { openChat } from '../support/jest/chatSteps';
-import { chooseOption, shareCsv } from '../support/jest/exportSteps';
 
 const PROMPT_TITLE = 'Subscribe to keep recording';
 
@@ -24,9 +27,6 @@ async function launchLapsedApp(addRecords?: (team: TestTeam) => Promise<unknown>
 
 const addNote = ({ supervisor }: TestTeam) =>
   putRecord(supervisor, 'log-note', { text: 'Dock door jammed' });
-
-const openRecords = async () =>
-  fireEvent.press(await screen.findByRole('tab', { name: 'Records' }));
 
 it('blocks a new log note but exports the CSV', async () => {
   const { device } = await launchLapsedApp(addNote);
@@ -54,7 +54,11 @@ const RECORDING_PATHS: RecordingPath[] = [
   { title: 'a scan from Home', buttonName: 'Scan checkpoint' },
   { title: 'a note from Home', buttonName: 'Add log note' },
   { title: 'a clock-in', buttonName: 'Clock in' },
-  { title: 'an entry from empty Records', openScreen: openRecords, buttonName: 'New entry' },
+  {
+    title: 'an entry from empty Records',
+    openScreen: () => openTab('Records'),
+    buttonName: 'New entry',
+  },
   {
     title: 'an entry from empty On site',
     openScreen: () => pressButton(/^On site now/),
@@ -98,7 +102,7 @@ it('offers subscribing in place of the chat’s composer', async () => {
 it('keeps records visible', async () => {
   await launchLapsedApp(addNote);
 
-  await openRecords();
+  await openTab('Records');
 
   expect(await screen.findByRole('button', { name: /Dock door jammed/ })).toBeOnTheScreen();
 });
@@ -120,7 +124,5 @@ it('lets an open shift be clocked out', async () => {
   await screen.findByLabelText(/^Handover note/);
   await pressButton('Clock out');
 
-  await waitFor(async () =>
-    expect(await getServerRecords(team, 'shift')).toMatchObject([{ endAt: expect.any(String) }]),
-  );
+  await waitForServerRecords(team, [{ endAt: expect.any(String) }], 'shift');
 });

@@ -1,11 +1,17 @@
-import { fireEvent, screen } from '@testing-library/react-native';
-import { createHold, createTeam, getServerRecords, launchApp } from '../support/jest';
+import { screen } from '@testing-library/react-native';
 import {
+  chooseOption,
+  createHold,
+  createTeam,
+  fillField,
+  getServerRecords,
+  launchApp,
+  openTab,
+  pressButton,
   recordVehicleEntry,
   saveAccessForm,
   waitForSyncedBadge,
-} from '../support/jest/accessSteps';
-import { fillField, pressButton } from '../support/jest/accountSteps';
+} from '../support/jest';
 
 async function recordOfflineEntry() {
   const team = await createTeam();
@@ -17,7 +23,7 @@ async function recordOfflineEntry() {
 it('lists an entry made offline in Records', async () => {
   await recordOfflineEntry();
 
-  fireEvent.press(screen.getByRole('tab', { name: 'Records' }));
+  await openTab('Records');
 
   expect(await screen.findByRole('heading', { name: 'Records' })).toBeOnTheScreen();
   expect(await screen.findByRole('button', { name: /^KLM4821/ })).toBeOnTheScreen();
@@ -66,7 +72,7 @@ it('saves an exit with an empty location and no error when location is denied', 
   const team = await createTeam();
   await launchApp({ team, permissions: { location: 'blocked' } });
   await pressButton('New exit');
-  fireEvent.press(await screen.findByRole('radio', { name: 'Person' }));
+  await chooseOption('Person');
   await fillField('Name', 'Night cleaner');
 
   await saveAccessForm();

@@ -1,6 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { createTeam, getServerRecords, launchApp } from '../support/jest';
-import { openChat, sendMessage } from '../support/jest/chatSteps';
+import { createTeam, getServerRecords, launchApp, openChat, sendMessage } from '../support/jest';
 
 it('shows a clock on a message sent offline, and delivers it once online', async () => {
   const team = await createTeam();

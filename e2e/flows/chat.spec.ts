@@ -1,11 +1,20 @@
-import { addMember, createTeam, expect, putRecord, test, type Phone } from '../support/playwright';
+import { DAY_MS } from '../../src/domain/time';
+import {
+  addMember,
+  createTeam,
+  expect,
+  fillField,
+  openTab,
+  pressButton,
+  putRecord,
+  test,
+  type Phone,
+} from '../support/playwright';
 
-const DAY_MS = 86_400_000;
-
-async function sendMessage({ page }: Phone, text: string) {
-  await page.getByRole('textbox', { name: 'Message the team' }).fill(text);
-  await page.getByRole('button', { name: 'Send' }).click();
-  await expect(page.getByRole('textbox', { name: 'Message the team' })).toBeEmpty();
+async function sendMessage(phone: Phone, text: string) {
+  await fillField(phone, 'Message the team', text);
+  await pressButton(phone, 'Send');
+  await expect(phone.page.getByRole('textbox', { name: 'Message the team' })).toBeEmpty();
 }
 
 test('two phones chat, across a loss of signal and a restart', async ({ openPhone }) => {
@@ -14,9 +23,9 @@ test('two phones chat, across a loss of signal and a restart', async ({ openPhon
   const guard = await openPhone({ member: await addMember(team, 'guard') });
 
   await test.step('a message raises the badge on the other phone', async () => {
-    await supervisor.page.getByRole('tab', { name: 'Chat' }).click();
+    await openTab(supervisor, 'Chat');
     await sendMessage(supervisor, 'Is the north gate locked?');
-    await guard.page.getByRole('tab', { name: 'Chat, 1 unread' }).click();
+    await openTab(guard, 'Chat, 1 unread');
     await expect(guard.page.getByText('Is the north gate locked?')).toBeVisible();
   });
 
@@ -24,7 +33,7 @@ test('two phones chat, across a loss of signal and a restart', async ({ openPhon
     await guard.setOnline(false);
     await sendMessage(guard, 'Locked and checked 🔒');
     await guard.reload();
-    await guard.page.getByRole('tab', { name: 'Chat' }).click();
+    await openTab(guard, 'Chat');
     await expect(guard.page.getByRole('img', { name: 'Waiting to sync' })).toBeVisible();
   });
 
@@ -43,8 +52,9 @@ test('scrolling back reaches the first message of a long history', async ({ open
     const sentAt = new Date(Date.now() - ageDays * DAY_MS).toISOString();
     await putRecord(supervisor, 'chat-message', { text: `${ageDays} days ago`, sentAt });
   }
-  const { page } = await openPhone({ member: supervisor });
-  await page.getByRole('tab', { name: 'Chat' }).click();
+  const phone = await openPhone({ member: supervisor });
+  const { page } = phone;
+  await openTab(phone, 'Chat');
   const list = page.getByLabel('Messages', { exact: true });
 
   await expect(async () => {
@@ -52,6 +62,6 @@ test('scrolling back reaches the first message of a long history', async ({ open
     await expect(page.getByText('90 days ago')).toBeInViewport({ timeout: 500 });
   }).toPass({ timeout: 60_000 });
 
-  await page.getByRole('button', { name: 'Go to the latest message' }).click();
+  await pressButton(phone, 'Go to the latest message');
   await expect(page.getByText('0 days ago', { exact: true })).toBeInViewport();
 });

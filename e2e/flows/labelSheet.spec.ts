@@ -1,6 +1,14 @@
 import jsQR from 'jsqr';
 import sharp from 'sharp';
-import { addCheckpoints, createTeam, expect, test, type Phone } from '../support/playwright';
+import {
+  addCheckpoints,
+  createTeam,
+  expect,
+  openFromMore,
+  pressButton,
+  test,
+  type Phone,
+} from '../support/playwright';
 import { printSharedDocument } from '../support/playwright/printPdf';
 
 const RESOLUTION_DPI = 150;
@@ -31,9 +39,8 @@ async function decodePage(pagePath: string): Promise<string[]> {
 }
 
 async function printLabelSheet(phone: Phone) {
-  await phone.page.getByRole('tab', { name: 'More' }).click();
-  await phone.page.getByRole('button', { name: 'Checkpoints', exact: true }).click();
-  await phone.page.getByRole('button', { name: /^Share .*label/ }).click();
+  await openFromMore(phone, 'Checkpoints');
+  await pressButton(phone, /^Share .*label/);
   return printSharedDocument(phone, test.info().outputPath('labels'), RESOLUTION_DPI);
 }
 

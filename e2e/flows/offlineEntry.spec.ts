@@ -2,38 +2,41 @@ import type { Page } from '@playwright/test';
 import {
   createEmail,
   expect,
+  fillField,
   getLatestCode,
   getServerAddresses,
+  pressButton,
   queryDatabase,
   signInMember,
   test,
+  waitForText,
+  type Phone,
 } from '../support/playwright';
 
 const getButton = (page: Page, name: string | RegExp) =>
   page.getByRole('button', { name, exact: true });
-const getField = (page: Page, name: string) => page.getByRole('textbox', { name });
 
-async function createAccountAndFacility(page: Page, email: string) {
-  await getButton(page, 'Create account').click();
-  await getField(page, 'Your name').fill('North gate');
-  await getField(page, 'E-mail').fill(email);
-  await getButton(page, 'Send code').click();
-  await expect(page.getByText('Check your e-mail')).toBeVisible();
-  await page.getByLabel('6-digit code').fill(await getLatestCode(email));
-  await getButton(page, 'Accept').click();
-  await getButton(page, 'Create facility').click();
-  await getField(page, 'Facility name').fill('Harbour View Towers');
-  await getButton(page, 'Create facility').last().click();
+async function createAccountAndFacility(phone: Phone, email: string) {
+  await pressButton(phone, 'Create account');
+  await fillField(phone, 'Your name', 'North gate');
+  await fillField(phone, 'E-mail', email);
+  await pressButton(phone, 'Send code');
+  await waitForText(phone, 'Check your e-mail');
+  await fillField(phone, '6-digit code', await getLatestCode(email));
+  await pressButton(phone, 'Accept');
+  await pressButton(phone, 'Create facility');
+  await fillField(phone, 'Facility name', 'Harbour View Towers');
+  await pressButton(phone, 'Create facility');
 }
 
-async function saveVehicleEntryWithPhoto(page: Page, plate: string) {
-  await getButton(page, 'New entry').click();
-  await getField(page, 'Plate').fill(plate);
-  await getButton(page, 'Add photo').click();
-  await getButton(page, 'Continue').click();
-  await getButton(page, 'Take photo').click();
-  await getButton(page, 'Use photo').click();
-  await getButton(page, 'Save entry').click();
+async function saveVehicleEntryWithPhoto(phone: Phone, plate: string) {
+  await pressButton(phone, 'New entry');
+  await fillField(phone, 'Plate', plate);
+  await pressButton(phone, 'Add photo');
+  await pressButton(phone, 'Continue');
+  await pressButton(phone, 'Take photo');
+  await pressButton(phone, 'Use photo');
+  await pressButton(phone, 'Save entry');
 }
 
 test('an entry saved offline survives a restart and syncs once, with its photo', async ({
@@ -46,19 +49,19 @@ test('an entry saved offline survives a restart and syncs once, with its photo',
   const { page } = phone;
 
   await test.step('create an account and a facility, and clock in', async () => {
-    await createAccountAndFacility(page, email);
-    await getButton(page, 'Clock in').click();
-    await getButton(page, 'Continue').click();
+    await createAccountAndFacility(phone, email);
+    await pressButton(phone, 'Clock in');
+    await pressButton(phone, 'Continue');
     await expect(getButton(page, 'Clock out')).toBeVisible();
     await expect(getButton(page, 'Synced')).toBeVisible();
   });
 
   await test.step('save an entry in airplane mode, restart and go online', async () => {
     await phone.setOnline(false);
-    await saveVehicleEntryWithPhoto(page, 'ab 12 cde');
+    await saveVehicleEntryWithPhoto(phone, 'ab 12 cde');
     await expect(page.getByText('Entry saved: AB12CDE')).toBeVisible();
     await phone.reload();
-    await getButton(page, '1 pending').click();
+    await pressButton(phone, '1 pending');
     await expect(page.getByText('No connection')).toBeVisible();
     await phone.setOnline(true);
     await expect(page.getByText('Everything is synced')).toBeVisible();
@@ -84,7 +87,7 @@ test('an entry saved offline survives a restart and syncs once, with its photo',
 
   await test.step('a second phone shows the entry and its photo', async () => {
     const secondPhone = await openPhone({ member, facilityId: facility?.id });
-    await getButton(secondPhone.page, /^AB12CDE/).click();
+    await pressButton(secondPhone, /^AB12CDE/);
     await expect(
       getButton(secondPhone.page, 'View photo full screen').locator('img'),
     ).toHaveJSProperty('naturalHeight', 1600);

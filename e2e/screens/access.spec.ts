@@ -5,7 +5,9 @@ import {
   captureScreen,
   createTeam,
   expect,
+  fillField,
   lapsePlan,
+  pressButton,
   putRecord,
   test,
   type Phone,
@@ -37,12 +39,9 @@ async function createBusyGuard() {
   return guard;
 }
 
-const pressButton = ({ page }: Phone, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last().click();
-
 async function saveEntry(phone: Phone, plate: string) {
   await pressButton(phone, 'New entry');
-  await phone.page.getByLabel('Plate').fill(plate);
+  await fillField(phone, 'Plate', plate);
   await pressButton(phone, 'Save entry');
   await expect(phone.page.getByLabel('Plate')).toBeHidden();
 }
@@ -62,7 +61,7 @@ test('home of a new team with a lapsed plan', async ({ openPhone }) => {
 test('new access', async ({ openPhone }) => {
   const phone = await openPhone({ member: await createBusyGuard() });
   await pressButton(phone, 'New entry');
-  await phone.page.getByLabel('Plate').fill('KLM');
+  await fillField(phone, 'Plate', 'KLM');
   await captureScreen(phone, 'access-suggestions');
   await pressButton(phone, 'Add photo');
   await captureScreen(phone, 'capture-camera');
@@ -71,7 +70,7 @@ test('new access', async ({ openPhone }) => {
   await captureScreen(phone, 'capture-review');
   await pressButton(phone, 'Use photo');
   await expect(phone.page.getByRole('dialog')).toBeHidden();
-  await phone.page.getByLabel('Plate').fill('');
+  await fillField(phone, 'Plate', '');
   await pressButton(phone, 'Close');
   await pressButton(phone, 'New entry');
   await pressButton(phone, 'Save entry');
@@ -81,7 +80,7 @@ test('new access', async ({ openPhone }) => {
 test('new access filled from a suggestion', async ({ openPhone }) => {
   const phone = await openPhone({ member: await createBusyGuard() });
   await pressButton(phone, 'New exit');
-  await phone.page.getByLabel('Plate').fill('night');
+  await fillField(phone, 'Plate', 'night');
   await pressButton(phone, /^Night cleaner.*On site/);
   await phone.page.getByLabel('Destination').press('Enter');
   await expect(phone.page.getByLabel('ID document')).toBeFocused();

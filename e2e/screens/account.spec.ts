@@ -2,32 +2,19 @@ import {
   addFacility,
   addMember,
   callApi,
+  captureOnceVisible,
   captureScreen,
   createEmail,
   createTeam,
   expect,
+  fillField,
   getLatestCode,
+  openFromMore,
+  pressButton,
   registerSupervisor,
   test,
   updateMember,
-  type Phone,
 } from '../support/playwright';
-
-const pressButton = ({ page }: Phone, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).last().click();
-
-const fillField = ({ page }: Phone, name: string, text: string) =>
-  page.getByRole('textbox', { name, exact: true }).fill(text);
-
-async function captureOnceVisible(phone: Phone, text: string, name: string) {
-  await expect(phone.page.getByText(text).filter({ visible: true }).last()).toBeVisible();
-  await captureScreen(phone, name);
-}
-
-async function openFromMore(phone: Phone, ...rowNames: (string | RegExp)[]) {
-  await phone.page.getByRole('tab').last().click();
-  for (const name of rowNames) await pressButton(phone, name);
-}
 
 test('sign-in with a new address', async ({ openPhone }) => {
   const email = createEmail('gate');

@@ -1,15 +1,16 @@
+import { MINUTE_MS } from '../../src/domain/time';
 import {
   addMember,
   captureScreen,
   createTeam,
   expect,
   lapsePlan,
+  openTab,
+  pressButton,
   putRecord,
   queryDatabase,
   test,
 } from '../support/playwright';
-
-const MINUTE_MS = 60_000;
 
 async function createConversation() {
   const team = await createTeam();
@@ -42,10 +43,10 @@ test('a conversation', async ({ openPhone }) => {
   const { page } = phone;
   const composer = page.getByRole('textbox', { name: 'Message the team' });
   await putRecord(team.supervisor, 'chat-message', { text: 'Can someone take a look?' });
-  await page.getByRole('tab', { name: 'Chat, 1 unread' }).click();
+  await openTab(phone, 'Chat, 1 unread');
   await phone.setOnline(false);
   await composer.fill("I'll check it on this round.");
-  await page.getByRole('button', { name: 'Send' }).click();
+  await pressButton(phone, 'Send');
   await expect(composer).toBeEmpty();
   await captureScreen(phone, 'chat-offline');
 
@@ -58,14 +59,14 @@ test('a lapsed plan', async ({ openPhone }) => {
   const { team, guard } = await createConversation();
   await lapsePlan(team);
   const phone = await openPhone({ member: guard });
-  await phone.page.getByRole('tab', { name: 'Chat' }).click();
+  await openTab(phone, 'Chat');
   await expect(phone.page.getByText('Second time today.')).toBeVisible();
   await captureScreen(phone, 'chat-lapsed');
 });
 
 test('no messages, in Portuguese', async ({ openPhone }) => {
   const phone = await openPhone({ member: (await createTeam()).supervisor, language: 'pt-BR' });
-  await phone.page.getByRole('tab', { name: 'Chat' }).click();
+  await openTab(phone, 'Chat');
   await expect(phone.page.getByText('Ainda não há mensagens')).toBeVisible();
   await captureScreen(phone, 'chat-empty');
 });

@@ -1,16 +1,17 @@
+import { MINUTE_MS } from '../../src/domain/time';
 import {
   addCheckpoints,
   addMember,
   callApi,
-  captureScreen,
+  captureOnceVisible,
   createTeam,
-  expect,
+  fillField,
+  openFromMore,
+  pressButton,
   putRecord,
   test,
-  type Phone,
 } from '../support/playwright';
 
-const MINUTE_MS = 60_000;
 const NAMES = [
   'Main gate',
   'Lobby',
@@ -19,14 +20,6 @@ const NAMES = [
   'Underground car park, level 2, north stairwell',
   'Plant room',
 ];
-
-const pressButton = ({ page }: Phone, name: string | RegExp) =>
-  page.getByRole('button', { name }).click();
-
-async function captureWithText(phone: Phone, text: string | RegExp, name: string) {
-  await expect(phone.page.getByText(text).filter({ visible: true }).last()).toBeVisible();
-  await captureScreen(phone, name);
-}
 
 /** The supervisor has scanned the first two checkpoints, and a guard the fourth. */
 async function createPatrolTeam() {
@@ -48,16 +41,16 @@ test('patrol and scanner', async ({ openPhone }) => {
   const { team, checkpoints } = await createPatrolTeam();
   const phone = await openPhone({ member: team.supervisor });
   await pressButton(phone, /^Checkpoints/);
-  await captureWithText(phone, 'Route', 'patrol');
+  await captureOnceVisible(phone, 'Route', 'patrol');
   await pressButton(phone, 'Scan checkpoint');
-  await captureWithText(phone, 'Point the camera', 'patrol-scanner');
+  await captureOnceVisible(phone, 'Point the camera', 'patrol-scanner');
   await phone.showQrCode(checkpoints[2]!.qrContent);
-  await captureWithText(phone, /^Recorded/, 'patrol-recorded');
+  await captureOnceVisible(phone, /^Recorded/, 'patrol-recorded');
   await pressButton(phone, 'Scan next');
-  await captureWithText(phone, 'Already recorded', 'patrol-repeated');
+  await captureOnceVisible(phone, 'Already recorded', 'patrol-repeated');
   await phone.showQrCode(`cp:${team.facilityId}:0000000000000000`);
   await pressButton(phone, 'Scan next');
-  await captureWithText(phone, "doesn't belong", 'patrol-refused');
+  await captureOnceVisible(phone, "doesn't belong", 'patrol-refused');
 });
 
 test('picking from the list, in Portuguese', async ({ openPhone }) => {
@@ -68,45 +61,44 @@ test('picking from the list, in Portuguese', async ({ openPhone }) => {
     permissions: { camera: 'blocked' },
   });
   await pressButton(phone, /^Escanear/);
-  await captureWithText(phone, 'Toque no ponto', 'patrol-picker');
-  await pressButton(phone, 'Loading dock');
-  await captureWithText(phone, /^Registrado/, 'patrol-picked');
+  await captureOnceVisible(phone, 'Toque no ponto', 'patrol-picker');
+  await pressButton(phone, /Loading dock/);
+  await captureOnceVisible(phone, /^Registrado/, 'patrol-picked');
 });
 
 test('no checkpoints', async ({ openPhone }) => {
   const phone = await openPhone({ member: (await createTeam()).supervisor });
   await pressButton(phone, /^Checkpoints/);
-  await captureWithText(phone, 'No checkpoints yet', 'patrol-empty');
+  await captureOnceVisible(phone, 'No checkpoints yet', 'patrol-empty');
   await pressButton(phone, 'Back');
   await pressButton(phone, 'Scan checkpoint');
-  await captureWithText(phone, 'No checkpoints yet', 'patrol-scanner-empty');
+  await captureOnceVisible(phone, 'No checkpoints yet', 'patrol-scanner-empty');
 });
 
 test('managing checkpoints', async ({ openPhone }) => {
   const { team, checkpoints } = await createPatrolTeam();
   await callApi(team.supervisor, `PATCH /checkpoints/${checkpoints[5]!.id}`, { active: false });
   const phone = await openPhone({ member: team.supervisor });
-  await phone.page.getByRole('tab', { name: 'More' }).click();
-  await pressButton(phone, 'Checkpoints');
-  await captureWithText(phone, 'Patrol order', 'checkpoints');
+  await openFromMore(phone, 'Checkpoints');
+  await captureOnceVisible(phone, 'Patrol order', 'checkpoints');
 
   await pressButton(phone, 'Reorder');
-  await pressButton(phone, 'Loading dock');
-  await captureWithText(phone, 'Moving', 'checkpoints-reorder');
+  await pressButton(phone, /Loading dock/);
+  await captureOnceVisible(phone, 'Moving', 'checkpoints-reorder');
   await pressButton(phone, 'Close');
 
   await pressButton(phone, 'Add checkpoints');
-  await phone.page.getByLabel('Checkpoint names').fill('1. Pool gate\n2. lobby\n3. Bike store');
-  await captureWithText(phone, 'Will be added', 'checkpoints-add');
+  await fillField(phone, 'Checkpoint names', '1. Pool gate\n2. lobby\n3. Bike store');
+  await captureOnceVisible(phone, 'Will be added', 'checkpoints-add');
   await pressButton(phone, 'Close');
 
-  await pressButton(phone, 'Plant room');
-  await captureWithText(phone, 'is retired', 'checkpoints-retired');
+  await pressButton(phone, /Plant room/);
+  await captureOnceVisible(phone, 'is retired', 'checkpoints-retired');
   await pressButton(phone, 'Back');
 
   await phone.setOnline(false);
-  await pressButton(phone, 'Loading dock');
-  await captureWithText(phone, 'Replace code', 'checkpoints-detail-offline');
+  await pressButton(phone, /Loading dock/);
+  await captureOnceVisible(phone, 'Replace code', 'checkpoints-detail-offline');
   await pressButton(phone, 'Rename');
-  await captureWithText(phone, 'keeps working', 'checkpoints-rename');
+  await captureOnceVisible(phone, 'keeps working', 'checkpoints-rename');
 });

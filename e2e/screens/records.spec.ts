@@ -1,29 +1,23 @@
 import sharp from 'sharp';
 
+import { MINUTE_MS } from '../../src/domain/time';
 import {
   addCheckpoints,
   addMember,
   captureScreen,
   createTeam,
   expect,
+  fillField,
+  openTab,
+  pressButton,
   putRecord,
   test,
   uploadPhoto,
-  type Phone,
+  waitForText,
 } from '../support/playwright';
-
-const MINUTE_MS = 60_000;
 
 const getTimeAgo = (minuteCount: number) =>
   new Date(Date.now() - minuteCount * MINUTE_MS).toISOString();
-
-const pressButton = ({ page }: Phone, name: string | RegExp) =>
-  page.getByRole('button', { name }).last().click();
-
-const openTab = ({ page }: Phone, name = 'Records') => page.getByRole('tab', { name }).click();
-
-const waitForText = ({ page }: Phone, text: string | RegExp) =>
-  expect(page.getByText(text).last()).toBeVisible();
 
 async function createBusyTeam() {
   const team = await createTeam();
@@ -82,14 +76,14 @@ async function createBusyTeam() {
 
 test('records of a new team', async ({ openPhone }) => {
   const phone = await openPhone({ member: (await createTeam()).supervisor });
-  await openTab(phone);
+  await openTab(phone, 'Records');
   await waitForText(phone, 'No records yet');
   await captureScreen(phone, 'records-empty');
 });
 
 test('records of a busy team', async ({ openPhone }) => {
   const phone = await openPhone({ member: (await createBusyTeam()).supervisor });
-  await openTab(phone);
+  await openTab(phone, 'Records');
   await waitForText(phone, 'RTX9034');
   await captureScreen(phone, 'records');
 });
@@ -100,7 +94,7 @@ test('search in a long history', async ({ openPhone }) => {
     await putRecord(supervisor, 'log-note', { occurredAt: getTimeAgo(dayCount * 720) });
   }
   const phone = await openPhone({ member: supervisor });
-  await openTab(phone);
+  await openTab(phone, 'Records');
   await phone.page.getByRole('searchbox').fill('courier');
   await waitForText(phone, '2 matches');
   await captureScreen(phone, 'records-search');
@@ -117,7 +111,7 @@ test('the end of a long history', async ({ openPhone }) => {
     await putRecord(supervisor, 'log-note', { occurredAt: getTimeAgo(dayCount * 1_440) });
   }
   const phone = await openPhone({ member: supervisor });
-  await openTab(phone);
+  await openTab(phone, 'Records');
   await expect(async () => {
     await phone.page.getByTestId('record-list').evaluate((list) => list.scrollBy(0, 100_000));
     await expect(phone.page.getByText('No earlier records')).toBeInViewport({ timeout: 200 });
@@ -127,7 +121,7 @@ test('the end of a long history', async ({ openPhone }) => {
 
 test('record detail', async ({ openPhone }) => {
   const phone = await openPhone({ member: (await createBusyTeam()).supervisor });
-  await openTab(phone);
+  await openTab(phone, 'Records');
   await phone.setOnline(false);
   await pressButton(phone, /KLM4821/);
   await waitForText(phone, "This photo isn't on this phone yet");
@@ -145,13 +139,13 @@ test('record detail', async ({ openPhone }) => {
 
 test('voiding a note offline', async ({ openPhone }) => {
   const phone = await openPhone({ member: (await createBusyTeam()).supervisor });
-  await openTab(phone);
+  await openTab(phone, 'Records');
   await phone.setOnline(false);
   await pressButton(phone, /Gate light out/);
   await pressButton(phone, 'Void');
   await captureScreen(phone, 'record-void');
 
-  await phone.page.getByLabel('Reason').fill('Recorded twice');
+  await fillField(phone, 'Reason', 'Recorded twice');
   await pressButton(phone, 'Void record');
   await waitForText(phone, 'Voided: Recorded twice');
   await captureScreen(phone, 'record-voided');
@@ -159,17 +153,17 @@ test('voiding a note offline', async ({ openPhone }) => {
 
 test('corrections', async ({ openPhone }) => {
   const phone = await openPhone({ member: (await createBusyTeam()).supervisor });
-  await openTab(phone);
+  await openTab(phone, 'Records');
   await pressButton(phone, /Parcel courier/);
-  await pressButton(phone, /^Correct$/);
+  await pressButton(phone, 'Correct');
   await pressButton(phone, 'Save correction');
   await waitForText(phone, 'Give a reason');
   await captureScreen(phone, 'correction-access');
 
   await pressButton(phone, 'Close');
-  await pressButton(phone, /^Back$/);
+  await pressButton(phone, 'Back');
   await pressButton(phone, /Clocked in/);
-  await pressButton(phone, /^Correct$/);
+  await pressButton(phone, 'Correct');
   await pressButton(phone, 'Add the end time');
   await captureScreen(phone, 'correction-shift');
 });
@@ -177,7 +171,7 @@ test('corrections', async ({ openPhone }) => {
 test('note editor', async ({ openPhone }) => {
   const phone = await openPhone({ member: (await createBusyTeam()).supervisor });
   await pressButton(phone, 'Add log note');
-  await phone.page.getByLabel('What happened').fill('Side gate found unlocked. Locked it again.');
+  await fillField(phone, 'What happened', 'Side gate found unlocked. Locked it again.');
   await captureScreen(phone, 'note-editor');
 });
 

@@ -4,6 +4,8 @@ import {
   addFacility,
   createTeam,
   expect,
+  openFromMore,
+  pressButton,
   putRecord,
   test,
   uploadPhoto,
@@ -20,11 +22,6 @@ const NAMES = ["O'Neill", '李明', 'Müller', 'عائشة بنت محمد', 'К
 const CHECKPOINT_NAMES = ['Main gate', '<b>Dock</b> & yard', 'البوابة الشمالية', '北门', LONG_NAME];
 
 const setClock = (phone: Phone) => phone.setTime(new Date('2026-10-27T12:00'));
-
-async function openMenuItem({ page }: Phone, name: string) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name, exact: true }).click();
-}
 
 const printDocument = (phone: Phone, name: string) =>
   printSharedDocument(phone, `screenshots/documents/${name}`, RESOLUTION_DPI);
@@ -75,9 +72,9 @@ test('shift report of 200 records', async ({ openPhone }) => {
     }
   }
   const phone = await openPhone({ member: author, preparePhone: setClock });
-  await openMenuItem(phone, 'Shift history');
-  await phone.page.getByRole('button', { name: /Saturday 24 October/ }).click();
-  await phone.page.getByRole('button', { name: 'Share report' }).click();
+  await openFromMore(phone, 'Shift history');
+  await pressButton(phone, /Saturday 24 October/);
+  await pressButton(phone, 'Share report');
 
   expect((await printDocument(phone, 'shift-report')).text).toContain('KLM4198');
 });
@@ -95,9 +92,9 @@ test('hours statement', async ({ openPhone }) => {
     });
   }
   const phone = await openPhone({ member: team.supervisor, preparePhone: setClock });
-  await openMenuItem(phone, 'Shift history');
-  await phone.page.getByRole('button', { name: 'Hours statement' }).click();
-  await phone.page.getByRole('button', { name: 'Share PDF' }).click();
+  await openFromMore(phone, 'Shift history');
+  await pressButton(phone, 'Hours statement');
+  await pressButton(phone, 'Share PDF');
 
   expect((await printDocument(phone, 'hours-statement')).text).toContain('185 h 15 min');
 });
@@ -106,8 +103,8 @@ test('label sheet', async ({ openPhone }) => {
   const team = await createTeam({ facilityName: LONG_NAME });
   await addCheckpoints(team, [...new Set([...CHECKPOINT_NAMES, ...NAMES]), 'Roof door', 'Lobby']);
   const phone = await openPhone({ member: team.supervisor });
-  await openMenuItem(phone, 'Checkpoints');
-  await phone.page.getByRole('button', { name: /^Share all/ }).click();
+  await openFromMore(phone, 'Checkpoints');
+  await pressButton(phone, /^Share all/);
 
   expect((await printDocument(phone, 'labels')).text).toContain('Roof door');
 });

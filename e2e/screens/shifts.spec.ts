@@ -3,8 +3,11 @@ import {
   addMember,
   callApi,
   captureScreen,
+  chooseOption,
   createTeam,
   expect,
+  openFromMore,
+  pressButton,
   test,
   type Phone,
 } from '../support/playwright';
@@ -13,11 +16,6 @@ import { putNightShift, putShift } from '../support/shifts';
 const HANDOVER_NOTE = 'Lift 2 is out of order until Monday. The dock key is in the safe.';
 
 const setClock = (localTime: string) => (phone: Phone) => phone.setTime(new Date(localTime));
-
-async function openHistory({ page }: Phone) {
-  await page.getByRole('tab', { name: 'More' }).click();
-  await page.getByRole('button', { name: 'Shift history' }).click();
-}
 
 async function createTeamWithShifts() {
   const team = await createTeam();
@@ -59,23 +57,23 @@ test('history, detail and hours statement', async ({ openPhone }) => {
     preparePhone: setClock('2026-10-27T12:00'),
   });
   const { page } = phone;
-  await openHistory(phone);
+  await openFromMore(phone, 'Shift history');
   await expect(page.getByText('Riverside Logistics Park')).toBeVisible();
   await captureScreen(phone, 'shift-history');
 
-  await page.getByRole('button', { name: /Saturday 24 October/ }).click();
+  await pressButton(phone, /Saturday 24 October/);
   await expect(page.getByText('Round 2')).toBeVisible();
   await captureScreen(phone, 'shift-detail');
   await page.getByRole('button', { name: 'Void' }).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'shift-detail-end');
-  await page.getByRole('radio', { name: 'Timeline' }).click();
+  await chooseOption(phone, 'Timeline');
   await captureScreen(phone, 'shift-timeline');
 
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: 'Hours statement' }).click();
+  await pressButton(phone, 'Back');
+  await pressButton(phone, 'Hours statement');
   await expect(page.getByText('Total worked')).toBeVisible();
   await captureScreen(phone, 'hours-statement');
-  await page.getByRole('radio', { name: 'This week' }).click();
+  await chooseOption(phone, 'This week');
   await page.getByRole('checkbox').click();
   await captureScreen(phone, 'hours-statement-nothing-selected');
 });
@@ -84,7 +82,7 @@ test('empty history while offline', async ({ openPhone }) => {
   const team = await createTeam();
   await addFacility(team, 'Depot');
   const phone = await openPhone({ member: team.supervisor, isOnline: false });
-  await openHistory(phone);
+  await openFromMore(phone, 'Shift history');
   await expect(phone.page.getByText('No shifts yet')).toBeVisible();
   await captureScreen(phone, 'shift-history-empty-offline');
 });
@@ -101,7 +99,7 @@ for (const [name, language, buttonName, localTime] of [
       language,
       preparePhone: setClock(localTime),
     });
-    await phone.page.getByRole('button', { name: buttonName }).click();
+    await pressButton(phone, buttonName);
     await expect(phone.page.getByText(/Loading dock · Roof door/)).toBeVisible();
     await captureScreen(phone, name);
   });

@@ -5,24 +5,17 @@ import {
   createEmail,
   createTeam,
   expect,
+  fillField,
   lapsePlan,
+  openFromMore,
+  openTab,
+  pressButton,
   putRecord,
   queryDatabase,
   test,
   updateMember,
-  type Phone,
+  waitForText,
 } from '../support/playwright';
-
-const pressButton = ({ page }: Phone, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true }).click();
-
-async function openFromMore(phone: Phone, name: string | RegExp, tabName = 'More') {
-  await phone.page.getByRole('tab', { name: tabName }).click();
-  await pressButton(phone, name);
-}
-
-const waitForText = ({ page }: Phone, text: string | RegExp) =>
-  expect(page.getByText(text).filter({ visible: true }).first()).toBeVisible();
 
 test('members', async ({ openPhone }) => {
   const team = await createTeam();
@@ -70,7 +63,7 @@ test('first invitation', async ({ openPhone }) => {
   await captureScreen(phone, 'team-invite-invalid');
 
   await emailField.fill(createEmail('guard'));
-  await phone.page.getByRole('textbox', { name: 'Name' }).fill('North gate');
+  await fillField(phone, 'Name', 'North gate');
   await pressButton(phone, 'Send invitation');
   await waitForText(phone, /^Invitation sent/);
   await expect(emailField).toBeFocused();
@@ -84,7 +77,7 @@ test('trial and purchase', async ({ openPhone }) => {
     [team.orgId],
   );
   const phone = await openPhone({ member: team.supervisor, purchaseStatus: 'pending' });
-  await phone.page.getByRole('tab', { name: 'More' }).click();
+  await openTab(phone, 'More');
   await captureScreen(phone, 'team-plan-card');
   await pressButton(phone, /Subscription$/);
   await captureScreen(phone, 'team-subscription-trial');
@@ -116,7 +109,7 @@ test('lapsed plan', async ({ openPhone }) => {
   await captureScreen(supervisorPhone, 'team-subscription-contact');
 
   const guardPhone = await openPhone({ member: guard, language: 'pt-BR' });
-  await openFromMore(guardPhone, /Assinatura$/, 'Mais');
+  await openFromMore(guardPhone, /Assinatura$/);
   await captureScreen(guardPhone, 'team-subscription-guard-pt');
 });
 
@@ -147,7 +140,7 @@ test('export', async ({ openPhone }) => {
 
 test('empty export in Portuguese', async ({ openPhone }) => {
   const phone = await openPhone({ member: (await createTeam()).supervisor, language: 'pt-BR' });
-  await openFromMore(phone, 'Exportar', 'Mais');
+  await openFromMore(phone, 'Exportar');
   await pressButton(phone, 'Compartilhar CSV');
   await waitForText(phone, /^Nenhum registro neste período/);
   await captureScreen(phone, 'team-export-empty-pt');

@@ -35,3 +35,20 @@ export async function putNightShift(team: TestTeam, author: TestMember, fields =
   }
   return shift;
 }
+
+export const VOIDED_FIELDS = {
+  isVoided: true,
+  correctionReason: 'Clocked in by mistake',
+  revision: 2,
+};
+
+/** Stores a shift of 24 October 2026 whose start was corrected before its clock-out. */
+export async function putShiftCorrectedWhileOpen(author: TestMember) {
+  const { id } = await putShift(author, '2026-10-24T08:00', null);
+  await putShift(author, '2026-10-24T07:00', null, {
+    id,
+    revision: 2,
+    correctionReason: 'Clocked in late',
+  });
+  return putShift(author, '2026-10-24T07:00', '2026-10-24T16:00', { id, revision: 3 });
+}

@@ -126,3 +126,13 @@ export async function lapsePlan({ orgId }: { orgId: string }, lapsedAt = new Dat
     lapsedAt,
   ]);
 }
+
+export async function getMemberships(member: TestMember) {
+  return (await callApi<Schemas['Me']>(member, 'GET /me')).memberships;
+}
+
+export async function getMember({ supervisor, orgId }: TestTeam, email: string) {
+  const requestLine = `GET /organizations/${orgId}/members`;
+  const { members } = await callApi<{ members: Schemas['Member'][] }>(supervisor, requestLine);
+  return members.find((member) => member.email === email);
+}

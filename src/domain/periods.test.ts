@@ -1,4 +1,3 @@
-import { test } from '../../e2e/support/playwright/index';
 import { getPresetRange } from './periods';
 
 const parseLocalMs = (day: string) => Date.parse(`${day}T00:00`);

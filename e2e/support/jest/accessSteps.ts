@@ -1,5 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { fillField, pressButton } from './accountSteps';
+import { fillField, pressButton } from './steps';
 
 /** Waits until the badge on Home reports an empty outbox. */
 export async function waitForSyncedBadge(): Promise<void> {

@@ -1,9 +1,10 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { openTab } from './steps';
 
 export const findComposer = () => screen.findByLabelText('Message the team');
 
 export async function openChat(): Promise<void> {
-  fireEvent.press(await screen.findByRole('tab', { name: /^Chat/ }));
+  await openTab(/^Chat/);
 }
 
 /** Types `text` and presses Send. */

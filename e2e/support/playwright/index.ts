@@ -6,6 +6,7 @@ export * from '../builders';
 export { captureScreen } from './captureScreen';
 export { SMALL_VIEWPORT, type Phone } from './phone';
 export { getSeededMember } from './seededMembers';
+export * from './steps';
 
 interface Fixtures {
   /** Opens one more phone, with its own disk. An uncaught error on it fails the test. */

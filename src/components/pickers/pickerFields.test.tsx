@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { test } from '../../../e2e/support/playwright/index';
 import { renderWithProviders } from '../testing/renderWithProviders';
 import { DateRangeField } from './DateRangeField';
 import { DateTimeField } from './DateTimeField';

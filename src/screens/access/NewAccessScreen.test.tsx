@@ -1,32 +1,28 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
+  attachPhoto,
+  chooseOption,
   createTeam,
+  fillDisk,
+  fillField,
   getServerRecords,
   launchApp,
+  pressButton,
   putRecord,
-  type TestTeam,
-} from '../../../e2e/support/jest';
-import {
-  attachPhoto,
   recordVehicleEntry,
   saveAccessForm,
   waitForHome,
+  waitForStoredDraft,
   waitForSyncedBadge,
-} from '../../../e2e/support/jest/accessSteps';
-import { fillField, pressButton } from '../../../e2e/support/jest/accountSteps';
-import { fillDisk } from '../../../e2e/support/jest/patrolSteps';
-import { openUserStore } from '../../services/storage/userStore';
+  type TestTeam,
+} from '../../../e2e/support/jest';
 
 async function openEntryForm(options = {}) {
   const team = await createTeam();
   const app = await launchApp({ team, ...options });
   await pressButton('New entry');
   return { app, team };
-}
-
-async function selectOption(name: string) {
-  fireEvent.press(await screen.findByRole('radio', { name }));
 }
 
 async function getSyncedRecords(team: TestTeam) {
@@ -75,7 +71,7 @@ describe('fields', () => {
 
   it.each(["O'Neill", '李', 'Müller', 'عائشة'])('stores the name %s whole', async (name) => {
     const { team } = await openEntryForm();
-    await selectOption('Person');
+    await chooseOption('Person');
     await fillField('Name', name);
 
     await saveAccessForm();
@@ -88,7 +84,7 @@ describe('fields', () => {
     ['Vehicle', 'Plate', 'A', 'A plate has 2 to 12 characters'],
   ])('refuses a %s whose %s is "%s"', async (subject, label, text, message) => {
     await openEntryForm();
-    await selectOption(subject);
+    await chooseOption(subject);
     await fillField(label, text);
 
     await pressButton('Save entry');
@@ -98,18 +94,18 @@ describe('fields', () => {
 
   it('drops the error of the name when the subject changes to a vehicle', async () => {
     await openEntryForm({ isOnline: false });
-    await selectOption('Person');
+    await chooseOption('Person');
     await pressButton('Save entry');
     await screen.findByText('Enter a name');
 
-    await selectOption('Vehicle');
+    await chooseOption('Vehicle');
 
     expect(screen.queryByText('Enter a name')).toBeNull();
   });
 
   it('opens with the subject of the last saved access', async () => {
     await openEntryForm({ isOnline: false });
-    await selectOption('Person');
+    await chooseOption('Person');
     await fillField('Name', 'Courier');
     await saveAccessForm();
 
@@ -157,13 +153,6 @@ describe('saving', () => {
 });
 
 describe('drafts', () => {
-  async function waitForDraftWrite({ device, member }: Awaited<ReturnType<typeof launchApp>>) {
-    const store = await openUserStore(device.storage, member.userId);
-    await waitFor(async () =>
-      expect(JSON.stringify(await store.getMany(['persist:drafts']))).toContain('.jpg'),
-    );
-  }
-
   async function reopenWithDraft() {
     await openEntryForm({ isOnline: false });
     await fillField('Plate', 'KLM48');
@@ -183,7 +172,7 @@ describe('drafts', () => {
     await fillField('Plate', 'KLM48');
     await attachPhoto();
     await screen.findByLabelText('Attached photo');
-    await waitForDraftWrite(app);
+    await waitForStoredDraft(app.device, app.member.userId, '.jpg');
 
     await app.restartApp();
 

@@ -2,26 +2,19 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   addMember,
-  callApi,
   createTeam,
   dropResponse,
+  fillField,
+  getMemberships,
   getServerRecords,
   launchApp,
-  putRecord,
-  queryDatabase,
-  updateMember,
-  type Schemas,
-  type TestMember,
-} from '../../../e2e/support/jest';
-import {
-  fillField,
   openFromMore,
   pressButton,
+  putRecord,
+  queryDatabase,
   queueNotes,
-} from '../../../e2e/support/jest/accountSteps';
-
-const getMemberships = async (member: TestMember) =>
-  (await callApi<Schemas['Me']>(member, 'GET /me')).memberships;
+  updateMember,
+} from '../../../e2e/support/jest';
 
 const findWelcomeScreen = () => screen.findByRole('button', { name: 'Create account' });
 

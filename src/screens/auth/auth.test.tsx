@@ -2,24 +2,21 @@ import { screen } from '@testing-library/react-native';
 
 import {
   addMember,
-  callApi,
   createEmail,
   createTeam,
   dropRequest,
-  getLatestCode,
-  launchApp,
-  launchSignedOutApp,
-  queryDatabase,
-  respondWith,
-  signInMember,
-  type Schemas,
-} from '../../../e2e/support/jest';
-import {
   enterLatestCode,
   fillField,
+  getLatestCode,
+  getMemberships,
+  launchApp,
+  launchSignedOutApp,
   pressButton,
+  queryDatabase,
   requestCode,
-} from '../../../e2e/support/jest/accountSteps';
+  respondWith,
+  signInMember,
+} from '../../../e2e/support/jest';
 
 const CONSENT_TITLE = 'Before you start';
 const COOLDOWN_TEXT = /^You can ask for a new code in/;
@@ -36,10 +33,6 @@ async function enterWrongCode(email: string) {
   const wrongCode = (await getLatestCode(email)) === '000000' ? '111111' : '000000';
   await fillField('6-digit code', wrongCode);
   await screen.findByText(WRONG_CODE_MESSAGE);
-}
-
-async function getMemberships(email: string) {
-  return (await callApi<Schemas['Me']>(await signInMember(email), 'GET /me')).memberships;
 }
 
 describe('Sign in', () => {
@@ -160,7 +153,7 @@ describe('Create account', () => {
 
     await submitRegistration(email);
 
-    expect(await getMemberships(email)).toMatchObject([
+    expect(await getMemberships(await signInMember(email))).toMatchObject([
       { role: 'supervisor', displayName: 'Night porter', organizationName: 'Night porter' },
     ]);
   });
@@ -170,7 +163,9 @@ describe('Create account', () => {
 
     await submitRegistration(email);
 
-    expect(await getMemberships(email)).toMatchObject([{ orgId, role: 'guard' }]);
+    expect(await getMemberships(await signInMember(email))).toMatchObject([
+      { orgId, role: 'guard' },
+    ]);
   });
 
   it('continues from Sign in with no second code when the address has no account', async () => {

@@ -1,8 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
-import { launchApp, type SignedInLaunchOptions } from '../../../e2e/support/jest';
-import { attachPhoto, waitForHome } from '../../../e2e/support/jest/accessSteps';
-import { pressButton } from '../../../e2e/support/jest/accountSteps';
+import {
+  attachPhoto,
+  launchApp,
+  pressButton,
+  waitForHome,
+  type SignedInLaunchOptions,
+} from '../../../e2e/support/jest';
 
 async function openEntryForm(options: SignedInLaunchOptions = {}) {
   const { device } = await launchApp({ isOnline: false, ...options });

@@ -4,23 +4,22 @@ import {
   addMember,
   createHold,
   createTeam,
+  fillDisk,
+  findComposer,
   getServerRecords,
   lapsePlan,
   launchApp,
+  openChat,
+  pressButton,
   putRecord,
   respondWith,
+  sendMessage,
+  submitMessage,
+  waitForStoredDraft,
   type SignedInLaunchOptions,
   type TestMember,
 } from '../../../e2e/support/jest';
-import {
-  findComposer,
-  openChat,
-  sendMessage,
-  submitMessage,
-} from '../../../e2e/support/jest/chatSteps';
-import { fillDisk } from '../../../e2e/support/jest/patrolSteps';
 import { DAY_MS, HOUR_MS } from '../../domain/time';
-import { openUserStore } from '../../services/storage/userStore';
 
 async function createChatTeam() {
   const team = await createTeam();
@@ -110,10 +109,7 @@ describe('sending', () => {
     const { device, restartApp, team } = await launchChat({ isOnline: false });
     const text = 'Half a thought';
     fireEvent.changeText(await findComposer(), text);
-    const userStore = await openUserStore(device.storage, team.supervisor.userId);
-    await waitFor(async () =>
-      expect(JSON.stringify(await userStore.getMany(['persist:drafts']))).toContain(text),
-    );
+    await waitForStoredDraft(device, team.supervisor.userId, text);
 
     await restartApp();
 
@@ -127,7 +123,7 @@ describe('sending', () => {
     device.network.addInterceptor(refusal, { match: /^PUT \/records/ });
     await sendMessage('Gate is locked.');
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Not sent. See why' }));
+    await pressButton('Not sent. See why');
 
     expect(await screen.findByText(/^Server rejected/)).toBeOnTheScreen();
   });

@@ -1,30 +1,29 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   addCheckpoints,
   callApi,
   createTeam,
   dropResponse,
+  fillField,
   launchApp,
+  launchWithCheckpoints,
+  openFromMore,
+  pressButton,
+  respondWith,
   type Schemas,
   type TestTeam,
 } from '../../../e2e/support/jest';
-import { launchWithCheckpoints, pressButton } from '../../../e2e/support/jest/patrolSteps';
-
-async function openCheckpoints() {
-  fireEvent.press(await screen.findByRole('tab', { name: 'More' }));
-  await pressButton(/^Checkpoints/);
-}
 
 async function launchCheckpoints(options: Parameters<typeof launchWithCheckpoints>[0] = {}) {
   const app = await launchWithCheckpoints(options);
-  await openCheckpoints();
+  await openFromMore(/^Checkpoints/);
   return app;
 }
 
 async function typeNames(text: string) {
   await pressButton('Add checkpoints');
-  fireEvent.changeText(await screen.findByLabelText('Checkpoint names'), text);
+  await fillField('Checkpoint names', text);
 }
 
 async function getServerCheckpoints({ supervisor, facilityId }: TestTeam) {
@@ -102,7 +101,7 @@ describe('reordering', () => {
     const team = await createTeam();
     await addCheckpoints(team, ['Lobby', 'Garage', 'Yard', 'Roof door']);
     await launchApp({ team });
-    await openCheckpoints();
+    await openFromMore(/^Checkpoints/);
     await pressButton('Reorder');
 
     await pressButton(/Roof door/);
@@ -129,7 +128,7 @@ describe('one checkpoint', () => {
   async function renameLobby(name: string) {
     await pressButton(/Lobby/);
     await pressButton('Rename');
-    fireEvent.changeText(await screen.findByLabelText('Name'), name);
+    await fillField('Name', name);
     await pressButton('Save');
   }
 
@@ -177,7 +176,7 @@ describe('one checkpoint', () => {
     const [lobby] = await addCheckpoints(team, ['Lobby']);
     await callApi(team.supervisor, `PATCH /checkpoints/${lobby!.id}`, { active: false });
     await launchApp({ team });
-    await openCheckpoints();
+    await openFromMore(/^Checkpoints/);
     await pressButton(/Lobby/);
 
     await pressButton('Restore checkpoint');
@@ -204,4 +203,14 @@ it('shares the labels of all checkpoints', async () => {
   await waitFor(() =>
     expect(device.shareSheet.getSharedItems()[0]?.text).toMatch(/Lobby[^]*Roof door/),
   );
+});
+
+it('offers Sign in again when the token has expired', async () => {
+  const { device } = await launchCheckpoints();
+  device.network.addInterceptor(respondWith(401, { code: 'unauthorized', message: '' }));
+  await typeNames('Garage');
+
+  await pressButton('Add checkpoint');
+
+  expect(await screen.findByRole('button', { name: 'Sign in again' })).toBeOnTheScreen();
 });

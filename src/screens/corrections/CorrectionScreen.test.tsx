@@ -1,32 +1,25 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import {
   addCheckpoints,
   addMember,
   callApi,
+  chooseOption,
   createTeam,
+  enterTime,
+  fillField,
   getServerRecords,
   lapsePlan,
   launchApp,
+  openRecord,
+  pressButton,
+  pressText,
   putRecord,
   updateMember,
+  waitForServerRecords,
   type Schemas,
   type SignedInLaunchOptions,
-  type TestTeam,
 } from '../../../e2e/support/jest';
-
-const pressButton = async (name: string | RegExp) =>
-  fireEvent.press(await screen.findByRole('button', { name }));
-
-const typeText = async (label: string, text: string) =>
-  fireEvent.changeText(await screen.findByLabelText(label), text);
-
-async function openRecord(title: string, options: SignedInLaunchOptions) {
-  const app = await launchApp(options);
-  fireEvent.press(await screen.findByText(title));
-  await screen.findByText('Recorded');
-  return app;
-}
 
 async function createTeamWithEntry() {
   const team = await createTeam();
@@ -36,12 +29,8 @@ async function createTeamWithEntry() {
 }
 
 async function saveCorrection(reason: string) {
-  await typeText('Reason', reason);
+  await fillField('Reason', reason);
   await pressButton('Save correction');
-}
-
-function waitForServerRecord(team: TestTeam, expected: object) {
-  return waitFor(async () => expect(await getServerRecords(team)).toMatchObject([expected]));
 }
 
 describe('an entry', () => {
@@ -49,13 +38,13 @@ describe('an entry', () => {
     const team = await createTeam();
     const { device } = await launchApp({ team, isOnline: false });
     await pressButton('New entry');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Vehicle' }));
-    await typeText('Plate', 'KLM4821');
+    await chooseOption('Vehicle');
+    await fillField('Plate', 'KLM4821');
     await pressButton('Save entry');
     await screen.findByText('Entry saved: KLM4821');
-    fireEvent.press(await screen.findByText('KLM4821'));
+    await pressText('KLM4821');
     await pressButton('Correct');
-    await typeText('Plate', 'klm 4827');
+    await fillField('Plate', 'klm 4827');
     await saveCorrection('Plate mistyped');
     await screen.findByText('Correction saved');
     return { team, device };
@@ -72,7 +61,7 @@ describe('an entry', () => {
 
     device.network.setOnline(true);
 
-    await waitForServerRecord(team, { revision: 2 });
+    await waitForServerRecords(team, [{ revision: 2 }]);
     const [entry] = await getServerRecords(team);
     const { versions } = await callApi<{ versions: Schemas['RecordVersion'][] }>(
       team.supervisor,
@@ -88,7 +77,7 @@ describe('an entry', () => {
     const { team } = await createTeamWithEntry();
     await openRecord('KLM4821', { team });
     await pressButton('Correct');
-    await typeText('Plate', 'KLM4827');
+    await fillField('Plate', 'KLM4827');
 
     await saveCorrection('  ');
 
@@ -99,7 +88,7 @@ describe('an entry', () => {
     const { team } = await createTeamWithEntry();
     await openRecord('KLM4821', { team });
     await pressButton('Correct');
-    await typeText('Plate', 'klm 4821');
+    await fillField('Plate', 'klm 4821');
 
     await saveCorrection('Plate mistyped');
 
@@ -110,7 +99,7 @@ describe('an entry', () => {
     const { team, guard, entry } = await createTeamWithEntry();
     await openRecord('KLM4821', { team });
     await pressButton('Correct');
-    await typeText('Plate', 'KLM4827');
+    await fillField('Plate', 'KLM4827');
     await putRecord(guard, 'access', {
       ...entry,
       destination: 'Tower B',
@@ -121,14 +110,14 @@ describe('an entry', () => {
 
     await saveCorrection('Plate mistyped');
 
-    await waitForServerRecord(team, { revision: 3, plate: 'KLM4827', destination: 'Tower B' });
+    await waitForServerRecords(team, [{ revision: 3, plate: 'KLM4827', destination: 'Tower B' }]);
   });
 
   it('keeps the unfinished correction when the form is closed', async () => {
     const { team } = await createTeamWithEntry();
     await openRecord('KLM4821', { team });
     await pressButton('Correct');
-    await typeText('Plate', 'KLM4827');
+    await fillField('Plate', 'KLM4827');
 
     await pressButton('Close');
     await pressButton('Correct');
@@ -142,11 +131,11 @@ it('corrects the text of a note', async () => {
   await putRecord(team.supervisor, 'log-note', { text: 'Door 1 open' });
   await openRecord('Door 1 open', { team });
   await pressButton('Correct');
-  await typeText('What happened', 'Door 2 open');
+  await fillField('What happened', 'Door 2 open');
 
   await saveCorrection('Wrong door');
 
-  await waitForServerRecord(team, { text: 'Door 2 open', correctionReason: 'Wrong door' });
+  await waitForServerRecords(team, [{ text: 'Door 2 open', correctionReason: 'Wrong door' }]);
 });
 
 describe('a forgotten clock-out', () => {
@@ -156,13 +145,11 @@ describe('a forgotten clock-out', () => {
     await putRecord(await addMember(team), 'shift', { startAt: '2026-11-10T06:00:00.000Z' });
     const clockOffsetMs = Date.parse('2026-11-10T22:00:00+01:00') - Date.now();
     await launchApp({ team, clockOffsetMs });
-    fireEvent.press(await screen.findByText('Clocked in'));
+    await pressText('Clocked in');
     await pressButton('Correct');
     await pressButton('Add the end time');
     await pressButton(/^End, /);
-    await typeText('Hour', hour);
-    await typeText('Minute', '00');
-    await pressButton('Done');
+    await enterTime(hour, '00');
     return team;
   }
 
@@ -171,7 +158,7 @@ describe('a forgotten clock-out', () => {
 
     await saveCorrection('Forgot to clock out');
 
-    await waitForServerRecord(team, { endAt: '2026-11-10T14:00:00.000Z' });
+    await waitForServerRecords(team, [{ endAt: '2026-11-10T14:00:00.000Z' }]);
   });
 
   it('cannot end before its start', async () => {
@@ -191,7 +178,7 @@ describe('voiding', () => {
   async function voidEntry(reason: string, options: SignedInLaunchOptions) {
     await openRecord('KLM4821', options);
     await pressButton('Void');
-    await typeText('Reason', reason);
+    await fillField('Reason', reason);
     await pressButton('Void record');
   }
 
@@ -218,7 +205,7 @@ describe('voiding', () => {
 
     await voidEntry('Recorded twice', { team });
 
-    await waitForServerRecord(team, { isVoided: true });
+    await waitForServerRecords(team, [{ isVoided: true }]);
   });
 });
 
@@ -248,7 +235,7 @@ describe('who may correct', () => {
       prepareDevice: () => updateMember(team, guard, { active: false }),
     });
     await screen.findByText(/^Your account is deactivated/);
-    fireEvent.press(await screen.findByText('KLM4821'));
+    await pressText('KLM4821');
 
     await pressButton('Correct');
 

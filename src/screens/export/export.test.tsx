@@ -4,16 +4,20 @@ import {
   addCheckpoints,
   addFacility,
   addMember,
+  chooseOption,
   createHold,
   createTeam,
   dropRequest,
   launchApp,
+  openFromMore,
+  pressButton,
   putRecord,
+  queueNotes,
+  shareCsv,
+  waitForCsv,
   type SignedInLaunchOptions,
   type TestTeam,
 } from '../../../e2e/support/jest';
-import { openFromMore, pressButton, queueNotes } from '../../../e2e/support/jest/accountSteps';
-import { chooseOption, shareCsv, waitForCsv } from '../../../e2e/support/jest/exportSteps';
 
 const NOW_MS = Date.parse('2026-10-28T12:00+01:00');
 const LOC = { lat: -33.45, lng: -70.6693, accuracyM: 7.6, capturedAt: '2026-10-27T08:00:00Z' };

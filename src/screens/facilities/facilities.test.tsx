@@ -7,20 +7,18 @@ import {
   createTeam,
   dropRequest,
   dropResponse,
+  enterLatestCode,
+  fillField,
   launchApp,
   launchSignedOutApp,
+  openFromMore,
+  pressButton,
   registerSupervisor,
+  requestCode,
   updateMember,
   type Schemas,
   type TestMember,
 } from '../../../e2e/support/jest';
-import {
-  enterLatestCode,
-  fillField,
-  openFromMore,
-  pressButton,
-  requestCode,
-} from '../../../e2e/support/jest/accountSteps';
 
 const INSTRUCTIONS_LABEL = 'Standing instructions (optional)';
 

@@ -6,10 +6,10 @@ import {
   getServerRecords,
   lapsePlan,
   launchApp,
+  pressButton,
   putRecord,
+  waitForSyncedBadge,
 } from '../../../e2e/support/jest';
-import { waitForSyncedBadge } from '../../../e2e/support/jest/accessSteps';
-import { pressButton } from '../../../e2e/support/jest/accountSteps';
 
 async function waitForTimerTick() {
   const shownText = (await screen.findByRole('timer')).props.children;

@@ -1,8 +1,15 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { addMember, createTeam, launchApp } from '../../../e2e/support/jest';
-import { openFromMore, pressButton, queueNotes } from '../../../e2e/support/jest/accountSteps';
+import {
+  addMember,
+  chooseOption,
+  createTeam,
+  launchApp,
+  openFromMore,
+  pressButton,
+  queueNotes,
+} from '../../../e2e/support/jest';
 
 const SUPERVISOR_ROW_NAME = /^(Facilities|Checkpoints|Members|Invite member)$/;
 
@@ -69,7 +76,7 @@ describe('Appearance', () => {
     await launchApp();
     await openFromMore('Appearance');
 
-    fireEvent.press(await screen.findByRole('radio', { name: 'Español' }));
+    await chooseOption('Español');
 
     expect(await screen.findByRole('heading', { name: 'Apariencia' })).toBeOnTheScreen();
   });
@@ -77,7 +84,7 @@ describe('Appearance', () => {
   it('keeps the theme after a restart', async () => {
     const { restartApp } = await launchApp();
     await openFromMore('Appearance');
-    fireEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
+    await chooseOption('Dark');
     await screen.findByRole('radio', { name: 'Dark', checked: true });
 
     await restartApp();

@@ -2,12 +2,17 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   addMember,
+  chooseOption,
   createTeam,
+  enterTime,
+  fillField,
   getServerRecords,
   launchApp,
+  pressButton,
+  pressText,
   putRecord,
+  waitForSharedItem,
 } from '../../../e2e/support/jest';
-import { fillField, pressButton } from '../../../e2e/support/jest/accountSteps';
 import { HOUR_MS, toIsoTime } from '../../domain/time';
 
 /** Opens the list on a guard's phone, with `entries` recorded by a colleague. */
@@ -38,7 +43,7 @@ it('groups a stay of over 24 hours', async () => {
 it('filters by subject', async () => {
   await openOnSite([{ plate: 'KLM4821' }, { name: 'Courier' }]);
 
-  fireEvent.press(screen.getByRole('radio', { name: 'People 1' }));
+  await chooseOption('People 1');
 
   expect(listExitButtons()).toEqual(['Exit Courier']);
 });
@@ -51,7 +56,7 @@ it('searches a long list', async () => {
   expect(listExitButtons()).toEqual(['Exit KLM-5']);
 });
 
-it('logs the exit of one of two namesakes offline, with its entryId', async () => {
+it('logs the exit of one of two visitors of one name offline, with its entryId', async () => {
   const { device, team, storedEntries } = await openOnSite([
     { destination: 'Tower A' },
     { destination: 'Tower B' },
@@ -88,8 +93,7 @@ it('shares a roll call of everyone, without document ids', async () => {
 
   await pressButton('Share roll call');
 
-  await waitFor(() => expect(device.shareSheet.getSharedItems()).toHaveLength(1));
-  const [{ text }] = device.shareSheet.getSharedItems();
+  const { text } = await waitForSharedItem(device);
   expect(text).toMatch(
     /^Roll call: Harbour View Towers\n.+\n\n1 person\n1\. Courier · Lobby · Entered .+\n\n1 vehicle\n1\. KLM4821/,
   );
@@ -101,10 +105,8 @@ describe('a past instant', () => {
 
   async function pickThirdAtTwo() {
     await pressButton('Who was here at…');
-    fireEvent.press(await screen.findByText('3'));
-    await fillField('Hour', '02');
-    await fillField('Minute', '00');
-    await pressButton('Done');
+    await pressText('3');
+    await enterTime('02', '00');
   }
 
   /** A full page of later records ends the first sync before it reaches the entry. */

@@ -1,24 +1,21 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import type { FakeDevice } from '../../../dev/fakes';
 import {
   addCheckpoints,
   addMember,
   callApi,
   createTeam,
-  getServerRecords,
-  launchApp,
-  putRecord,
-  type TestTeam,
-} from '../../../e2e/support/jest';
-import {
   fillDisk,
   finishAndOpenRecords,
+  launchApp,
   launchWithCheckpoints,
   pressButton,
+  putRecord,
   scanCode,
   setClockHour,
-} from '../../../e2e/support/jest/patrolSteps';
-import type { FakeDevice } from '../../../dev/fakes';
+  waitForServerRecords,
+} from '../../../e2e/support/jest';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../domain/time';
 
 const REFUSAL = "This code doesn't belong to this facility";
@@ -27,12 +24,6 @@ async function launchScanner(options: Parameters<typeof launchWithCheckpoints>[0
   const app = await launchWithCheckpoints(options);
   await pressButton('Scan checkpoint');
   return app;
-}
-
-function waitForServerScans(team: TestTeam, expectedScans: object[]) {
-  return waitFor(async () =>
-    expect(await getServerRecords(team, 'patrol-scan')).toMatchObject(expectedScans),
-  );
 }
 
 /** Waits until the sync at launch has ended, so that only a scan can refresh the checkpoints. */
@@ -64,9 +55,11 @@ describe('scanning', () => {
 
     await scanCode(device, lobby.qrContent);
 
-    await waitForServerScans(team, [
-      { checkpointId: lobby.id, method: 'qr', loc: { accuracyM: 8 } },
-    ]);
+    await waitForServerRecords(
+      team,
+      [{ checkpointId: lobby.id, method: 'qr', loc: { accuracyM: 8 } }],
+      'patrol-scan',
+    );
   });
 
   it('passes over the label that is still in view after Scan next', async () => {
@@ -185,7 +178,11 @@ describe('without the camera', () => {
 
     await pressButton(/Roof door/);
 
-    await waitForServerScans(team, [{ checkpointId: roofDoor.id, method: 'manual' }]);
+    await waitForServerRecords(
+      team,
+      [{ checkpointId: roofDoor.id, method: 'manual' }],
+      'patrol-scan',
+    );
   });
 
   it('does not repeat a declined primer', async () => {

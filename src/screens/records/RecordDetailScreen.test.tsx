@@ -4,27 +4,21 @@ import {
   addMember,
   createTeam,
   launchApp,
+  openRecord,
+  pressButton,
+  pressText,
   putRecord,
   respondWith,
+  saveNote,
   uploadPhoto,
   type SignedInLaunchOptions,
 } from '../../../e2e/support/jest';
 import { HOUR_MS, toIsoTime } from '../../domain/time';
 
-async function openRecord(title: string, options: SignedInLaunchOptions) {
-  const app = await launchApp(options);
-  fireEvent.press(await screen.findByText(title));
-  await screen.findByText('Recorded by');
-  return app;
-}
-
 async function openNewNote(options: SignedInLaunchOptions) {
   const app = await launchApp(options);
-  fireEvent.press(await screen.findByRole('button', { name: 'Add log note' }));
-  fireEvent.changeText(await screen.findByLabelText('What happened'), 'Lift stuck');
-  fireEvent.press(screen.getByRole('button', { name: 'Save note' }));
-  await screen.findByText('Note saved');
-  fireEvent.press(await screen.findByText('Lift stuck'));
+  await saveNote('Lift stuck');
+  await pressText('Lift stuck');
   await screen.findByText('Recorded by');
   return app;
 }
@@ -94,7 +88,7 @@ describe('the photo', () => {
         network.addInterceptor(respondWith(500), { match: /^GET \/media/, maxCount: 1 }),
     });
 
-    fireEvent.press(await screen.findByRole('button', { name: 'Retry' }));
+    await pressButton('Retry');
 
     expect(await findPhotoButton()).toBeOnTheScreen();
   });
@@ -104,7 +98,7 @@ describe('delivery', () => {
   it('gives the pending reason and leads to Pending sync', async () => {
     await openNewNote({ isOnline: false });
 
-    fireEvent.press(screen.getByRole('button', { name: /No connection/ }));
+    await pressButton(/No connection/);
 
     expect(await screen.findByRole('heading', { name: 'Pending sync' })).toBeOnTheScreen();
   });
@@ -168,7 +162,7 @@ describe('the history', () => {
     await screen.findByText('Recorded by North gate');
 
     await restartApp(({ network }) => network.setOnline(false));
-    fireEvent.press(await screen.findByText('Door 3'));
+    await pressText('Door 3');
 
     expect(await screen.findByText('Recorded by North gate')).toBeOnTheScreen();
   });

@@ -1,12 +1,17 @@
-import { randomUUID } from 'node:crypto';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { randomUUID } from 'node:crypto';
 
 import {
   addCheckpoints,
   addMember,
   callApi,
+  chooseOption,
   createTeam,
+  fillField,
   launchApp,
+  openTab,
+  pressButton,
+  pressText,
   putRecord,
   type SignedInLaunchOptions,
   type TestMember,
@@ -39,7 +44,7 @@ async function putNotes(author: TestMember, noteCount: number, notesPerDay: numb
 
 async function openRecords(options: SignedInLaunchOptions) {
   const app = await launchApp({ clockOffsetMs: NOW_MS - Date.now(), ...options });
-  fireEvent.press(await screen.findByRole('tab', { name: 'Records' }));
+  await openTab('Records');
   await screen.findByRole('searchbox');
   return app;
 }
@@ -77,7 +82,7 @@ describe('the list', () => {
     await putRecord(team.supervisor, 'log-note', { text: 'Gate light out', occurredAt });
     await openRecords({ team });
 
-    fireEvent.press(screen.getByRole('radio', { name: 'Notes' }));
+    await chooseOption('Notes');
 
     expect(await screen.findByText('Gate light out')).toBeOnTheScreen();
     expect(screen.queryByText('KLM4821')).toBeNull();
@@ -163,11 +168,11 @@ describe('the list', () => {
     const getTitleStyle = (title: string) => screen.getByText(title).props.style;
     const stylesBefore = ['Note 0', 'Note 1', 'KLM4821'].map(getTitleStyle);
 
-    fireEvent.press(screen.getByRole('tab', { name: 'Home' }));
-    fireEvent.press(await screen.findByRole('button', { name: 'Add log note' }));
-    fireEvent.changeText(await screen.findByLabelText('What happened'), 'Lift stuck');
-    fireEvent.press(screen.getByRole('button', { name: 'Save note' }));
-    fireEvent.press(await screen.findByRole('tab', { name: 'Records' }));
+    await openTab('Home');
+    await pressButton('Add log note');
+    await fillField('What happened', 'Lift stuck');
+    await pressButton('Save note');
+    await openTab('Records');
     await screen.findByText('4 records');
     await waitFor(() => expect(screen.queryByLabelText('Waiting to sync')).toBeNull());
 
@@ -272,7 +277,7 @@ describe('search', () => {
   it('goes further back on request', async () => {
     await searchForOldEntry();
 
-    fireEvent.press(screen.getByRole('button', { name: /^Search before / }));
+    await pressButton(/^Search before /);
 
     expect(await screen.findByText('ABC-123')).toBeOnTheScreen();
     expect(screen.getByText('1 match · Searched all records')).toBeOnTheScreen();
@@ -280,15 +285,15 @@ describe('search', () => {
 
   it('shows the synced correction of a match from an older period', async () => {
     await searchForOldEntry();
-    fireEvent.press(screen.getByRole('button', { name: /^Search before / }));
-    fireEvent.press(await screen.findByText('ABC-123'));
-    fireEvent.press(await screen.findByRole('button', { name: 'Void' }));
-    fireEvent.changeText(screen.getByLabelText('Reason'), 'Recorded twice');
-    fireEvent.press(screen.getByRole('button', { name: 'Void record' }));
+    await pressButton(/^Search before /);
+    await pressText('ABC-123');
+    await pressButton('Void');
+    await fillField('Reason', 'Recorded twice');
+    await pressButton('Void record');
     await screen.findByText('Record voided');
     await screen.findByText('Stored on the server');
 
-    fireEvent.press(screen.getByRole('button', { name: 'Back' }));
+    await pressButton('Back');
 
     expect(await screen.findByText('Voided · Entry')).toBeOnTheScreen();
   });

@@ -6,15 +6,17 @@ import { createFakeReceipt } from '../../../dev/fakes/billing';
 import {
   addMember,
   callApi,
+  chooseOption,
   createTeam,
   dropRequest,
   getServerRecords,
   lapsePlan,
   launchApp,
+  openFromMore,
+  pressButton,
+  queueNotes,
   type SignedInLaunchOptions,
 } from '../../../e2e/support/jest';
-import { openFromMore, pressButton, queueNotes } from '../../../e2e/support/jest/accountSteps';
-import { chooseOption } from '../../../e2e/support/jest/exportSteps';
 import { DAY_MS } from '../../domain/time';
 
 const PLAN_CARD_NAME = /, Subscription$/;

@@ -1,17 +1,18 @@
 import { screen } from '@testing-library/react-native';
 
+import type { Interceptor } from '../../../dev/fakes/interceptors';
 import {
   addMember,
   createHold,
   createTeam,
   getServerRecords,
   launchApp,
+  pressButton,
+  queueNotes,
+  recordVehicleEntry,
   respondWith,
   updateMember,
 } from '../../../e2e/support/jest';
-import { recordVehicleEntry } from '../../../e2e/support/jest/accessSteps';
-import { pressButton, queueNotes } from '../../../e2e/support/jest/accountSteps';
-import type { Interceptor } from '../../../dev/fakes/interceptors';
 
 const RECORD_UPLOAD = /^(PUT|POST) \/records/;
 const PHOTO_UPLOAD = /^POST \/media/;

@@ -1,4 +1,3 @@
-import { test } from '../../../e2e/support/playwright/index';
 import { ALL_TIME, getDaysRange } from '../../domain/periods';
 import { getExportFileName } from './fileName';
 

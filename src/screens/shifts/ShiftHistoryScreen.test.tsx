@@ -1,0 +1,110 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+
+import {
+  addFacility,
+  addMember,
+  chooseOption,
+  createTeam,
+  launchApp,
+  launchAt,
+  openFromMore,
+  openTab,
+  pressButton,
+  putRecord,
+} from '../../../e2e/support/jest';
+import { putShift, putShiftCorrectedWhileOpen, VOIDED_FIELDS } from '../../../e2e/support/shifts';
+
+it('is empty for a user with no shift of their own', async () => {
+  const team = await createTeam();
+  await putShift(await addMember(team), '2026-10-24T07:00', '2026-10-24T19:00');
+  await launchAt('2026-10-27T12:00', { team });
+
+  await openFromMore('Shift history');
+
+  expect(await screen.findByText('No shifts yet')).toBeOnTheScreen();
+});
+
+it('lists the night when summer time ends as 13 hours under 24 October', async () => {
+  const team = await createTeam();
+  await putShift(team.supervisor, '2026-10-24T19:00', '2026-10-25T07:00');
+  await launchAt('2026-10-27T12:00', { team });
+
+  await openFromMore('Shift history');
+
+  const row = await screen.findByRole('button', { name: /Saturday 24 October/ });
+  expect(row).toHaveTextContent(/13 h 00 min/);
+});
+
+it('totals a month over all facilities, without voided shifts', async () => {
+  const team = await createTeam();
+  const { id: facilityId } = await addFacility(team, 'Depot');
+  await putShift(team.supervisor, '2026-09-01T08:00', '2026-09-01T16:00');
+  await putShift(team.supervisor, '2026-09-15T08:00', '2026-09-15T10:30', { facilityId });
+  await putShift(team.supervisor, '2026-09-20T08:00', '2026-09-20T09:00', VOIDED_FIELDS);
+  await launchAt('2026-10-27T12:00', { team });
+  await openFromMore('Shift history');
+
+  await chooseOption('By month');
+
+  expect(await screen.findByText('10 h 30 min')).toBeOnTheScreen();
+});
+
+it('loads older shifts on request', async () => {
+  const team = await createTeam();
+  await putShift(team.supervisor, '2026-10-24T08:00', '2026-10-24T16:00');
+  await putShift(team.supervisor, '2026-06-10T08:00', '2026-06-10T16:00');
+  await launchAt('2026-10-27T12:00', { team });
+  await openFromMore('Shift history');
+
+  await pressButton('Show older shifts');
+
+  expect(await screen.findByText('Wednesday 10 June')).toBeOnTheScreen();
+});
+
+it('finds the last shift after years without one', async () => {
+  const team = await createTeam();
+  await putShift(team.supervisor, '2023-03-01T08:00', '2023-03-01T16:00');
+  await launchAt('2026-10-27T12:00', { team });
+
+  await openFromMore('Shift history');
+
+  expect(await screen.findByText('Wed 1 Mar 2023')).toBeOnTheScreen();
+});
+
+it('recovers from a failed read on Retry', async () => {
+  const team = await createTeam();
+  await putRecord(team.supervisor, 'shift');
+  const { device } = await launchApp({ team, isOnline: false });
+  await openTab('More');
+  const link = await screen.findByRole('button', { name: 'Shift history' });
+  device.storage.failNextRead();
+  fireEvent.press(link);
+  await screen.findByText(/That didn't work/);
+
+  await pressButton('Retry');
+
+  expect(await screen.findByText('In progress')).toBeOnTheScreen();
+  expect(screen.queryByText(/That didn't work/)).toBeNull();
+});
+
+it('says offline that shifts may be missing', async () => {
+  const team = await createTeam();
+  await addFacility(team, 'Depot');
+  await launchApp({ team, isOnline: false });
+
+  await openFromMore('Shift history');
+
+  expect(await screen.findByText(/may be missing until you connect/)).toBeOnTheScreen();
+});
+
+it('marks a shift that was corrected before its clock-out', async () => {
+  const team = await createTeam();
+  await putShiftCorrectedWhileOpen(team.supervisor);
+  await launchAt('2026-10-27T12:00', { team });
+
+  await openFromMore('Shift history');
+
+  expect(await screen.findByRole('button', { name: /Saturday 24 October/ })).toHaveTextContent(
+    /Corrected/,
+  );
+});
