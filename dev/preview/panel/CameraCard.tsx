@@ -58,11 +58,13 @@ export function CameraCard({ device }: { device: FakeDevice }) {
     <Card title="In front of the camera">
       <div className="row">
         <img src={cameraPictureUrl ?? gateUrl} alt="The camera’s picture" />
-        <small>Upload or paste a picture. The scanner reads any QR code in it.</small>
+        <small>
+          To scan, list the QR labels and pick one. You can also upload or paste a picture.
+        </small>
       </div>
       <div className="buttons">
-        <button onClick={() => showPicture(null)}>Gate</button>
-        <button onClick={() => fetchCheckpoints(device).then(setCheckpoints)}>Checkpoints</button>
+        <button onClick={() => showPicture(null)}>Gate scene</button>
+        <button onClick={() => fetchCheckpoints(device).then(setCheckpoints)}>QR labels</button>
         <label className="button">
           Upload
           <input

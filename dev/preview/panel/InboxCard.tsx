@@ -17,6 +17,22 @@ async function fetchMessages(): Promise<InboxMessage[] | null> {
   }
 }
 
+function Message({ to, subject, text, code }: InboxMessage) {
+  return code ? (
+    <div className="row">
+      <small>Code for {to}</small>
+      <CopyButton text={code} />
+    </div>
+  ) : (
+    <details>
+      <summary>
+        {to}: {subject}
+      </summary>
+      <p>{text}</p>
+    </details>
+  );
+}
+
 export function InboxCard() {
   const [messages, setMessages] = useState<InboxMessage[] | null>([]);
 
@@ -28,6 +44,7 @@ export function InboxCard() {
   return (
     <>
       <Card title="Test logins">
+        <p>A sample team. Click an address to copy it.</p>
         {Object.entries(TEST_LOGINS).map(([role, email]) => (
           <div key={role} className="row capitalized">
             {role}
@@ -36,13 +53,14 @@ export function InboxCard() {
         ))}
       </Card>
       <Card title="Inbox">
-        {messages === null && <p>No inbox at {query.inboxUrl}.</p>}
+        {messages === null && (
+          <p>
+            No inbox answers at {query.inboxUrl}. Is <code>npm run dev</code> running?
+          </p>
+        )}
         {messages?.length === 0 && <p>Sign-in codes and invitations appear here.</p>}
-        {messages?.slice(0, VISIBLE_MESSAGE_COUNT).map(({ to, subject, code, receivedAt }) => (
-          <div key={receivedAt + to} className="row">
-            <small>{code ? to : `${to}: ${subject}`}</small>
-            {code && <CopyButton text={code} />}
-          </div>
+        {messages?.slice(0, VISIBLE_MESSAGE_COUNT).map((message) => (
+          <Message key={message.receivedAt + message.to} {...message} />
         ))}
       </Card>
     </>

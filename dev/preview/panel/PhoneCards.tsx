@@ -7,7 +7,7 @@ import { Card, Choice, Switch } from './controls';
 
 const HOUR_MS = 60 * 60 * 1000;
 const FIX_DELAYS_MS = { fast: 0, slow: 5_000, none: LOCATION_TIMEOUT_MS };
-const CLOCK_JUMPS_MS = { '−1 h': -HOUR_MS, '+1 h': HOUR_MS, '+15 d': 15 * 24 * HOUR_MS };
+const CLOCK_JUMPS_MS = { '−1 h': -HOUR_MS, '+1 h': HOUR_MS, '+15 days': 15 * 24 * HOUR_MS };
 
 const PERMISSION_LABELS = {
   requestable: 'Not asked',
@@ -58,7 +58,7 @@ export function PhoneCards({ device }: { device: FakeDevice }) {
           onChange={device.billing.setPurchaseStatus}
         />
         <div className="row">
-          Clock
+          Phone’s clock
           <small>
             {settings.clockOffsetMs ? format(clock.getTimeMs(), 'd MMM, HH:mm') : 'Real time'}
           </small>

@@ -4,15 +4,10 @@ import { CameraCard } from './CameraCard';
 import { Card, Choice } from './controls';
 import { InboxCard } from './InboxCard';
 import { PhoneCards } from './PhoneCards';
+import { PhoneFrame } from './PhoneFrame';
 import { SharedFilesCard } from './SharedFilesCard';
 
 const SIZES = { regular: { width: 390, height: 844 }, small: { width: 320, height: 568 } };
-
-function getPhoneUrl() {
-  const url = new URL(location.href);
-  url.searchParams.set('app', '');
-  return url.href;
-}
 
 export function PreviewPage() {
   const frameRef = useRef<HTMLIFrameElement>(null);
@@ -28,25 +23,32 @@ export function PreviewPage() {
 
   return (
     <main>
-      <div className="phone">
-        <iframe
-          ref={frameRef}
-          title="Dutybook"
-          src={getPhoneUrl()}
-          style={{ ...SIZES[size], colorScheme }}
-        />
-      </div>
+      <PhoneFrame ref={frameRef} {...SIZES[size]} colorScheme={colorScheme} />
       {phone && (
         <aside>
           <header>
             <h1>Dutybook preview</h1>
-            <button onClick={() => frameRef.current?.contentWindow?.location.reload()}>
+            <button
+              title="Kills and reopens the app. Its data stays."
+              onClick={() => frameRef.current?.contentWindow?.location.reload()}
+            >
               Restart app
             </button>
-            <button onClick={phone.erasePhone}>Erase phone</button>
+            <button
+              title="Starts again as a new phone. The server keeps its data."
+              onClick={phone.erasePhone}
+            >
+              Erase phone
+            </button>
           </header>
+          <p className="intro">
+            This is the phone app on a simulated phone. Tap <b>Create account</b> with any address,
+            or <b>Sign in</b> with a test login. No e-mail leaves this computer: the code appears in
+            the inbox below.
+          </p>
           <div className="cards">
             <InboxCard />
+            <SharedFilesCard device={phone.device} />
             <PhoneCards device={phone.device} />
             <CameraCard device={phone.device} />
             <Card title="Display">
@@ -69,7 +71,6 @@ export function PreviewPage() {
                 onChange={setFontScale}
               />
             </Card>
-            <SharedFilesCard device={phone.device} />
           </div>
         </aside>
       )}

@@ -20,13 +20,13 @@ function downloadItem({ bytes, fileName, mimeType }: SharedItem) {
 export function SharedFilesCard({ device }: { device: FakeDevice }) {
   const { items } = useObservable(device.shareSheet.history);
   return (
-    <Card title="Share sheet">
+    <Card title="Files shared by the app">
       {items.length === 0 && <p>Exports, reports and labels appear here.</p>}
       {items.map((item, index) => (
         <div key={index} className="row">
           <small>{item.fileName ?? item.text}</small>
           {item.mimeType === 'application/pdf' ? (
-            <button onClick={() => printDocument(item)}>Print</button>
+            <button onClick={() => printDocument(item)}>Open PDF</button>
           ) : (
             <button onClick={() => downloadItem(item)}>Download</button>
           )}

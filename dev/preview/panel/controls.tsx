@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 
 export function Card({ title, children }: { title: string; children: ReactNode }) {
   return (
@@ -53,8 +53,15 @@ export function Switch({ label, isOn, onChange }: SwitchProps) {
 }
 
 export function CopyButton({ text }: { text: string }) {
+  const [isCopied, setIsCopied] = useState(false);
   return (
-    <button className="copy" title="Copy" onClick={() => navigator.clipboard.writeText(text)}>
+    <button
+      className="copy"
+      title="Copy"
+      data-status={isCopied ? 'Copied' : undefined}
+      onClick={() => navigator.clipboard.writeText(text).then(() => setIsCopied(true))}
+      onBlur={() => setIsCopied(false)}
+    >
       {text}
     </button>
   );

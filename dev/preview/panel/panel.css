@@ -22,8 +22,12 @@ main {
 }
 
 .phone {
+  position: sticky;
+  top: 20px;
+  flex: none;
   padding: 10px;
-  border-radius: 50px;
+  overflow: clip;
+  border-radius: 44px;
   background: #10161d;
   box-shadow: 0 24px 48px rgb(16 22 29 / 25%);
 }
@@ -31,6 +35,7 @@ iframe {
   display: block;
   border: 0;
   border-radius: 40px;
+  transform-origin: top left;
 }
 
 aside {
@@ -41,7 +46,7 @@ header {
   flex-wrap: wrap;
   align-items: center;
   gap: 8px;
-  margin: 8px 0 16px;
+  margin-top: 8px;
 }
 h1 {
   flex: 1;
@@ -56,11 +61,25 @@ h2 {
   text-transform: uppercase;
 }
 p,
-small {
+small,
+summary {
   margin: 6px 0;
   color: var(--secondary-text);
   font-size: 13px;
   overflow-wrap: anywhere;
+}
+b {
+  font-family: Inter-SemiBold;
+}
+summary {
+  cursor: pointer;
+}
+details p {
+  white-space: pre-line;
+}
+.intro {
+  margin: 10px 0 14px;
+  font-size: 14px;
 }
 
 .cards {
@@ -125,11 +144,22 @@ button:active {
   opacity: 0;
 }
 .copy {
+  position: relative;
   flex: none;
   border-color: transparent;
   background: #e8f4fd;
   color: var(--accent);
   cursor: copy;
+}
+.copy[data-status]::after {
+  content: attr(data-status);
+  position: absolute;
+  inset: -14px 0 auto auto;
+  padding: 0 6px;
+  border-radius: 6px;
+  background: var(--accent);
+  color: white;
+  font-size: 11px;
 }
 
 [role='switch'] {

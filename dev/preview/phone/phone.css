@@ -66,6 +66,10 @@ body > div[style*='safe-area-inset'] {
   mix-blend-mode: difference;
   pointer-events: none;
 }
+/* Over a modal's scrim, blending would give yellow. */
+body:has([aria-modal]) .status-bar {
+  mix-blend-mode: normal;
+}
 
 .status-bar {
   inset: 0 0 auto;
