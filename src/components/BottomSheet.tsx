@@ -8,8 +8,6 @@ import { Overlay } from './Overlay';
 import { Text } from './Text';
 
 interface BottomSheetProps {
-  /** Defaults to true, for a sheet that is mounted only while open. */
-  isVisible?: boolean;
   title: string;
   onClose: () => void;
   /** Pinned under the scrolling content, above the keyboard. */
@@ -17,18 +15,11 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-/** Close it before asking for a confirmation or showing a toast: it covers both. */
-export function BottomSheet({
-  isVisible = true,
-  title,
-  onClose,
-  footer,
-  children,
-}: BottomSheetProps) {
+/** Open while mounted. Close it before asking for a confirmation or showing a toast: it covers both. */
+export function BottomSheet({ title, onClose, footer, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  if (!isVisible) return null;
   return (
     <Overlay
       label={title}

@@ -1,31 +1,27 @@
 import { View } from 'react-native';
 import { createThemedStyles } from '../styles/createThemedStyles';
-import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface ChipProps {
   label: string;
-  icon?: IconName;
-  /** When given, the chip is one choice of several; otherwise it is a button. */
-  isSelected?: boolean;
+  isSelected: boolean;
   onPress: () => void;
 }
 
-/** Its target adds 4 pt above and below, so a wrapping row needs only a `columnGap`. */
-export function Chip({ label, icon, isSelected, onPress }: ChipProps) {
+/** One choice of several. Its target adds 4 pt above and below, so rows need only a `columnGap`. */
+export function Chip({ label, isSelected, onPress }: ChipProps) {
   const styles = useStyles();
   const tone = isSelected ? 'onPrimary' : 'default';
   return (
     <Touchable
-      role={isSelected === undefined ? 'button' : 'radio'}
+      role="radio"
       aria-label={label}
       aria-checked={isSelected}
       onPress={onPress}
       style={styles.target}
     >
       <View style={[styles.chip, isSelected && styles.selected]}>
-        {icon && <Icon name={icon} size={18} tone={tone} />}
         <Text variant="label" tone={tone} style={styles.label}>
           {label}
         </Text>
@@ -40,7 +36,6 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 6,
     minHeight: 40,
     paddingHorizontal: 14,
     backgroundColor: colors.surface,

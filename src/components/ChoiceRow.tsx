@@ -2,7 +2,6 @@ import { View } from 'react-native';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
-import { RowFrame, type RowPosition } from './RowFrame';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -17,50 +16,36 @@ interface ChoiceRowProps {
   description?: string;
   icon?: IconName;
   isChecked: boolean;
-  isDisabled?: boolean;
-  position?: RowPosition;
   onPress: () => void;
 }
 
-export function ChoiceRow({
-  role,
-  label,
-  description,
-  icon,
-  isChecked,
-  isDisabled,
-  position,
-  onPress,
-}: ChoiceRowProps) {
+export function ChoiceRow({ role, label, description, icon, isChecked, onPress }: ChoiceRowProps) {
   const styles = useStyles();
   return (
-    <RowFrame position={position}>
-      <Touchable
-        role={role}
-        aria-label={label}
-        accessibilityHint={description}
-        aria-checked={isChecked}
-        disabled={isDisabled}
-        onPress={onPress}
-        feedback="highlight"
-        style={[styles.row, isDisabled && styles.disabled]}
-      >
-        {icon && <IconTile icon={icon} />}
-        <View style={styles.texts}>
-          <Text variant="bodyMedium">{label}</Text>
-          {description ? (
-            <Text variant="secondary" tone="secondary">
-              {description}
-            </Text>
-          ) : null}
-        </View>
-        <Icon
-          name={INDICATOR_ICONS[role][isChecked ? 'checked' : 'unchecked']}
-          size={24}
-          tone={isChecked ? 'accent' : 'secondary'}
-        />
-      </Touchable>
-    </RowFrame>
+    <Touchable
+      role={role}
+      aria-label={label}
+      accessibilityHint={description}
+      aria-checked={isChecked}
+      onPress={onPress}
+      feedback="highlight"
+      style={styles.row}
+    >
+      {icon && <IconTile icon={icon} />}
+      <View style={styles.texts}>
+        <Text variant="bodyMedium">{label}</Text>
+        {description ? (
+          <Text variant="secondary" tone="secondary">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      <Icon
+        name={INDICATOR_ICONS[role][isChecked ? 'checked' : 'unchecked']}
+        size={24}
+        tone={isChecked ? 'accent' : 'secondary'}
+      />
+    </Touchable>
   );
 }
 
@@ -74,5 +59,4 @@ const useStyles = createThemedStyles(({ spacing }) => ({
     paddingVertical: spacing.md,
   },
   texts: { flex: 1 },
-  disabled: { opacity: 0.45 },
 }));

@@ -1,5 +1,5 @@
-import { useState, type Ref } from 'react';
-import { StyleSheet, View, type TextInput } from 'react-native';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { ErrorText } from './ErrorText';
 import { Input } from './Input';
 import { Text } from './Text';
@@ -18,7 +18,6 @@ interface CodeFieldProps {
   onComplete?: (code: string) => void;
   error?: string;
   autoFocus?: boolean;
-  ref?: Ref<TextInput>;
 }
 
 /** Extracts the code from `text`. A whole code pasted after `previousDigits` replaces them. */

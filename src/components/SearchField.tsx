@@ -13,7 +13,6 @@ interface SearchFieldProps {
   placeholder?: string;
   value: string;
   onChangeText: (text: string) => void;
-  autoFocus?: boolean;
 }
 
 export function SearchField({ label, placeholder = label, ...inputProps }: SearchFieldProps) {

@@ -1,14 +1,12 @@
 import { Animated } from 'react-native';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { darkTheme } from '../styles/theme';
-import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
 import { useEntranceAnimation } from './useEntranceAnimation';
 
-// The toast is dark in both themes, so its icon and action take the dark theme's colours.
+// The toast is dark in both themes, so its icon takes the dark theme's colours.
 const { tones } = darkTheme;
 const ICONS = {
   success: { name: 'check-circle', color: tones.success.foreground },
@@ -21,38 +19,18 @@ export interface ToastOptions {
   message: string;
   /** Defaults to 'success'. */
   tone?: keyof typeof ICONS;
-  action?: ButtonAction;
 }
 
-interface ToastProps extends ToastOptions {
-  onDismiss: () => void;
-}
-
-export function Toast({ message, tone = 'success', action, onDismiss }: ToastProps) {
+export function Toast({ message, tone = 'success' }: ToastOptions) {
   const styles = useStyles();
   const entranceStyle = useEntranceAnimation(16);
   useAnnouncement(message);
   return (
-    <Animated.View style={[styles.toast, !action && styles.passive, entranceStyle]}>
+    <Animated.View style={[styles.toast, entranceStyle]}>
       <Icon {...ICONS[tone]} />
       <Text role="alert" variant="label" style={styles.message}>
         {message}
       </Text>
-      {action && (
-        <Touchable
-          role="button"
-          aria-label={action.label}
-          onPress={() => {
-            onDismiss();
-            action.onPress();
-          }}
-          style={styles.action}
-        >
-          <Text variant="action" align="right" style={styles.actionLabel}>
-            {action.label}
-          </Text>
-        </Touchable>
-      )}
     </Animated.View>
   );
 }
@@ -69,9 +47,7 @@ const useStyles = createThemedStyles(({ colors, spacing, radii }) => ({
     backgroundColor: colors.toast,
     borderRadius: radii.md,
     boxShadow: `0 6px 20px ${colors.shadow}`,
+    pointerEvents: 'none',
   },
-  passive: { pointerEvents: 'none' },
   message: { flex: 1, paddingVertical: spacing.md, color: colors.onToast },
-  action: { justifyContent: 'center', maxWidth: '40%' },
-  actionLabel: { color: tones.accent.foreground },
 }));

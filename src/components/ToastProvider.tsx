@@ -7,7 +7,7 @@ const SHORT_DURATION_MS = 3500;
 const LONG_DURATION_MS = 7000;
 
 interface ToastController {
-  /** Replaces the current toast. An error, or a toast with an action, stays longer. */
+  /** Replaces the current toast. An error stays longer. */
   showToast: (options: ToastOptions) => void;
   setBottomOffset: (offset: number) => void;
 }
@@ -28,7 +28,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!toast) return;
-    const isLong = toast.options.action !== undefined || toast.options.tone === 'danger';
+    const isLong = toast.options.tone === 'danger';
     const timeout = setTimeout(() => setToast(null), isLong ? LONG_DURATION_MS : SHORT_DURATION_MS);
     return () => clearTimeout(timeout);
   }, [toast]);
@@ -39,7 +39,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       <KeyboardAvoidingView behavior="padding" style={[StyleSheet.absoluteFill, styles.overlay]}>
         {toast && (
           <View style={[styles.overlay, { marginBottom: bottomOffset }]}>
-            <Toast key={toast.id} {...toast.options} onDismiss={() => setToast(null)} />
+            <Toast key={toast.id} {...toast.options} />
           </View>
         )}
       </KeyboardAvoidingView>
