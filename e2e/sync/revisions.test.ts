@@ -98,3 +98,13 @@ test('sends an entry that was rejected for the subscription once the trial is ex
 
   expect(await getServerRecords(team)).toMatchObject([{ id: entry.id }]);
 });
+
+test('keeps a fix that was known at Save when the app is killed right after it', async () => {
+  const { phone } = await openOfflinePhone();
+  const loc = { lat: -33.45, lng: -70.66, accuracyM: 8, capturedAt: toIsoTime(Date.now()) };
+  await phone.saveEntry({}, { location: Promise.resolve(loc) });
+
+  await phone.restartApp();
+
+  expect(phone.getOutboxItems()).toMatchObject([{ payload: { loc } }]);
+});

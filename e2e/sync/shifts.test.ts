@@ -1,6 +1,7 @@
 import { createHold, dropRequest } from '../../dev/fakes/interceptors';
 import { selectOpenShift } from '../../src/store/selectors/records';
 import { refreshAccount } from '../../src/store/thunks/account';
+import { reviseRecord } from '../../src/store/thunks/records';
 import { clockIn, clockOut } from '../../src/store/thunks/shifts';
 import { syncNow } from '../../src/store/thunks/sync';
 import { addMember, createTeam, getServerRecords, putRecord } from '../support/builders';
@@ -142,4 +143,18 @@ test('keeps a correction of the open shift that only the account has reported', 
   await phone.waitUntilSynced();
 
   expect(await getServerRecords(team)).toMatchObject([{ ...CLOSED, startAt }]);
+});
+
+test('syncs a clock-out that is saved just after the shift was voided', async () => {
+  const team = await createTeam();
+  const shift = await putRecord(team.supervisor, 'shift');
+  const phone = await openPhone(team.supervisor);
+  const voiding = { revision: 2, isVoided: true, correctionReason: 'Wrong site' };
+  await putRecord(team.supervisor, 'shift', { ...shift, ...voiding });
+  await phone.session.store.dispatch(syncNow());
+
+  await phone.session.store.dispatch(reviseRecord(shift, { endAt: shift.startAt }));
+  await connectAndUpload(phone);
+
+  expect(await getServerRecords(team)).toMatchObject([{ ...CLOSED, isVoided: true }]);
 });

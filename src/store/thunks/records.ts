@@ -96,15 +96,23 @@ function attachLocation(item: OutboxItem, location: Promise<Loc | null>): AppThu
   };
 }
 
+/** Resolves with the result of `location` if it has one by now, and with undefined otherwise. */
+function peekLocation(location: Promise<Loc | null> | undefined): Promise<Loc | null | undefined> {
+  // A settled promise wins the race. A rejection is left for `attachLocation` to report.
+  return Promise.race([location, undefined]).catch(() => undefined);
+}
+
 function enqueueRecord(
-  payload: DutyRecord,
+  record: DutyRecord,
   photoLocalPath: string | null,
   location: Promise<Loc | null> | undefined,
 ): AppThunk {
   return async (dispatch, _getState, { outbox }) => {
-    const isAwaitingLocation = location !== undefined;
+    const knownLoc = await peekLocation(location);
+    const payload = knownLoc ? { ...record, [getLocationField(record)]: knownLoc } : record;
+    const isAwaitingLocation = location !== undefined && knownLoc === undefined;
     const item = await outbox.addItem({ payload, photoLocalPath, isAwaitingLocation });
-    if (location) {
+    if (isAwaitingLocation) {
       dispatch(attachLocation(item, location)).catch(reportError);
     } else {
       dispatch(startUpload());
@@ -197,7 +205,8 @@ export function reviseRecord<Revised extends DutyRecord>(
 
       const revised = {
         ...removeServerFields(latest),
-        correctionReason: null,
+        // A clock-out can meet a void that has just arrived, and the server needs a void's reason.
+        correctionReason: latest.isVoided ? latest.correctionReason : null,
         ...changes,
         revision: Math.max(record.revision, latest.revision, ...unsentRevisions) + 1,
         revisedAt: toIsoTime(device.clock.getTimeMs()),
