@@ -24,6 +24,10 @@ export interface Formatters {
   formatDate: (instant: Instant) => string;
   /** "20 January" */
   formatDayAndMonth: (instant: Instant) => string;
+  /** "Wed" */
+  formatWeekday: (instant: Instant) => string;
+  /** "Wednesday 20 January" */
+  formatWeekdayAndDate: (instant: Instant) => string;
   /** "20 Jan 2027, 22:38" */
   formatDateTime: (instant: Instant) => string;
   /** The time alone on the day of `nowMs`, and otherwise the date and time. */
@@ -83,6 +87,8 @@ export function createFormatters(options: FormatterOptions): Formatters {
     formatTime: (instant) => formatPattern(instant, timePattern),
     formatDate: (instant) => formatPattern(instant, patterns.date),
     formatDayAndMonth: (instant) => formatPattern(instant, patterns.dayAndMonth),
+    formatWeekday: (instant) => capitalizeText(formatPattern(instant, 'EEE').slice(0, 3)),
+    formatWeekdayAndDate: (instant) => formatPattern(instant, patterns.weekday),
     formatDateTime: (instant) => formatPattern(instant, dateTimePattern),
     formatRecentTime: (instant, nowMs) =>
       formatPattern(instant, isSameDay(instant, nowMs) ? timePattern : dateTimePattern),

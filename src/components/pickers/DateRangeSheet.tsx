@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import DateTimePicker, { type DateType } from 'react-native-ui-datepicker';
 import { getDaysRange } from '../../domain/periods';
 import type { TimeRange } from '../../domain/types';
 import { useFormat } from '../../i18n/FormatProvider';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
+import { Calendar } from './Calendar';
 import type { TimeBounds } from './timeDraft';
-import { useCalendarProps } from './useCalendarProps';
 
 export interface DateRangeSheetProps extends TimeBounds {
   title: string;
@@ -17,11 +17,6 @@ export interface DateRangeSheetProps extends TimeBounds {
   /** Called with the chosen range, before `onClose`. */
   onChange: (range: TimeRange) => void;
   onClose: () => void;
-}
-
-interface Selection {
-  startDate: DateType;
-  endDate: DateType;
 }
 
 /** Picks one day or a span of days. Mount it to open it. */
@@ -34,19 +29,24 @@ export function DateRangeSheet({
 }: DateRangeSheetProps) {
   const { t } = useTranslation();
   const { formatDateRange } = useFormat();
-  const calendarProps = useCalendarProps(bounds);
-  const [selection, setSelection] = useState<Selection>({
-    startDate: range.fromMs,
-    endDate: range.toMs - 1,
+  const [selection, setSelection] = useState({
+    firstDayMs: range.fromMs,
+    lastDayMs: range.toMs - 1,
   });
-  const firstDayMs = Number(selection.startDate);
-  const lastDayMs = Number(selection.endDate ?? selection.startDate);
+  const [isAwaitingSecondDay, setIsAwaitingSecondDay] = useState(false);
+  const { firstDayMs, lastDayMs } = selection;
+  const statusText = isAwaitingSecondDay
+    ? t('picker.chooseLastDay')
+    : formatDateRange(firstDayMs, lastDayMs);
+  useAnnouncement(statusText);
 
-  // The calendar reports a second tap on the start day as an empty selection: take it as one day.
-  function changeSelection(next: Selection) {
-    setSelection((previous) =>
-      next.startDate ? next : { ...previous, endDate: previous.startDate },
-    );
+  function selectDay(dayMs: number) {
+    const otherDayMs = isAwaitingSecondDay ? firstDayMs : dayMs;
+    setSelection({
+      firstDayMs: Math.min(dayMs, otherDayMs),
+      lastDayMs: Math.max(dayMs, otherDayMs),
+    });
+    setIsAwaitingSecondDay(!isAwaitingSecondDay);
   }
 
   function confirmRange() {
@@ -60,20 +60,14 @@ export function DateRangeSheet({
       onClose={onClose}
       footer={
         <>
-          <Text variant="label" tone="secondary" align="center" aria-live="polite">
-            {selection.endDate ? formatDateRange(firstDayMs, lastDayMs) : t('picker.chooseLastDay')}
+          <Text variant="label" tone="secondary" align="center">
+            {statusText}
           </Text>
           <Button label={t('actions.done')} onPress={confirmRange} />
         </>
       }
     >
-      <DateTimePicker
-        {...calendarProps}
-        {...selection}
-        mode="range"
-        allowRangeReset
-        onChange={changeSelection}
-      />
+      <Calendar {...bounds} selection={selection} onSelectDay={selectDay} />
     </BottomSheet>
   );
 }

@@ -1,16 +1,14 @@
 import { useTranslation } from 'react-i18next';
-import DateTimePicker from 'react-native-ui-datepicker';
 import { BottomSheet } from '../BottomSheet';
 import { Button } from '../Button';
 import { ErrorText } from '../ErrorText';
+import { Calendar } from './Calendar';
 import { TimeInput } from './TimeInput';
-import { useCalendarProps } from './useCalendarProps';
 import { useTimeDraft, type TimeSheetProps } from './useTimeDraft';
 
 /** Picks a day and a time between `minMs` and `maxMs`. Mount it to open it. */
 export function DateTimeSheet(props: TimeSheetProps) {
   const { t } = useTranslation();
-  const calendarProps = useCalendarProps(props);
   const { draft, error, updateDraft, confirmDraft } = useTimeDraft(props, false);
   return (
     <BottomSheet
@@ -24,11 +22,11 @@ export function DateTimeSheet(props: TimeSheetProps) {
         </>
       }
     >
-      <DateTimePicker
-        {...calendarProps}
-        mode="single"
-        date={draft.anchorMs}
-        onChange={({ date }) => updateDraft({ anchorMs: Number(date) })}
+      <Calendar
+        minMs={props.minMs}
+        maxMs={props.maxMs}
+        selection={{ firstDayMs: draft.anchorMs, lastDayMs: draft.anchorMs }}
+        onSelectDay={(dayMs) => updateDraft({ anchorMs: dayMs })}
       />
     </BottomSheet>
   );

@@ -35,7 +35,7 @@ test('combines a tapped day with a typed time', () => {
   const onChange = openPicker(DateTimeField, { valueMs: NOW_MS });
 
   typeTime('02', '00');
-  pressButtons('3', 'Done');
+  pressButtons('Tuesday 3 March', 'Done');
 
   expect(onChange).toHaveBeenCalledWith(parseLocalMs('2026-03-03T02:00'));
 });
@@ -59,10 +59,65 @@ test.each([
 ])('tapping days %j selects whole days from %s to %s', (days, firstDay, lastDay) => {
   const onChange = openPicker(DateRangeField, { range: { fromMs: NOW_MS, toMs: NOW_MS + 1 } });
 
-  pressButtons(...days, 'Done');
+  pressButtons(...days.map((day) => new RegExp(`day ${day} March$`)), 'Done');
 
   expect(onChange).toHaveBeenCalledWith({
     fromMs: parseLocalMs(`2026-03-${firstDay}T00:00`),
     toMs: parseLocalMs(`2026-03-${lastDay}T23:59:59.999`) + 1,
   });
+});
+
+function openRangePicker(props = {}) {
+  return openPicker(DateRangeField, { range: { fromMs: NOW_MS, toMs: NOW_MS + 1 }, ...props });
+}
+
+const getButton = (name: string) => screen.getByRole('button', { name });
+
+test('selects a range that spans two months', () => {
+  const onChange = openRangePicker();
+
+  pressButtons('Monday 2 March', 'Previous month', 'Friday 27 February', 'Done');
+
+  expect(onChange).toHaveBeenCalledWith({
+    fromMs: parseLocalMs('2026-02-27T00:00'),
+    toMs: parseLocalMs('2026-03-03T00:00'),
+  });
+});
+
+test('tells screen readers which days are selected', () => {
+  openRangePicker();
+
+  pressButtons('Monday 2 March', 'Wednesday 4 March');
+
+  const selectedDays = screen.getAllByRole('button', { selected: true });
+  expect(selectedDays.map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Monday 2 March',
+    'Tuesday 3 March',
+    'Wednesday 4 March',
+  ]);
+});
+
+test('enables only the days from minMs to maxMs', () => {
+  openRangePicker({ minMs: parseLocalMs('2026-03-10T19:00') });
+
+  const enabledDays = screen.getAllByRole('button', { name: /day \d+ March$/, disabled: false });
+
+  expect(enabledDays.map(({ props }) => props.accessibilityLabel)).toEqual([
+    'Tuesday 10 March',
+    'Wednesday 11 March',
+  ]);
+});
+
+test('offers no month after that of maxMs', () => {
+  openRangePicker();
+
+  expect(getButton('Next month')).toBeDisabled();
+});
+
+test('stops a step of one year at the month of minMs', () => {
+  openRangePicker({ minMs: parseLocalMs('2025-11-20T08:00') });
+
+  pressButtons('Previous year');
+
+  expect(screen.getByRole('heading', { name: 'November 2025' })).toBeOnTheScreen();
 });

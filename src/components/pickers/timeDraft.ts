@@ -6,6 +6,10 @@ export interface TimeBounds {
   maxMs?: number;
 }
 
+export function clampToBounds(valueMs: number, { minMs, maxMs }: TimeBounds): number {
+  return Math.min(Math.max(valueMs, minMs ?? -Infinity), maxMs ?? Infinity);
+}
+
 /** A time as it is being typed. */
 export interface TimeDraft {
   /** An instant on the chosen day. Kept exactly while the typed time is its own. */

@@ -2,7 +2,13 @@ import { addMinutes } from 'date-fns';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../i18n/FormatProvider';
-import { createTimeDraft, resolveTimeDraft, type TimeBounds, type TimeDraft } from './timeDraft';
+import {
+  clampToBounds,
+  createTimeDraft,
+  resolveTimeDraft,
+  type TimeBounds,
+  type TimeDraft,
+} from './timeDraft';
 
 export interface TimeSheetProps extends TimeBounds {
   title: string;
@@ -32,8 +38,7 @@ export function useTimeDraft(
 
   function stepMinutes(minuteCount: number) {
     const targetMs = addMinutes(draftMs, minuteCount).getTime();
-    const clampedMs = Math.min(Math.max(targetMs, minMs ?? -Infinity), maxMs ?? Infinity);
-    updateDraft(createTimeDraft(clampedMs, uses24HourClock));
+    updateDraft(createTimeDraft(clampToBounds(targetMs, { minMs, maxMs }), uses24HourClock));
   }
 
   function confirmDraft() {
