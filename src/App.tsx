@@ -1,10 +1,12 @@
 import { useEffect, useMemo, useState } from 'react';
 import { I18nextProvider } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { Appearance, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
+import { AppBackground } from './components/AppBackground';
 import { DialogProvider } from './components/DialogProvider';
+import { ModalQueueProvider } from './components/QueuedModal';
 import { ToastProvider } from './components/ToastProvider';
 import type { AppConfig } from './config';
 import type { Device } from './device';
@@ -37,6 +39,13 @@ export function App({ device, config }: AppProps) {
     void i18n.changeLanguage(language);
   }, [i18n, language]);
 
+  // The system's own parts follow this: scroll indicators, the share sheet, the navigation bar.
+  useEffect(() => {
+    Appearance.setColorScheme(
+      displaySettings.theme === 'system' ? 'unspecified' : displaySettings.theme,
+    );
+  }, [displaySettings.theme]);
+
   return (
     <GestureHandlerRootView style={styles.root}>
       <SafeAreaProvider>
@@ -45,9 +54,13 @@ export function App({ device, config }: AppProps) {
             <I18nextProvider i18n={i18n}>
               <FormatProvider language={language} localeSettings={localeSettings}>
                 <ThemeProvider preference={displaySettings.theme}>
-                  <ToastProvider>
-                    <DialogProvider>{isLoaded && <SessionGate />}</DialogProvider>
-                  </ToastProvider>
+                  <AppBackground>
+                    <ToastProvider>
+                      <ModalQueueProvider>
+                        <DialogProvider>{isLoaded && <SessionGate />}</DialogProvider>
+                      </ModalQueueProvider>
+                    </ToastProvider>
+                  </AppBackground>
                 </ThemeProvider>
               </FormatProvider>
             </I18nextProvider>

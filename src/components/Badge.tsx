@@ -25,7 +25,6 @@ export function Badge({ label, tone = 'accent', icon, isCompact, onPress }: Badg
       <Text
         variant={isCompact ? 'captionStrong' : 'footnoteStrong'}
         tone={tone}
-        isTabular
         maxFontSizeMultiplier={1.4}
         style={styles.label}
       >

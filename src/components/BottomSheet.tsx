@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../styles/createThemedStyles';
+import { FormScrollView } from './FormScrollView';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 import { Text } from './Text';
@@ -15,7 +16,7 @@ interface BottomSheetProps {
   children: ReactNode;
 }
 
-/** Open while mounted. Close it before asking for a confirmation or showing a toast: it covers both. */
+/** Open while mounted. It covers toasts, and a confirmation waits until it has closed. */
 export function BottomSheet({ title, onClose, footer, children }: BottomSheetProps) {
   const { t } = useTranslation();
   const styles = useStyles();
@@ -33,13 +34,9 @@ export function BottomSheet({ title, onClose, footer, children }: BottomSheetPro
         </Text>
         <IconButton icon="close" tone="secondary" label={t('actions.close')} onPress={onClose} />
       </View>
-      <ScrollView
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-        contentContainerStyle={styles.section}
-      >
+      <FormScrollView alwaysBounceVertical={false} contentContainerStyle={styles.section}>
         {children}
-      </ScrollView>
+      </FormScrollView>
       {footer ? <View style={styles.section}>{footer}</View> : null}
     </Overlay>
   );

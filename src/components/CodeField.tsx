@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ErrorText } from './ErrorText';
+import { useVisibleFieldRef } from './FormScrollView';
 import { Input } from './Input';
 import { Text } from './Text';
 import { useFieldStyles } from './useFieldStyles';
@@ -38,6 +39,7 @@ export function CodeField({
 }: CodeFieldProps) {
   const fieldStyles = useFieldStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useVisibleFieldRef(isFocused, error);
   const activeIndex = isFocused ? Math.min(value.length, CODE_LENGTH - 1) : null;
 
   function changeCode(text: string) {
@@ -48,7 +50,7 @@ export function CodeField({
   }
 
   return (
-    <View style={styles.field}>
+    <View ref={fieldRef} style={styles.field}>
       <View>
         <View aria-hidden style={styles.cells}>
           {Array.from({ length: CODE_LENGTH }, (_, index) => (
@@ -89,6 +91,7 @@ const styles = StyleSheet.create({
   field: { gap: 8 },
   cells: { flexDirection: 'row', gap: 8 },
   cell: { flex: 1, justifyContent: 'center', minHeight: 60, paddingHorizontal: 0 },
-  // iOS sends no touches to a view whose opacity is 0.01 or less.
-  input: { opacity: 0.011 },
+  // iOS sends no touches to a fully transparent view. The text is tiny, so that a tap on any cell
+  // puts the caret after the last digit.
+  input: { opacity: 0.02, fontSize: 1 },
 });

@@ -1,8 +1,9 @@
 import type { ReactNode } from 'react';
-import { Modal, View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../styles/createThemedStyles';
+import { QueuedModal } from './QueuedModal';
 
 interface FullScreenModalProps {
   /** Names the modal for screen readers. */
@@ -17,16 +18,12 @@ export function FullScreenModal({ label, onClose, children }: FullScreenModalPro
   const styles = useStyles();
   const paddingBottom = useSafeAreaInsets().bottom;
   return (
-    <Modal
-      aria-label={label}
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={onClose}
-    >
+    // The screen underneath may have just opened the keyboard for an autofocused field.
+    <QueuedModal aria-label={label} onShow={() => Keyboard.dismiss()} onRequestClose={onClose}>
       <View onAccessibilityEscape={onClose} style={[styles.page, { paddingBottom }]}>
         {children}
       </View>
-    </Modal>
+    </QueuedModal>
   );
 }
 

@@ -1,16 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useState, type ReactNode } from 'react';
-import {
-  KeyboardAvoidingView,
-  ScrollView,
-  View,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { useContext, useEffect, useState, type ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles } from '../styles/createThemedStyles';
+import { FormScrollView } from './FormScrollView';
 import { Header, type HeaderProps } from './Header';
-import { useToastOffset } from './ToastProvider';
+import { KeyboardSpacer } from './KeyboardSpacer';
+import { useToast, useToastOffset } from './ToastProvider';
 
 interface ScreenProps extends Pick<HeaderProps, 'title' | 'onBack' | 'onClose' | 'actions'> {
   /** Replaces the header's buttons and title. */
@@ -44,13 +40,18 @@ export function Screen({
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomInset = tabBarHeight === undefined ? insets.bottom : 0;
   const hasHeader = Boolean(headerContent) || Object.values(headerProps).some(Boolean);
-  useToastOffset((tabBarHeight ?? insets.bottom) + (footer ? footerHeight : 0));
+  useToastOffset(tabBarHeight ?? insets.bottom, footer ? footerHeight : 0);
+
+  // The confirmation of the previous save would cover the fields of the form that opens next.
+  const { hideNonErrorToast } = useToast();
+  const isClosableForm = ground === 'surface' && headerProps.onClose !== undefined;
+  useEffect(() => {
+    if (isClosableForm) hideNonErrorToast();
+  }, [hideNonErrorToast, isClosableForm]);
 
   return (
-    // The keyboard covers the bottom inset, so the offset removes that inset from its padding.
-    <KeyboardAvoidingView
-      behavior="padding"
-      keyboardVerticalOffset={-bottomInset}
+    <View
+      onAccessibilityEscape={headerProps.onBack ?? headerProps.onClose}
       style={[styles.fill, styles[ground]]}
     >
       {hasHeader ? (
@@ -60,13 +61,9 @@ export function Screen({
       )}
       {banner}
       {body === 'scroll' ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          style={styles.fill}
-          contentContainerStyle={[styles.content, contentStyle]}
-        >
+        <FormScrollView style={styles.fill} contentContainerStyle={[styles.content, contentStyle]}>
           {children}
-        </ScrollView>
+        </FormScrollView>
       ) : (
         <View style={[styles.fill, contentStyle]}>{children}</View>
       )}
@@ -78,8 +75,12 @@ export function Screen({
           {footer}
         </View>
       ) : null}
-      <View style={[footer ? styles.surface : null, { height: bottomInset }]} />
-    </KeyboardAvoidingView>
+      <KeyboardSpacer
+        bottomOffset={tabBarHeight}
+        minHeight={bottomInset}
+        style={footer ? styles.surface : null}
+      />
+    </View>
   );
 }
 

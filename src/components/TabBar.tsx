@@ -4,7 +4,7 @@ import {
 } from '@react-navigation/bottom-tabs';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View, type ViewProps } from 'react-native';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { useTheme } from '../styles/ThemeProvider';
 import { Text } from './Text';
@@ -12,6 +12,9 @@ import { Touchable } from './Touchable';
 
 const MAX_BADGE_COUNT = 99;
 const ICON_SIZE = 22;
+/** iOS maps neither `tablist` nor `tab` to a trait, and Android throws on `tabbar`. */
+const BAR_ROLE_PROPS: ViewProps =
+  Platform.OS === 'ios' ? { accessibilityRole: 'tabbar' } : { role: 'tablist' };
 
 /**
  * Pass as `tabBar={(props) => <TabBar {...props} />}`. Reads the screen options `title`,
@@ -25,7 +28,8 @@ export function TabBar({ state, descriptors, navigation, insets }: BottomTabBarP
 
   return (
     <View
-      role="tablist"
+      {...BAR_ROLE_PROPS}
+      collapsable={false}
       onLayout={(event) => reportHeight?.(event.nativeEvent.layout.height)}
       style={[styles.bar, { paddingBottom: insets.bottom }]}
     >

@@ -5,7 +5,8 @@ import { useTheme } from '../styles/ThemeProvider';
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   tone?: ForegroundTone;
-  align?: 'center' | 'right';
+  /** Defaults to 'left', also for a name in a right-to-left script. */
+  align?: 'left' | 'center' | 'right';
   /** Equal-width digits, for times and counts. */
   isTabular?: boolean;
 }
@@ -13,7 +14,7 @@ interface TextProps extends NativeTextProps {
 export function Text({
   variant = 'body',
   tone = 'default',
-  align,
+  align = 'left',
   isTabular,
   style,
   ...textProps

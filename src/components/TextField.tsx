@@ -1,9 +1,10 @@
-import { useState } from 'react';
+import { useId, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../i18n/FormatProvider';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { ErrorText } from './ErrorText';
+import { useVisibleFieldRef } from './FormScrollView';
 import { Icon, type IconName } from './Icon';
 import { Input, type InputProps } from './Input';
 import { Text } from './Text';
@@ -46,12 +47,14 @@ export function TextField({
   const fieldStyles = useFieldStyles();
   const styles = useStyles();
   const [isFocused, setIsFocused] = useState(false);
+  const fieldRef = useVisibleFieldRef(isFocused, error);
+  const labelId = useId();
   const fullLabel = isOptional ? t('field.optionalLabel', { label }) : label;
 
   return (
-    <View style={fieldStyles.field}>
+    <View ref={fieldRef} style={fieldStyles.field}>
       <View style={styles.labelRow}>
-        <Text variant="label" tone="secondary" style={styles.label}>
+        <Text id={labelId} variant="label" tone="secondary" style={styles.label}>
           {fullLabel}
         </Text>
         {characterLimit !== undefined && (
@@ -74,6 +77,8 @@ export function TextField({
           {...(isPlate && PLATE_INPUT_PROPS)}
           {...inputProps}
           aria-label={fullLabel}
+          // Android only. TalkBack reads a filled input's text in place of its aria-label.
+          aria-labelledby={labelId}
           accessibilityHint={error ?? hint}
           onFocus={(event) => {
             setIsFocused(true);

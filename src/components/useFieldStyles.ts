@@ -24,7 +24,7 @@ export const useFieldStyles = createThemedStyles(
       borderColor: tones.danger.foreground,
       boxShadow: `inset 0 0 0 1px ${tones.danger.foreground}`,
     },
-    // No line height: it shifts the text of a single-line input on iOS. The box shows the focus.
+    // No line height: it shifts the text of a single-line input on iOS.
     input: {
       flex: 1,
       alignSelf: 'stretch',
@@ -34,8 +34,6 @@ export const useFieldStyles = createThemedStyles(
       fontFamily: typography.body.fontFamily,
       fontSize: typography.body.fontSize,
       color: colors.text,
-      outlineStyle: 'solid',
-      outlineWidth: 0,
     },
   }),
 );

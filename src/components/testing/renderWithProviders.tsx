@@ -5,6 +5,7 @@ import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { createI18n } from '../../i18n/createI18n';
 import { FormatProvider } from '../../i18n/FormatProvider';
 import { DialogProvider } from '../DialogProvider';
+import { ModalQueueProvider } from '../QueuedModal';
 import { ToastProvider } from '../ToastProvider';
 
 /** Renders `element` in British English with a 24-hour clock, with no store or navigator. */
@@ -17,7 +18,9 @@ export function renderWithProviders(element: ReactElement) {
           localeSettings={{ languageTags: ['en-GB'], uses24HourClock: true }}
         >
           <ToastProvider>
-            <DialogProvider>{element}</DialogProvider>
+            <ModalQueueProvider>
+              <DialogProvider>{element}</DialogProvider>
+            </ModalQueueProvider>
           </ToastProvider>
         </FormatProvider>
       </I18nextProvider>

@@ -38,7 +38,7 @@ export function Primer({ name, onAnswer }: PrimerProps) {
   return (
     <FullScreenModal label={title} onClose={declinePrimer}>
       <Header onClose={declinePrimer} isTransparent />
-      <ScrollView tabIndex={0} contentContainerStyle={styles.content}>
+      <ScrollView contentContainerStyle={styles.content}>
         {!isCompact && <Illustration name={name} />}
         <Text role="heading" variant="title" align="center" style={styles.title}>
           {title}

@@ -1,5 +1,4 @@
 import { useCallback, useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 
 import type { PermissionName, PermissionStatus } from '../../device/permissions';
 import { useDevice } from '../../hooks/useEnvironment';
@@ -21,7 +20,6 @@ export function PrimerProvider({ children }: { children: ReactNode }) {
   const shownName = requests[0]?.name;
 
   const showPrimer = useCallback((name: PermissionName) => {
-    Keyboard.dismiss();
     return new Promise<PermissionStatus>((resolve) =>
       setRequests((current) => [...current, { name, resolve }]),
     );
@@ -30,7 +28,6 @@ export function PrimerProvider({ children }: { children: ReactNode }) {
   function answerPrimer(name: PermissionName, isAccepted: boolean): void {
     const answeredPrimers = [...new Set([...store.getState().preferences.answeredPrimers, name])];
     store.dispatch(updatePreferences({ answeredPrimers }));
-    // It closes before the prompt, because iOS cannot present the camera over a closing modal.
     setRequests((current) => current.filter((request) => request.name !== name));
     const status = isAccepted
       ? permissions.requestPermission(name)
