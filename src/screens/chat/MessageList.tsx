@@ -43,7 +43,6 @@ export function MessageList({
         ref={listRef}
         inverted
         aria-label={t('listLabel')}
-        tabIndex={0}
         data={sortedMessages}
         initialNumToRender={14}
         contentContainerStyle={styles.content}

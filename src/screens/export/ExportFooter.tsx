@@ -19,6 +19,8 @@ interface ExportFooterProps {
 export function ExportFooter({ state, onStart, onCancel }: ExportFooterProps) {
   const { t } = useTranslation(['export', 'common']);
   const styles = useStyles();
+  const stepText = state.status === 'running' ? t(`progress.${state.step}`) : undefined;
+  useAnnouncement(stepText);
   if (state.status !== 'running') {
     return (
       <>
@@ -30,9 +32,7 @@ export function ExportFooter({ state, onStart, onCancel }: ExportFooterProps) {
   return (
     <View style={styles.row}>
       <View style={styles.progress}>
-        <Text variant="label" aria-live="polite">
-          {t(`progress.${state.step}`)}
-        </Text>
+        <Text variant="label">{stepText}</Text>
         <ProgressBar label={t('progress.label')} value={state.fraction} max={1} />
       </View>
       <Button label={t('common:actions.cancel')} variant="tinted" isCompact onPress={onCancel} />

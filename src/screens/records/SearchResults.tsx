@@ -9,6 +9,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ErrorText } from '../../components/ErrorText';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
+import { useAnnouncement } from '../../components/useAnnouncement';
 import { useFormat } from '../../i18n/FormatProvider';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { DayList } from './DayList';
@@ -34,8 +35,12 @@ export const SearchResults = memo(function SearchResults({ filter, query }: Sear
   const { matchLists, period } = useRecordSearch(filter, query);
   const { days, isAtEnd, showMoreDays } = useRecordDays(matchLists, 0);
   const matchCount = matchLists.reduce((count, matches) => count + matches.length, 0);
+  const isLoading = period.fromMs === Infinity;
+  const resultText =
+    matchCount > 0 ? t('search.matchCount', { count: matchCount }) : t('search.noMatchTitle');
+  useAnnouncement(isLoading ? undefined : resultText);
 
-  if (period.fromMs === Infinity) {
+  if (isLoading) {
     return (
       <View style={styles.skeleton}>
         <Skeleton />
@@ -54,13 +59,13 @@ export const SearchResults = memo(function SearchResults({ filter, query }: Sear
       onEndReached={showMoreDays}
       header={
         matchCount > 0 ? (
-          <Text aria-live="polite" variant="secondary" tone="secondary" style={styles.summary}>
-            {`${t('search.matchCount', { count: matchCount })} · ${periodText}`}
+          <Text variant="secondary" tone="secondary" style={styles.summary}>
+            {`${resultText} · ${periodText}`}
           </Text>
         ) : null
       }
       placeholder={
-        <EmptyState illustration="search" title={t('search.noMatchTitle')} message={periodText}>
+        <EmptyState illustration="search" title={resultText} message={periodText}>
           <SearchExtension period={period} />
         </EmptyState>
       }
