@@ -1,4 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
+import axios from 'axios';
 
 import { createNetwork } from './network';
 
@@ -11,6 +12,15 @@ jest.mock('@react-native-community/netinfo', () => ({
 jest.mock('axios', () => ({ getAdapter: jest.fn() }));
 
 const API_URL = 'https://api.example.com';
+
+test('forbids caching the response to a request', () => {
+  const sendRequest = jest.fn();
+  axios.getAdapter.mockReturnValue(sendRequest);
+
+  createNetwork(API_URL).httpAdapter({ headers: new Map() });
+
+  expect(sendRequest.mock.lastCall[0].headers.get('Cache-Control')).toBe('no-store');
+});
 
 describe('connectivity', () => {
   const emitState = (state) => NetInfo.addEventListener.mock.lastCall[0](state);

@@ -1,5 +1,5 @@
 import NetInfo from '@react-native-community/netinfo';
-import axios from 'axios';
+import axios, { type AxiosAdapter } from 'axios';
 
 import type { Network, Socket, SocketListeners } from '../network';
 
@@ -19,6 +19,13 @@ function subscribeToConnectivity(listener: (isOnline: boolean) => void): () => v
   reportChange(lastIsOnline ?? true);
   return unsubscribe;
 }
+
+const httpAdapter: AxiosAdapter = (config) => {
+  // Otherwise Android keeps the response in a disk cache, also after sign-out.
+  config.headers.set('Cache-Control', 'no-store');
+  // XMLHttpRequest streams file parts from disk and reports upload progress.
+  return axios.getAdapter('xhr')(config);
+};
 
 function openSocket(url: string, protocols: string[], listeners: SocketListeners): Socket {
   const webSocket = new WebSocket(url, protocols);
@@ -49,6 +56,5 @@ export function createNetwork(apiUrl: string): Network {
   // Before any listener is added, or NetInfo probes its default Google address.
   NetInfo.configure({ reachabilityUrl: `${apiUrl}/health`, useNativeReachability: false });
 
-  // XMLHttpRequest streams file parts from disk and reports upload progress.
-  return { subscribeToConnectivity, httpAdapter: axios.getAdapter('xhr'), openSocket };
+  return { subscribeToConnectivity, httpAdapter, openSocket };
 }
