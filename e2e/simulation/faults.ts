@@ -15,8 +15,6 @@ const UPLOAD_REQUEST = /^(PUT|POST) \/(records|media)/;
 
 type RequestFault = Extract<Fault, { type: 'failRequests' }>;
 
-export type FaultInjector = ReturnType<typeof createFaultInjector>;
-
 /** Injects the faults of one schedule. `countFault` is called when one takes effect. */
 export function createFaultInjector(site: Site, countFault: () => void) {
   const delayedRequests: InternalAxiosRequestConfig[] = [];

@@ -9,8 +9,6 @@ import { ConnectionError } from '../api/errors';
 
 const MAX_PHOTO_SIDE_PX = 1_600;
 
-export type PhotoStore = ReturnType<typeof createPhotoStore>;
-
 /** Keeps the photos of `userId`. A record's photo is named after the record's id. */
 export function createPhotoStore(device: Device, api: ApiClient, userId: string) {
   const { clock, files, imageResizer } = device;

@@ -15,8 +15,6 @@ export interface DownloadOptions {
   onProgress?(reachedMs: number): void;
 }
 
-export type Downloader = ReturnType<typeof createDownloader>;
-
 function checkPage<Page extends { records: unknown; cursor: unknown }>(page: Page): Page {
   if (!Array.isArray(page.records) || typeof page.cursor !== 'string') {
     throw new ConnectionError(200);

@@ -13,8 +13,6 @@ interface UploaderOptions extends UploadRunOptions {
   onRetryScheduled(nextAttemptAtMs: number | null): void;
 }
 
-export type Uploader = ReturnType<typeof createUploader>;
-
 /**
  * Runs the outbox, one run at a time, and retries failures with a backoff and no attempt limit.
  * The backoff is a timer and not a time of day, so a jump of the phone's clock cannot stall it.
