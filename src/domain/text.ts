@@ -26,6 +26,14 @@ export function cleanText(text: string): string {
   return text.replace(UNSTORABLE_CHARACTERS, '$1').normalize('NFC').trim();
 }
 
+/** Returns `text` on one line, with single spaces and without zero-width spaces. */
+export function collapseSpaces(text: string): string {
+  return text
+    .replace(/\u200B/g, '')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
 /** Counts as the server does: an emoji outside the basic plane is one character, not two. */
 export function countCodePoints(text: string): number {
   return Array.from(text).length;

@@ -1,5 +1,5 @@
 import openApi from '../../server/openapi.json';
-import { accessSchema, chatTextSchema, emailSchema, MAX_LENGTH } from './validation';
+import { accessSchema, chatTextSchema, emailSchema, MAX_LENGTH, nameSchema } from './validation';
 
 function parseAccess(fields) {
   const emptyFields = { plate: '', name: '', docId: '', destination: '', note: '' };
@@ -52,6 +52,21 @@ test('counts an emoji as one character', () => {
 
 test('ignores case and surrounding spaces in an e-mail address', () => {
   expect(emailSchema.parse(' Gate.One@Example.COM ')).toBe('gate.one@example.com');
+});
+
+test.each(['North gate <gate@example.com>', 'mailto:gate@example.com', 'gate@example.com;'])(
+  'finds the address in the pasted text %j',
+  (text) => {
+    expect(emailSchema.parse(text)).toBe('gate@example.com');
+  },
+);
+
+test('refuses two pasted addresses', () => {
+  expect(emailSchema.safeParse('A <a@example.com>, B <b@example.com>').success).toBe(false);
+});
+
+test('stores a name with single spaces', () => {
+  expect(nameSchema.parse(' Harbour   View\tTowers ')).toBe('Harbour View Towers');
 });
 
 test('has the length limits of the server', () => {

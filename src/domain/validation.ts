@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { cleanText, countCodePoints, normalizePlate } from './text';
+import { cleanText, collapseSpaces, countCodePoints, normalizePlate } from './text';
 
 // Each error message below is a key of the `errors` translation namespace.
 
@@ -15,6 +15,8 @@ export const MAX_LENGTH = {
 
 const MIN_PLATE_LENGTH = 2;
 const MAX_EMAIL_LENGTH = 254;
+/** One address as mail apps copy it: "Name <address>", "mailto:address" or "address;". */
+const COPIED_EMAIL = /^(?:[^<>@]*<|mailto:)?([^<>\s,;]+)>?[,;]?$/;
 
 function createTextSchema(limitName: Exclude<keyof typeof MAX_LENGTH, 'plate'>) {
   return z
@@ -27,7 +29,7 @@ function convertEmptyToNull(text: string): string | null {
   return text === '' ? null : text;
 }
 
-export const nameSchema = createTextSchema('name').min(1, 'nameRequired');
+export const nameSchema = createTextSchema('name').overwrite(collapseSpaces).min(1, 'nameRequired');
 export const noteTextSchema = createTextSchema('note').min(1, 'noteRequired');
 export const chatTextSchema = createTextSchema('chatMessage').min(1, 'messageRequired');
 export const correctionReasonSchema = createTextSchema('correctionReason').min(1, 'reasonRequired');
@@ -40,6 +42,7 @@ export const emailSchema = z
   .string()
   .trim()
   .toLowerCase()
+  .overwrite((text) => text.replace(COPIED_EMAIL, '$1'))
   .min(1, 'emailRequired')
   .pipe(
     z

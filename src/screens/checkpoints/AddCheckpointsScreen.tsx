@@ -4,7 +4,11 @@ import { useTranslation } from 'react-i18next';
 import { Screen } from '../../components/Screen';
 import { SubmitFooter } from '../../components/SubmitFooter';
 import { TextField } from '../../components/TextField';
-import { classifyNames, MAX_NEW_CHECKPOINT_COUNT, splitNames } from '../../domain/checkpointNames';
+import {
+  classifyNames,
+  MAX_NEW_CHECKPOINT_COUNT,
+  parseNameList,
+} from '../../domain/checkpointNames';
 import { useCheckpoints } from '../../hooks/useCheckpoints';
 import { useDraft } from '../../hooks/useDraft';
 import { useFacility } from '../../hooks/useFacility';
@@ -18,14 +22,14 @@ import { NamePreview } from './NamePreview';
 export function AddCheckpointsScreen({ navigation }: ScreenProps<'AddCheckpoints'>) {
   const { t } = useTranslation(['checkpoints', 'errors']);
   const dispatch = useAppDispatch();
-  const facilityId = useFacility().id;
+  const facility = useFacility();
   const checkpoints = useCheckpoints();
   const { initialDraft, saveDraft, clearDraft } = useDraft<{ text: string }>('checkpoints');
   const { saveForm, isSaving, errorMessage } = useFormSave();
   const [text, setText] = useState(initialDraft?.text ?? '');
   const [fieldError, setFieldError] = useState<string>();
 
-  const names = splitNames(text);
+  const { names, headings } = parseNameList(text);
   const limitError =
     names.length > MAX_NEW_CHECKPOINT_COUNT
       ? t('add.tooMany', { limit: MAX_NEW_CHECKPOINT_COUNT })
@@ -50,7 +54,7 @@ export function AddCheckpointsScreen({ navigation }: ScreenProps<'AddCheckpoints
   }
 
   async function saveCheckpoints(): Promise<void> {
-    await dispatch(addCheckpoints(facilityId, newNames));
+    await dispatch(addCheckpoints(facility.id, newNames));
     clearDraft();
     // The names now exist, so the preview would list them as skipped while the screen closes.
     setText('');
@@ -82,7 +86,7 @@ export function AddCheckpointsScreen({ navigation }: ScreenProps<'AddCheckpoints
       <TextField
         label={t('add.label')}
         placeholder={t('add.placeholder')}
-        hint={t('add.hint')}
+        hint={t('add.hint', { facility: facility.name })}
         error={limitError ?? fieldError}
         value={text}
         onChangeText={changeText}
@@ -90,7 +94,7 @@ export function AddCheckpointsScreen({ navigation }: ScreenProps<'AddCheckpoints
         autoFocus
       />
       <NamePreview
-        entries={entries}
+        entries={[...headings.map((name) => ({ name, status: 'heading' as const })), ...entries]}
         firstIndex={checkpoints.filter((checkpoint) => checkpoint.active).length}
       />
     </Screen>

@@ -8,12 +8,14 @@ import { ListGroup } from '../../components/ListGroup';
 import { getRowPosition } from '../../components/RowFrame';
 import { Screen } from '../../components/Screen';
 import { SectionHeader } from '../../components/SectionHeader';
+import { Text } from '../../components/Text';
 import { useListStyles } from '../../components/useListStyles';
 import { useActiveCheckpoints, useCheckpoints } from '../../hooks/useCheckpoints';
 import type { ScreenProps } from '../../navigation/routes';
 import { EmptyCheckpoints } from '../patrol/EmptyCheckpoints';
 import { ConnectionBanner } from '../sync/ConnectionBanner';
 import { CheckpointRow } from './CheckpointRow';
+import { CurrentFacilityRow } from './CurrentFacilityRow';
 import { ReorderCheckpoints } from './ReorderCheckpoints';
 import { useShareLabelSheet } from './useShareLabelSheet';
 
@@ -55,22 +57,28 @@ export function CheckpointsScreen({ navigation }: ScreenProps<'Checkpoints'>) {
         ListEmptyComponent={EmptyCheckpoints}
         ListHeaderComponentStyle={styles.rowsHeader}
         ListHeaderComponent={
-          activeCount > 0 ? (
-            <>
-              <Button
-                label={t('list.shareLabels', { count: activeCount })}
-                icon="printer-outline"
-                variant="tinted"
-                isBusy={isBusy}
-                onPress={() => shareLabelSheet(activeCheckpoints)}
-              />
-              <ErrorText message={errorMessage} />
-              <SectionHeader
-                title={t('list.order')}
-                action={activeCount > 1 ? reorderAction : undefined}
-              />
-            </>
-          ) : null
+          <>
+            <CurrentFacilityRow />
+            {activeCount > 0 && (
+              <>
+                <Button
+                  label={t('list.shareLabels', { count: activeCount })}
+                  icon="printer-outline"
+                  variant="tinted"
+                  isBusy={isBusy}
+                  onPress={() => shareLabelSheet(activeCheckpoints)}
+                />
+                <Text variant="footnote" tone="secondary" align="center">
+                  {t('list.labelsHint')}
+                </Text>
+                <ErrorText message={errorMessage} />
+                <SectionHeader
+                  title={t('list.order')}
+                  action={activeCount > 1 ? reorderAction : undefined}
+                />
+              </>
+            )}
+          </>
         }
         renderItem={({ item, index }) => (
           <CheckpointRow

@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 
@@ -10,6 +9,7 @@ import { findCheckpointByName } from '../../domain/checkpointNames';
 import type { Checkpoint } from '../../domain/types';
 import { nameSchema } from '../../domain/validation';
 import { useCheckpoints } from '../../hooks/useCheckpoints';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useAppDispatch } from '../../hooks/useStore';
 import { updateCheckpoint } from '../../store/thunks/checkpoints';
@@ -28,13 +28,20 @@ export function RenameSheet({ checkpoint, onClose }: RenameSheetProps) {
     (name) => !findCheckpointByName(otherCheckpoints, name),
     'checkpoints:rename.taken',
   );
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(z.object({ name: uniqueNameSchema })),
-    defaultValues: { name: checkpoint.name },
-  });
+  const {
+    form: { control, handleSubmit },
+    clearDraft,
+  } = useDraftForm(
+    `checkpoint/${checkpoint.id}`,
+    zodResolver(z.object({ name: uniqueNameSchema })),
+    { name: checkpoint.name },
+  );
 
   const submitForm = handleSubmit(({ name }) =>
-    saveForm(() => dispatch(updateCheckpoint(checkpoint.id, { name })), t('rename.saved')),
+    saveForm(async () => {
+      await dispatch(updateCheckpoint(checkpoint.id, { name }));
+      clearDraft();
+    }, t('rename.saved')),
   );
 
   return (

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   addCheckpoints,
+  addFacility,
   callApi,
   createTeam,
   dropResponse,
@@ -35,6 +36,18 @@ async function getServerCheckpoints({ supervisor, facilityId }: TestTeam) {
 const getServerNames = async (team: TestTeam) =>
   (await getServerCheckpoints(team)).map(({ name }) => name);
 
+it('names the facility for a supervisor of several', async () => {
+  const team = await createTeam();
+  await addFacility(team, 'Depot');
+  await launchApp({ team });
+
+  await openFromMore('Checkpoints');
+
+  expect(
+    await screen.findByRole('button', { name: 'Harbour View Towers, Switch' }),
+  ).toBeOnTheScreen();
+});
+
 describe('adding', () => {
   it('adds the new names of a pasted list, in order', async () => {
     const { team } = await launchCheckpoints();
@@ -49,6 +62,14 @@ describe('adding', () => {
       '<b>Dock</b> & yard',
       'Garage',
     ]);
+  });
+
+  it('shows a pasted heading as skipped', async () => {
+    await launchCheckpoints();
+
+    await typeNames('Tower A:\nGarage');
+
+    expect(await screen.findByText('Looks like a heading')).toBeOnTheScreen();
   });
 
   it('says why a name will be skipped', async () => {
@@ -125,6 +146,18 @@ describe('reordering', () => {
 });
 
 describe('one checkpoint', () => {
+  it('keeps the draft of a new name when the sheet is closed', async () => {
+    await launchCheckpoints();
+    await pressButton(/Lobby/);
+    await pressButton('Rename');
+    await fillField('Name', 'Front desk');
+
+    await pressButton('Close');
+    await pressButton('Rename');
+
+    expect(await screen.findByLabelText('Name')).toHaveDisplayValue('Front desk');
+  });
+
   async function renameLobby(name: string) {
     await pressButton(/Lobby/);
     await pressButton('Rename');
