@@ -76,7 +76,7 @@ test('a guard works a whole shift offline and hands over to the next', async ({ 
 
   await test.step('clock out with a handover note', async () => {
     await pressButton(phone, 'Clock out');
-    for (const label of ['2 Entries', '1 Exits', '1 Still on site', '1 Checkpoints missed']) {
+    for (const label of ['2 Entries', '1 Exit', '1 Still on site', '1 Checkpoint missed']) {
       await expect(page.getByLabel(label)).toBeVisible();
     }
     await fillField(phone, 'Handover note', HANDOVER_NOTE);

@@ -2,13 +2,16 @@ import {
   addFacility,
   addMember,
   callApi,
+  captureOnceVisible,
   captureScreen,
   chooseOption,
   createTeam,
   expect,
   openFromMore,
   pressButton,
+  putRecord,
   test,
+  waitForText,
   type Phone,
 } from '../support/playwright';
 import { putNightShift, putShift } from '../support/shifts';
@@ -119,4 +122,40 @@ test('handover card', async ({ openPhone }) => {
   await expect(phone.page.getByText(HANDOVER_NOTE)).toBeVisible();
   await phone.page.getByRole('button', { name: 'Show all' }).scrollIntoViewIfNeeded();
   await captureScreen(phone, 'handover-card');
+});
+
+test('overlapping and forgotten shifts', async ({ openPhone }) => {
+  const { supervisor } = await createTeam();
+  await putShift(supervisor, '2026-10-20T07:00', '2026-10-20T15:00');
+  await putShift(supervisor, '2026-10-20T14:00', '2026-10-20T18:00');
+  await putShift(supervisor, '2026-10-25T07:00', null);
+  const phone = await openPhone({ member: supervisor, preparePhone: setClock('2026-10-27T12:00') });
+  await openFromMore(phone, 'Shift history');
+  await captureOnceVisible(phone, 'Overlaps', 'shift-history-overlap');
+  await pressButton(phone, /In progress/);
+  await captureOnceVisible(phone, 'may have been forgotten', 'shift-detail-forgotten');
+  await pressButton(phone, 'Back');
+  await pressButton(phone, 'Hours statement');
+  await captureOnceVisible(phone, 'Shifts overlap', 'hours-statement-overlap');
+  await chooseOption(phone, 'Last month');
+  await captureOnceVisible(phone, 'No hours in this period', 'hours-statement-empty');
+});
+
+test('history during its first load and after a failed read', async ({ openPhone }) => {
+  const { supervisor } = await createTeam();
+  const phone = await openPhone({ member: supervisor });
+  await phone.runOnDevice((device) => {
+    device.network.addInterceptor(() => new Promise(() => {}), { match: /records/ });
+  });
+  await openFromMore(phone, 'Shift history');
+  await captureScreen(phone, 'shift-history-loading');
+
+  await putRecord(supervisor, 'shift');
+  await phone.reload();
+  await waitForText(phone, 'On shift since');
+  await phone.setOnline(false);
+  await openFromMore(phone);
+  await phone.runOnDevice(({ storage }) => storage.failNextRead());
+  await pressButton(phone, 'Shift history');
+  await captureOnceVisible(phone, 'Something went wrong', 'shift-history-error');
 });

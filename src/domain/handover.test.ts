@@ -1,4 +1,4 @@
-import { listHandovers } from './handover';
+import { getNotePreview, listHandovers } from './handover';
 import type { Shift } from './types';
 
 const openShift = { startAt: '2026-10-02T19:00:00Z', endAt: null } as Shift;
@@ -40,4 +40,8 @@ test('skips a voided shift', () => {
   ];
 
   expect(listNotes(shifts)).toEqual(['Kept']);
+});
+
+test('cuts the preview of a long note between words', () => {
+  expect(getNotePreview('Contractors '.repeat(20))).toBe(`${'Contractors '.repeat(8)}…`);
 });

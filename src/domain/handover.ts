@@ -6,6 +6,9 @@ const SHIFT_CHANGE_PERIOD_MS = 2 * HOUR_MS;
 /** Bounds the search, so that its cost does not grow with the history. */
 const MAX_SEARCHED_SHIFT_COUNT = 100;
 const MAX_HANDOVER_COUNT = 3;
+/** Matches the first two paragraphs of a text, each up to about two lines on a phone. */
+const PREVIEW_PATTERN = /^.{0,100}(\n.{0,40})?/u;
+const LAST_WORD = /\s+\S*$/;
 
 export interface Handover {
   shiftId: string;
@@ -34,4 +37,14 @@ export function listHandovers(shiftsNewestFirst: readonly Shift[], openShift: Sh
       handoverNote ? [{ shiftId: id, authorName, endMs, note: handoverNote }] : [],
     )
     .slice(0, MAX_HANDOVER_COUNT);
+}
+
+/** Returns the start of a long note, cut between words where it has any, with an ellipsis. */
+export function getNotePreview(note: string): string {
+  const preview = PREVIEW_PATTERN.exec(note)?.[0] ?? note;
+  if (preview === note) {
+    return note;
+  }
+  const isInsideWord = /\S/.test(note.charAt(preview.length));
+  return `${isInsideWord ? preview.replace(LAST_WORD, '') : preview.trimEnd()} …`;
 }

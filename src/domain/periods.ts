@@ -23,8 +23,7 @@ export const EXPORT_PRESETS = [
 
 export const STATEMENT_PRESETS = ['thisMonth', 'lastMonth', 'thisWeek', 'lastWeek'] as const;
 
-export type ExportPreset = (typeof EXPORT_PRESETS)[number];
-export type StatementPreset = (typeof STATEMENT_PRESETS)[number];
+export type PeriodPreset = (typeof EXPORT_PRESETS | typeof STATEMENT_PRESETS)[number];
 
 export const ALL_TIME: TimeRange = { fromMs: 0, toMs: Infinity };
 
@@ -35,7 +34,7 @@ export function getDaysRange(firstDay: Date | number, lastDay: Date | number): T
 
 /** Returns the whole local days of `preset`. A current period ends with the day of `nowMs`. */
 export function getPresetRange(
-  preset: ExportPreset | StatementPreset,
+  preset: PeriodPreset,
   nowMs: number,
   weekStartsOn: 0 | 1 = 1,
 ): TimeRange {

@@ -1,4 +1,9 @@
-import { getShiftDurationMs, groupShiftsByPeriod, sumShifts } from './shiftHours';
+import {
+  getShiftDurationMs,
+  groupShiftsByPeriod,
+  listOverlappingShifts,
+  sumShifts,
+} from './shiftHours';
 import { HOUR_MS, MINUTE_MS } from './time';
 import type { Shift } from './types';
 
@@ -55,4 +60,24 @@ test.each([
   const shifts = [buildShift('2026-10-04T09:00', '2026-10-04T17:00')];
 
   expect(groupShiftsByPeriod(shifts, 'week', weekStartsOn)[0].key).toBe(Date.parse(start));
+});
+
+test('lists a long shift and each shift inside it as overlapping', () => {
+  const shifts = [
+    buildShift('2026-10-01T07:00', '2026-10-01T19:00'),
+    buildShift('2026-10-01T08:00', '2026-10-01T09:00'),
+    buildShift('2026-10-01T12:00', '2026-10-01T13:00'),
+  ];
+  const laterShift = buildShift('2026-10-02T07:00', '2026-10-02T19:00');
+
+  expect(listOverlappingShifts([laterShift, ...shifts])).toEqual(shifts);
+});
+
+test.each([
+  ['starts in the minute of its end', buildShift('2026-10-01T15:00:10', '2026-10-01T19:00')],
+  ['is voided', buildShift('2026-10-01T08:00', '2026-10-01T09:00', true)],
+])('a shift does not overlap another that %s', (_name, otherShift) => {
+  const shift = buildShift('2026-10-01T07:00', '2026-10-01T15:00:40');
+
+  expect(listOverlappingShifts([shift, otherShift])).toEqual([]);
 });

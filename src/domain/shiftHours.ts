@@ -1,4 +1,4 @@
-import { startOfMonth, startOfWeek } from 'date-fns';
+import { startOfMinute, startOfMonth, startOfWeek } from 'date-fns';
 
 import { HOUR_MS, MINUTE_MS } from './time';
 import type { Shift } from './types';
@@ -48,6 +48,34 @@ export function sumShifts(shifts: readonly Shift[]): ShiftTotal {
     shiftCount: countedShifts.length,
     durationMs: countedShifts.reduce((sumMs, shift) => sumMs + getShiftDurationMs(shift), 0),
   };
+}
+
+/**
+ * Returns the counted shifts that share a minute with another, oldest first. A correction or a
+ * second offline phone can cause that, and each total then holds those minutes twice.
+ */
+export function listOverlappingShifts(shifts: readonly Shift[]): Shift[] {
+  const spans = shifts
+    .filter((shift) => isCountedShift(shift) && getShiftDurationMs(shift) > 0)
+    .map((shift) => {
+      const startMs = startOfMinute(shift.startAt).getTime();
+      return { shift, startMs, endMs: startMs + getShiftDurationMs(shift) };
+    })
+    .sort((first, second) => first.startMs - second.startMs);
+  const overlappingShifts: Shift[] = [];
+  let latestEndMs = -Infinity;
+  for (const [index, { shift, startMs, endMs }] of spans.entries()) {
+    if (startMs < latestEndMs || endMs > (spans[index + 1]?.startMs ?? Infinity)) {
+      overlappingShifts.push(shift);
+    }
+    latestEndMs = Math.max(latestEndMs, endMs);
+  }
+  return overlappingShifts;
+}
+
+/** Tells whether `shift` has been open for so long that its clock-out was probably forgotten. */
+export function isForgottenShift(shift: Shift, nowMs: number): boolean {
+  return shift.endAt === null && getShiftDurationMs(shift, nowMs) > MAX_PLAUSIBLE_SHIFT_MS;
 }
 
 /** Groups `shifts` by `getKey`. Groups and their shifts keep the order of `shifts`. */

@@ -4,6 +4,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { Screen } from '../../components/Screen';
+import { EXPORT_PRESETS } from '../../domain/periods';
 import { MINUTE_MS } from '../../domain/time';
 import { useNow } from '../../hooks/useNow';
 import type { ScreenProps } from '../../navigation/routes';
@@ -68,7 +69,12 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>) {
           maxLineCount={0}
         />
       </ListGroup>
-      <PeriodField period={period} nowMs={nowMs} onChange={resetBefore(form.setPeriod)} />
+      <PeriodField
+        presets={EXPORT_PRESETS}
+        period={period}
+        nowMs={nowMs}
+        onChange={resetBefore(form.setPeriod)}
+      />
       <ScopeField
         scopes={form.scopes}
         selectedScope={scope}

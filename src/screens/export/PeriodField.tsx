@@ -4,32 +4,34 @@ import { View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { DateRangeField } from '../../components/pickers/DateRangeField';
 import { SectionHeader } from '../../components/SectionHeader';
-import { ALL_TIME, EXPORT_PRESETS, getPresetRange, type ExportPreset } from '../../domain/periods';
+import { ALL_TIME, getPresetRange, type PeriodPreset } from '../../domain/periods';
 import type { TimeRange } from '../../domain/types';
+import { useFormat } from '../../i18n/FormatProvider';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 
-export type Period = ExportPreset | TimeRange;
+export type Period = PeriodPreset | TimeRange;
 
-export function resolvePeriod(period: Period, nowMs: number): TimeRange {
-  return typeof period === 'string' ? getPresetRange(period, nowMs) : period;
+export function resolvePeriod(period: Period, nowMs: number, weekStartsOn?: 0 | 1): TimeRange {
+  return typeof period === 'string' ? getPresetRange(period, nowMs, weekStartsOn) : period;
 }
 
 interface PeriodFieldProps {
+  presets: readonly PeriodPreset[];
   period: Period;
   nowMs: number;
   onChange: (period: Period) => void;
 }
 
-export function PeriodField({ period, nowMs, onChange }: PeriodFieldProps) {
+export function PeriodField({ presets, period, nowMs, onChange }: PeriodFieldProps) {
   const { t } = useTranslation('export');
   const styles = useStyles();
-  const range = resolvePeriod(period, nowMs);
+  const range = resolvePeriod(period, nowMs, useFormat().weekStartsOn);
   const isAllTime = range === ALL_TIME;
   return (
     <>
       <SectionHeader isSubtle title={t('period')} />
       <View role="radiogroup" aria-label={t('period')} style={styles.presets}>
-        {EXPORT_PRESETS.map((preset) => (
+        {presets.map((preset) => (
           <Chip
             key={preset}
             label={t(`preset.${preset}`)}

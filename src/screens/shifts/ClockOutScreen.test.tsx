@@ -35,9 +35,9 @@ it('summarizes the open shift', async () => {
 
   const labels = [
     '2 Entries',
-    '1 Exits',
+    '1 Exit',
     '1 Still on site',
-    '1 Log notes',
+    '1 Log note',
     '4 Checkpoints scanned',
     '2 Checkpoints missed',
   ];

@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { listHandovers } from '../../domain/handover';
+import { getNotePreview, listHandovers } from '../../domain/handover';
 import type { Facility, Shift } from '../../domain/types';
 import { useFacility } from '../../hooks/useFacility';
 import { useRecords } from '../../hooks/useRecords';
@@ -12,14 +12,6 @@ import { useAppSelector } from '../../hooks/useStore';
 import { useFormat } from '../../i18n/FormatProvider';
 import { selectOpenShift } from '../../store/selectors/records';
 import { NoteBlock } from './NoteBlock';
-
-/** Matches the first two paragraphs of a text, each up to about two lines on a phone. */
-const PREVIEW_PATTERN = /^.{0,100}(\n.{0,40})?/u;
-
-function getPreview(text: string): string {
-  const preview = PREVIEW_PATTERN.exec(text)?.[0] ?? text;
-  return preview === text ? text : `${preview.trimEnd()} …`;
-}
 
 /** During a shift, shows the notes left for it and the facility's standing instructions. */
 export function HandoverCard() {
@@ -40,8 +32,8 @@ function HandoverNotes({ facility, openShift }: { facility: Facility; openShift:
     return null;
   }
   const texts = [...handovers.map(({ note }) => note), instructions ?? ''];
-  const isExpandable = texts.some((text) => getPreview(text) !== text);
-  const getVisibleText = (text: string) => (isExpanded ? text : getPreview(text));
+  const isExpandable = texts.some((text) => getNotePreview(text) !== text);
+  const getVisibleText = (text: string) => (isExpanded ? text : getNotePreview(text));
 
   return (
     <Card variant="accent">

@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { Card } from '../../components/Card';
 import { Icon, type IconName } from '../../components/Icon';
@@ -6,10 +6,14 @@ import { Text } from '../../components/Text';
 import { useFormat } from '../../i18n/FormatProvider';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 
+/** The width that one character of the `timer` variant needs, with its share of the padding. */
+const TIMER_CHARACTER_WIDTH = 28;
+
 interface HoursCardProps {
   label: string;
   icon: IconName;
-  durationMs: number;
+  /** Null when the duration is unknown. */
+  durationMs: number | null;
   /** Lines of text under the duration. */
   details: readonly string[];
   isStruckThrough?: boolean;
@@ -19,6 +23,8 @@ interface HoursCardProps {
 export function HoursCard({ label, icon, durationMs, details, isStruckThrough }: HoursCardProps) {
   const styles = useStyles();
   const { formatDuration } = useFormat();
+  const durationText = durationMs === null ? '—' : formatDuration(durationMs);
+  const isNarrow = useWindowDimensions().width < durationText.length * TIMER_CHARACTER_WIDTH;
   return (
     <Card variant="primary" style={styles.card}>
       <View style={styles.heading}>
@@ -28,12 +34,12 @@ export function HoursCard({ label, icon, durationMs, details, isStruckThrough }:
         <Icon name={icon} tone="onPrimary" />
       </View>
       <Text
-        variant="timer"
+        variant={isNarrow ? 'figure' : 'timer'}
         tone="onPrimary"
         maxFontSizeMultiplier={1.2}
         style={isStruckThrough && styles.struckThrough}
       >
-        {formatDuration(durationMs)}
+        {durationText}
       </Text>
       {details.map((detail) => (
         <Text key={detail} variant="secondary" tone="onPrimary">

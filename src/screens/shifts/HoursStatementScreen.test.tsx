@@ -86,3 +86,28 @@ it('marks in the PDF a shift that was corrected before its clock-out', async () 
 
   expect(text).toContain('Corrected');
 });
+
+describe('with overlapping shifts', () => {
+  async function openStatement() {
+    const team = await createTeam();
+    await putShift(team.supervisor, '2026-10-24T07:00', '2026-10-24T15:00');
+    await putShift(team.supervisor, '2026-10-24T14:00', '2026-10-24T18:00');
+    const app = await launchAt('2026-10-27T12:00', { team });
+    await openFromMore('Shift history', 'Hours statement');
+    return app;
+  }
+
+  it('names the day before anything is shared', async () => {
+    await openStatement();
+
+    expect(await screen.findByText(/^Shifts overlap on 24 Oct 2026/)).toBeOnTheScreen();
+  });
+
+  it('says in the document that time is counted twice', async () => {
+    const { device } = await openStatement();
+
+    const { text } = await shareDocument(device, 'Share PDF');
+
+    expect(text).toMatch(/counted twice.*Overlaps 07:00.*Overlaps 14:00/);
+  });
+});

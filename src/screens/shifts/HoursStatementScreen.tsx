@@ -6,7 +6,7 @@ import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { Skeleton } from '../../components/Skeleton';
 import { SubmitFooter } from '../../components/SubmitFooter';
-import { getPresetRange } from '../../domain/periods';
+import { STATEMENT_PRESETS } from '../../domain/periods';
 import { isOpenShift } from '../../domain/records';
 import { isCountedShift } from '../../domain/shiftHours';
 import { useDevice } from '../../hooks/useEnvironment';
@@ -17,12 +17,11 @@ import type { ScreenProps } from '../../navigation/routes';
 import { renderHoursStatement } from '../../services/reports/hoursStatement';
 import { loadHoursStatement } from '../../store/thunks/reports';
 import { downloadShifts, readOwnShifts } from '../../store/thunks/shiftHistory';
+import { PeriodField, resolvePeriod, type Period } from '../export/PeriodField';
+import { OverlapBanner } from './OverlapBanner';
 import { QueryBanner } from './QueryBanner';
-import { StatementPeriodField } from './StatementPeriodField';
 import { StatementPreview } from './StatementPreview';
 import { useHistoryQuery } from './useHistoryQuery';
-
-const INITIAL_PRESET = 'thisMonth';
 
 export function HoursStatementScreen({ navigation }: ScreenProps<'HoursStatement'>) {
   const { t } = useTranslation('shifts');
@@ -30,8 +29,11 @@ export function HoursStatementScreen({ navigation }: ScreenProps<'HoursStatement
   const { weekStartsOn } = useFormat();
   const dispatch = useAppDispatch();
   const { sharePdf, isBusy, errorMessage } = useSharePdf();
-  const [range, setRange] = useState(() =>
-    getPresetRange(INITIAL_PRESET, clock.getTimeMs(), weekStartsOn),
+  const [nowMs] = useState(() => clock.getTimeMs());
+  const [period, setPeriod] = useState<Period>('thisMonth');
+  const range = useMemo(
+    () => resolvePeriod(period, nowMs, weekStartsOn),
+    [nowMs, period, weekStartsOn],
   );
   const [excludedIds, setExcludedIds] = useState<string[]>([]);
 
@@ -73,7 +75,8 @@ export function HoursStatementScreen({ navigation }: ScreenProps<'HoursStatement
         />
       }
     >
-      <StatementPeriodField initialPreset={INITIAL_PRESET} range={range} onChange={setRange} />
+      <PeriodField presets={STATEMENT_PRESETS} period={period} nowMs={nowMs} onChange={setPeriod} />
+      <OverlapBanner shifts={shifts} />
       {shifts.length > 0 && (
         <StatementPreview
           shifts={shifts}

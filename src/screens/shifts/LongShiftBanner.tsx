@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { DateTimeSheet } from '../../components/pickers/DateTimeSheet';
-import { getShiftDurationMs, MAX_PLAUSIBLE_SHIFT_MS } from '../../domain/shiftHours';
+import { isForgottenShift } from '../../domain/shiftHours';
 import { HOUR_MS, MINUTE_MS } from '../../domain/time';
 import type { Shift } from '../../domain/types';
 import { useNow } from '../../hooks/useNow';
@@ -26,7 +26,7 @@ export function LongShiftBanner({ shift, correctedEndMs, onChange }: LongShiftBa
   const [isPicking, setIsPicking] = useState(false);
   const startMs = Date.parse(shift.startAt);
 
-  if (correctedEndMs === null && getShiftDurationMs(shift, nowMs) <= MAX_PLAUSIBLE_SHIFT_MS) {
+  if (correctedEndMs === null && !isForgottenShift(shift, nowMs)) {
     return null;
   }
   const openPicker = () => setIsPicking(true);

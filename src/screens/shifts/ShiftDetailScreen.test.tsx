@@ -12,7 +12,12 @@ import {
   shareDocument,
   uploadPhoto,
 } from '../../../e2e/support/jest';
-import { putNightShift, putShiftCorrectedWhileOpen, toUtc } from '../../../e2e/support/shifts';
+import {
+  putNightShift,
+  putShift,
+  putShiftCorrectedWhileOpen,
+  toUtc,
+} from '../../../e2e/support/shifts';
 
 async function openNightShift(addRecords?) {
   const team = await createTeam({ facilityName: '<b>Dock</b> & yard' });
@@ -54,7 +59,7 @@ it('shares a report offline', async () => {
 
   expect(fileName).toBe('shift-report-2026-10-24.pdf');
   expect(text).toMatch(
-    /13 h 00 min.*2 Entries 1 Exits.*Lift 2 is out.*Round 2.*KLM4821.*Gate light out/,
+    /13 h 00 min.*2 Entries 1 Exit.*Lift 2 is out.*Round 2.*KLM4821.*Gate light out/,
   );
 });
 
@@ -104,4 +109,25 @@ it('marks in the report a shift that was corrected before its clock-out', async 
   const { text } = await shareDocument(device, 'Share report');
 
   expect(text).toContain('Corrected');
+});
+
+it('counts an open shift’s unscanned checkpoints as left, not missed', async () => {
+  const team = await createTeam();
+  await putNightShift(team, team.supervisor, { endAt: null });
+  await launchAt('2026-10-24T23:30', { team });
+
+  await openFromMore('Shift history', /In progress/);
+
+  expect(await screen.findByLabelText('2 Left to scan')).toBeOnTheScreen();
+});
+
+it('leads a supervisor from a guard’s forgotten shift to its correction', async () => {
+  const team = await createTeam();
+  await putShift(await addMember(team), '2026-10-25T07:00', null);
+  await launchAt('2026-10-27T12:00', { team });
+  await pressButton(/North gate/);
+
+  await pressButton('Set end time');
+
+  expect(await screen.findByRole('heading', { name: 'Correct shift times' })).toBeOnTheScreen();
 });

@@ -18,6 +18,7 @@ import { renderShiftReport } from '../../services/reports/shiftReport';
 import { selectLatestVersion } from '../../store/selectors/records';
 import { loadShiftReport } from '../../store/thunks/reports';
 import { RecordRow } from '../records/RecordRow';
+import { ForgottenShiftBanner } from './ForgottenShiftBanner';
 import { NoteBlock } from './NoteBlock';
 import { QueryBanner } from './QueryBanner';
 import { RoundList } from './RoundList';
@@ -91,6 +92,7 @@ export function ShiftDetailScreen({ navigation, route }: ScreenProps<'ShiftDetai
         )}
         ListHeaderComponent={
           <View style={styles.header}>
+            <ForgottenShiftBanner shift={shift} />
             <ShiftHoursCard shift={shift} />
             <SegmentedControl
               label={t('detail.title')}
@@ -101,7 +103,9 @@ export function ShiftDetailScreen({ navigation, route }: ScreenProps<'ShiftDetai
             {isPending && <Skeleton rowCount={2} />}
             {pane === 'summary' && (
               <>
-                {activity && !isPending && <SummaryGrid summary={activity.summary} />}
+                {activity && !isPending && (
+                  <SummaryGrid summary={activity.summary} isInProgress={shift.endAt === null} />
+                )}
                 {shift.handoverNote ? (
                   <Card>
                     <NoteBlock

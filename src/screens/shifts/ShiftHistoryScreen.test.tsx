@@ -11,6 +11,7 @@ import {
   openTab,
   pressButton,
   putRecord,
+  updateMember,
 } from '../../../e2e/support/jest';
 import { putShift, putShiftCorrectedWhileOpen, VOIDED_FIELDS } from '../../../e2e/support/shifts';
 
@@ -94,7 +95,7 @@ it('says offline that shifts may be missing', async () => {
 
   await openFromMore('Shift history');
 
-  expect(await screen.findByText(/may be missing until you connect/)).toBeOnTheScreen();
+  expect(await screen.findByText(/Others may be missing/)).toBeOnTheScreen();
 });
 
 it('marks a shift that was corrected before its clock-out', async () => {
@@ -107,4 +108,44 @@ it('marks a shift that was corrected before its clock-out', async () => {
   expect(await screen.findByRole('button', { name: /Saturday 24 October/ })).toHaveTextContent(
     /Corrected/,
   );
+});
+
+it('marks the shifts that overlap', async () => {
+  const team = await createTeam();
+  await putShift(team.supervisor, '2026-10-24T07:00', '2026-10-24T15:00');
+  await putShift(team.supervisor, '2026-10-24T14:00', '2026-10-24T18:00');
+  await launchAt('2026-10-27T12:00', { team });
+
+  await openFromMore('Shift history');
+
+  expect(await screen.findAllByText('Overlaps')).toHaveLength(2);
+});
+
+it('keeps the shifts at a facility from which the guard was removed', async () => {
+  const team = await createTeam();
+  const depot = await addFacility(team, 'Depot');
+  const member = await addMember(team);
+  await putShift(member, '2026-10-24T07:00', '2026-10-24T15:00');
+  const { restartApp } = await launchAt('2026-10-27T12:00', { member });
+  await updateMember(team, member, { facilityIds: [depot.id] });
+  await restartApp();
+  await pressButton(/^Depot/);
+
+  await openFromMore('Shift history');
+
+  const row = await screen.findByRole('button', { name: /Saturday 24 October/ });
+  expect(row).toHaveTextContent(/Harbour View Towers/);
+});
+
+it('does not show a deactivated guard’s last shift as in progress', async () => {
+  const team = await createTeam();
+  const member = await addMember(team);
+  await putRecord(member, 'shift');
+  const { restartApp } = await launchApp({ member });
+  await updateMember(team, member, { active: false });
+  await restartApp();
+
+  await openFromMore('Shift history');
+
+  expect(await screen.findByText('End unknown')).toBeOnTheScreen();
 });

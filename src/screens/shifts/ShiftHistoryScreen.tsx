@@ -12,7 +12,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { Skeleton } from '../../components/Skeleton';
 import { useListStyles } from '../../components/useListStyles';
-import type { TotalsPeriod } from '../../domain/shiftHours';
+import { listOverlappingShifts, type TotalsPeriod } from '../../domain/shiftHours';
 import { HOUR_MS } from '../../domain/time';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n/FormatProvider';
@@ -45,6 +45,7 @@ export function ShiftHistoryScreen({ navigation }: ScreenProps<'ShiftHistory'>) 
       })),
     [formatDateRange, formatDuration, formatMonth, groups, period],
   );
+  const overlappingShifts = useMemo(() => new Set(listOverlappingShifts(shifts)), [shifts]);
   const frameProps = { title: t('history.title'), onBack: navigation.goBack };
   const banner = <QueryBanner query={query} incompleteMessage={t('history.incomplete')} />;
 
@@ -105,6 +106,7 @@ export function ShiftHistoryScreen({ navigation }: ScreenProps<'ShiftHistory'>) 
         renderItem={({ item, index, section }) => (
           <ShiftRow
             shift={item}
+            isOverlapping={overlappingShifts.has(item)}
             nowMs={nowMs}
             position={getRowPosition(index, section.data.length)}
           />

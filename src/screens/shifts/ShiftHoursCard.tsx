@@ -1,3 +1,4 @@
+import { isSameDay } from 'date-fns';
 import { useTranslation } from 'react-i18next';
 
 import { getShiftDurationMs } from '../../domain/shiftHours';
@@ -16,19 +17,26 @@ const REFRESH_INTERVAL_MS = 10 * SECOND_MS;
 /** The day, duration, times and facility of `shift`. */
 export function ShiftHoursCard({ shift }: { shift: Shift }) {
   const { t } = useTranslation('shifts');
-  const { formatDayHeading } = useFormat();
+  const { formatDateTime, formatDayHeading } = useFormat();
   const nowMs = useNow(REFRESH_INTERVAL_MS);
   const { times, status } = useShiftLabels(shift);
   const facilityName = useFacilityName(shift.facilityId);
   const isOwn = useAppSelector(selectUserId) === shift.userId;
   const day = formatDayHeading(shift.startAt, nowMs);
+  const isOpen = status === 'open';
+  const statusText = status && t(`status.${status}`);
   return (
     <HoursCard
-      label={status ? `${day} · ${t(`status.${status}`)}` : day}
+      label={[!isOpen && day, statusText].filter(Boolean).join(' · ')}
       icon={shift.endAt === null ? 'clock-in' : 'clock-out'}
-      durationMs={getShiftDurationMs(shift, shift.isVoided ? 0 : nowMs)}
+      durationMs={status === 'unfinished' ? null : getShiftDurationMs(shift, isOpen ? nowMs : 0)}
       isStruckThrough={shift.isVoided}
-      details={[times, isOwn ? facilityName : `${shift.authorName} · ${facilityName}`]}
+      details={[
+        isOpen && !isSameDay(shift.startAt, nowMs)
+          ? t('since', { time: formatDateTime(shift.startAt) })
+          : times,
+        isOwn ? facilityName : `${shift.authorName} · ${facilityName}`,
+      ]}
     />
   );
 }

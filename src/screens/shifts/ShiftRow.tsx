@@ -14,20 +14,33 @@ import { SyncMark } from '../records/SyncMark';
 import { useFacilityName } from './useFacilityName';
 import { useShiftLabels } from './useShiftLabels';
 
-const TONE_BY_STATUS = { open: 'success', corrected: 'warning', voided: 'danger' } as const;
+const TONE_BY_STATUS = {
+  open: 'success',
+  unfinished: 'warning',
+  overlapping: 'danger',
+  corrected: 'warning',
+  voided: 'danger',
+} as const;
 
 interface ShiftRowProps {
   shift: Shift;
   nowMs: number;
+  isOverlapping: boolean;
   position: RowPosition;
 }
 
-export const ShiftRow = memo(function ShiftRow({ shift, nowMs, position }: ShiftRowProps) {
+export const ShiftRow = memo(function ShiftRow({
+  shift,
+  nowMs,
+  isOverlapping,
+  position,
+}: ShiftRowProps) {
   const { t } = useTranslation('shifts');
   const styles = useStyles();
   const navigation = useNavigation();
   const { formatDayHeading, formatDuration } = useFormat();
-  const { times, status } = useShiftLabels(shift);
+  const { times, status: ownStatus } = useShiftLabels(shift);
+  const status = isOverlapping ? 'overlapping' : ownStatus;
   const facilityName = useFacilityName(shift.facilityId);
   return (
     <ListRow

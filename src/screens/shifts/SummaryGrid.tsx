@@ -18,6 +18,7 @@ const APPEARANCES = {
   rounds: { name: 'map-marker-path', tone: 'patrol' },
   scanned: { name: 'qrcode-scan', tone: 'patrol' },
   missed: { name: 'map-marker-alert-outline', tone: 'warning' },
+  remaining: { name: 'map-marker-outline', tone: 'patrol' },
 } as const;
 
 type Figure = [name: keyof typeof APPEARANCES, count: number];
@@ -26,9 +27,11 @@ interface SummaryGridProps {
   summary: ShiftSummary;
   /** Given at clock-out, where it replaces the count of rounds. */
   onSiteCount?: number;
+  /** The shift goes on, so an unscanned checkpoint is not missed yet. */
+  isInProgress?: boolean;
 }
 
-function listFigures({ summary, onSiteCount }: SummaryGridProps): Figure[] {
+function listFigures({ summary, onSiteCount, isInProgress }: SummaryGridProps): Figure[] {
   const figures: Figure[] = [
     ['entries', summary.entryCount],
     ['exits', summary.exitCount],
@@ -41,7 +44,10 @@ function listFigures({ summary, onSiteCount }: SummaryGridProps): Figure[] {
     if (onSiteCount === undefined) {
       figures.push(['rounds', summary.completeRoundCount]);
     }
-    figures.push(['scanned', summary.scanCount], ['missed', summary.missedCheckpoints.length]);
+    figures.push(
+      ['scanned', summary.scanCount],
+      [isInProgress ? 'remaining' : 'missed', summary.missedCheckpoints.length],
+    );
   }
   return figures;
 }
@@ -61,7 +67,7 @@ export function SummaryGrid(props: SummaryGridProps) {
           key={name}
           accessible
           role="group"
-          aria-label={`${formatNumber(count)} ${t(`summary.${name}`)}`}
+          aria-label={`${formatNumber(count)} ${t(`summary.${name}`, { count })}`}
           style={[styles.cell, hasThreeColumns ? styles.third : styles.half]}
         >
           <View style={styles.figure}>
@@ -71,7 +77,7 @@ export function SummaryGrid(props: SummaryGridProps) {
             <Icon {...APPEARANCES[name]} size={20} />
           </View>
           <Text variant="footnote" tone="secondary" maxFontSizeMultiplier={1.8}>
-            {t(`summary.${name}`)}
+            {t(`summary.${name}`, { count })}
           </Text>
         </View>
       ))}

@@ -1,4 +1,4 @@
-import { getShiftDurationMs, sumShifts } from '../../domain/shiftHours';
+import { getShiftDurationMs, listOverlappingShifts, sumShifts } from '../../domain/shiftHours';
 import type { Shift, TimeRange } from '../../domain/types';
 import { isCorrected } from '../../domain/versions';
 import { lightTheme } from '../../styles/theme';
@@ -66,9 +66,8 @@ function formatAmounts({ formatters }: ReportContext, durationMs: number): strin
   return [formatters.formatDuration(durationMs), formatDecimalHours(formatters, durationMs)];
 }
 
-function renderShiftRow(context: ReportContext, shift: Shift, isUnsynced: boolean) {
-  const { t, formatters } = context;
-  const marks = [isCorrected(shift) && t('shifts:status.corrected'), isUnsynced && t('notSynced')];
+function renderShiftRow(context: ReportContext, shift: Shift, marks: readonly (string | false)[]) {
+  const { formatters } = context;
   const markText = marks.filter(Boolean).join(' · ');
   return renderRow('', [
     html`${formatters.formatDate(shift.startAt)} <span class="mark">${markText}</span>`,
@@ -94,15 +93,24 @@ export function renderHoursStatement(
   const unsyncedCount = allShifts.filter(({ id }) => unsyncedIds.has(id)).length;
   const columnNames = [t('hours.date'), t('start'), t('end'), t('duration'), t('hours.decimal')];
 
-  const tables = facilities.map(({ name, shifts }) => {
+  const overlappingShifts = new Set(listOverlappingShifts(allShifts));
+  const listMarks = (shift: Shift) => [
+    isCorrected(shift) && t('shifts:status.corrected'),
+    overlappingShifts.has(shift) && t('shifts:status.overlapping'),
+    unsyncedIds.has(shift.id) && t('notSynced'),
+  ];
+
+  const tables = facilities.map(({ name, shifts }, index) => {
     const [firstRow, ...otherRows] = [...shifts]
       .reverse()
-      .map((shift) => renderShiftRow(context, shift, unsyncedIds.has(shift.id)));
-    return renderSection(renderUserText(name), [
+      .map((shift) => renderShiftRow(context, shift, listMarks(shift)));
+    const table = renderSection(renderUserText(name), [
       [renderRow('muted small', columnNames), firstRow],
       otherRows,
       facilities.length > 1 && renderSumRow(context, 'subtotal', shifts),
     ]);
+    // A later table moves to the next page whole, so that its rows keep their facility's name.
+    return index === 0 ? table : html`<div class="unbroken">${table}</div>`;
   });
 
   const body = [
@@ -113,6 +121,7 @@ export function renderHoursStatement(
     ]),
     renderNotices([
       !isComplete && t('incomplete'),
+      overlappingShifts.size > 0 && t('hours.overlap'),
       unsyncedCount > 0 && t('unsynced', { count: unsyncedCount }),
     ]),
     tables,
@@ -136,7 +145,8 @@ export function renderHoursStatement(
       title: t('shifts:statement.title'),
       heading: workerName,
       subheading: formatters.formatDateRange(range.fromMs, lastMs),
-      issuer: organizationName,
+      // A self-employed user's organization has their own name.
+      issuer: organizationName === workerName ? undefined : organizationName,
       style: STYLE,
       body,
     }),

@@ -21,6 +21,7 @@ export interface ShiftReport extends Timeline {
   facilityName: string | undefined;
   organizationName: string | undefined;
   isComplete: boolean;
+  isEndUnknown: boolean;
 }
 
 const { colors, tones } = lightTheme;
@@ -94,15 +95,17 @@ const STYLE = html`<style>
   }
 </style>`;
 
-function renderFacts(context: ReportContext, { shift, unsyncedIds }: ShiftReport) {
+function renderFacts(context: ReportContext, { shift, unsyncedIds, isEndUnknown }: ShiftReport) {
   const { t, formatters, nowMs } = context;
   const renderFact = (label: string, value: Content, className = '') =>
     html`<div class="${className}">
       <p class="muted small">${label}</p>
       <b>${value}</b>
     </div>`;
-  const end = shift.endAt ? formatters.formatDateTime(shift.endAt) : t('shifts:status.open');
-  const duration = formatters.formatDuration(getShiftDurationMs(shift, nowMs));
+  const end = shift.endAt
+    ? formatters.formatDateTime(shift.endAt)
+    : t(isEndUnknown ? 'shifts:status.unfinished' : 'shifts:status.open');
+  const duration = isEndUnknown ? '—' : formatters.formatDuration(getShiftDurationMs(shift, nowMs));
   const facts = [
     renderFact(t('shift.guard'), renderUserText(shift.authorName)),
     renderFact(t('start'), formatters.formatDateTime(shift.startAt)),
@@ -120,7 +123,9 @@ function listNotices({ t }: ReportContext, report: ShiftReport) {
   const photoStatuses = [...photosById.values()].map(({ status }) => status);
   const missingCount = photoStatuses.filter((status) => status === 'missing').length;
   return [
-    shift.isVoided ? t('shift.voided') : shift.endAt === null && t('shift.open'),
+    shift.isVoided
+      ? t('shift.voided')
+      : shift.endAt === null && !report.isEndUnknown && t('shift.open'),
     !isComplete && t('incomplete'),
     unsyncedCount > 0 && t('unsynced', { count: unsyncedCount }),
     missingCount > 0 && t('shift.missingPhotos', { count: missingCount }),
@@ -173,7 +178,7 @@ export function renderShiftReport(context: ReportContext, report: ShiftReport): 
     ['missed', summary.missedCheckpoints.length],
   ] as const;
   const figures = [...counts, ...(hasPatrol ? patrolCounts : [])].map(([name, count]) => ({
-    label: t(`shifts:summary.${name}`),
+    label: t(`shifts:summary.${name}`, { count }),
     value: formatters.formatNumber(count),
   }));
 

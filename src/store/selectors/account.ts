@@ -1,5 +1,5 @@
 import { getPlanState, isPlanInactive } from '../../domain/subscription';
-import type { Checkpoint, Facility, Membership, Subscription } from '../../domain/types';
+import type { Checkpoint, Facility, Membership, Shift, Subscription } from '../../domain/types';
 import type { RootState } from '../store';
 
 const NO_CHECKPOINTS: readonly Checkpoint[] = [];
@@ -14,6 +14,15 @@ export function selectFacilityById(state: RootState, facilityId: string | null) 
   return state.account.facilities.find((facility) => facility.id === facilityId);
 }
 
+export function selectFormerFacility(state: RootState, facilityId: string) {
+  return state.account.formerFacilities.find((facility) => facility.id === facilityId);
+}
+
+/** Returns the name of a current or former facility of the user. */
+export function selectFacilityName(state: RootState, facilityId: string): string | undefined {
+  return (selectFacilityById(state, facilityId) ?? selectFormerFacility(state, facilityId))?.name;
+}
+
 /** Returns the facility that the user works at; undefined until one is picked. */
 export function selectFacility(state: RootState): Facility | undefined {
   return selectFacilityById(state, state.account.selectedFacilityId);
@@ -22,6 +31,14 @@ export function selectFacility(state: RootState): Facility | undefined {
 export function selectMembershipAt(state: RootState, facilityId: string | null) {
   const orgId = selectFacilityById(state, facilityId)?.orgId;
   return state.account.memberships.find((membership) => membership.orgId === orgId);
+}
+
+/**
+ * Tells whether `shift` was open when the user lost access to its facility. The server no longer
+ * sends them its revisions, so the phone cannot learn its end.
+ */
+export function selectIsShiftEndUnknown(state: RootState, shift: Shift): boolean {
+  return shift.endAt === null && !selectMembershipAt(state, shift.facilityId)?.active;
 }
 
 /** Returns the user's membership in the organization of the selected facility. */

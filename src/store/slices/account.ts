@@ -13,6 +13,8 @@ interface AccountState extends AccountDetails {
   userId: string;
   /** False until the details have arrived from the server once. */
   isLoaded: boolean;
+  /** Facilities that the user has lost. The phone still holds the shifts worked there. */
+  formerFacilities: Facility[];
   selectedFacilityId: string | null;
   consentAcceptedAt: string | null;
 }
@@ -22,6 +24,7 @@ const initialState: AccountState = {
   email: '',
   memberships: [],
   facilities: [],
+  formerFacilities: [],
   subscriptions: [],
   isLoaded: false,
   selectedFacilityId: null,
@@ -36,7 +39,11 @@ export const accountSlice = createSlice({
       state.userId = payload;
     },
     setAccountDetails(state, { payload }: PayloadAction<AccountDetails>) {
-      return { ...state, ...payload, isLoaded: true };
+      const currentIds = new Set(payload.facilities.map(({ id }) => id));
+      const formerFacilities = [...state.formerFacilities, ...state.facilities].filter(
+        ({ id }) => !currentIds.has(id),
+      );
+      return { ...state, ...payload, formerFacilities, isLoaded: true };
     },
     setSelectedFacilityId(state, { payload }: PayloadAction<string>) {
       state.selectedFacilityId = payload;

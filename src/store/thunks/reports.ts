@@ -6,7 +6,8 @@ import { loadReportPhotos } from '../../services/reports/reportPhotos';
 import type { ShiftReport } from '../../services/reports/shiftReport';
 import {
   selectCheckpoints,
-  selectFacilityById,
+  selectFacilityName,
+  selectIsShiftEndUnknown,
   selectMembership,
   selectMembershipAt,
   selectUserId,
@@ -47,11 +48,12 @@ export function loadShiftReport(shift: Shift): AppThunk<Promise<ShiftReport>> {
     return {
       shift,
       records,
-      facilityName: selectFacilityById(state, shift.facilityId)?.name,
+      facilityName: selectFacilityName(state, shift.facilityId),
       organizationName: selectMembershipAt(state, shift.facilityId)?.organizationName,
       checkpoints: selectCheckpoints(state, shift.facilityId),
       photosById: await loadReportPhotos(services, recordsWithPhoto),
       unsyncedIds: selectUnsyncedIds(state),
+      isEndUnknown: selectIsShiftEndUnknown(state, shift),
       isComplete:
         isComplete && !selectIsShiftOutdated(state, shift, services.device.clock.getTimeMs()),
     };
@@ -71,13 +73,13 @@ export function loadHoursStatement(
     const state = getState();
     const groups = groupShifts(shifts, (shift) => shift.facilityId);
     const memberships = new Set(groups.map(({ key }) => selectMembershipAt(state, key)));
-    const membership = [...memberships][0] ?? selectMembership(state);
+    const [membership] = memberships;
     const facilities = groups.map((group) => ({
-      name: selectFacilityById(state, group.key)?.name ?? '',
+      name: selectFacilityName(state, group.key) ?? '',
       shifts: group.shifts,
     }));
     return {
-      workerName: membership?.displayName ?? state.account.email,
+      workerName: (membership ?? selectMembership(state))?.displayName ?? state.account.email,
       // Hours worked for several organizations are issued by none of them.
       organizationName: memberships.size > 1 ? undefined : membership?.organizationName,
       range,

@@ -9,7 +9,7 @@ import {
 } from '../../domain/shiftActivity';
 import { DAY_MS } from '../../domain/time';
 import type { RecordKind, Shift, TimeRange } from '../../domain/types';
-import { selectUserId } from '../selectors/account';
+import { selectFormerFacility, selectUserId } from '../selectors/account';
 import type { AppThunk, RootState } from '../store';
 import { refreshCheckpoints } from './account';
 import { downloadRecords, readRecords, type LoadResult } from './history';
@@ -31,8 +31,8 @@ export interface ShiftActivity {
   otherFacilityRecords: ActivityRecord[];
 }
 
-function listFacilityIds(state: RootState): string[] {
-  return state.account.facilities.map((facility) => facility.id);
+function listFacilityIds({ account }: RootState): string[] {
+  return [...account.facilities, ...account.formerFacilities].map((facility) => facility.id);
 }
 
 /** Pulls the feed too, because a supervisor's other facilities do not sync in the background. */
@@ -41,7 +41,16 @@ function downloadCurrentRecords(
   kinds: readonly RecordKind[],
   range: TimeRange,
 ): AppThunk<Promise<boolean>> {
-  return async (dispatch, _getState, { downloader }) => {
+  return async (dispatch, getState, { downloader, history }) => {
+    if (selectFormerFacility(getState(), facilityId)) {
+      // The server refuses it, so the range is complete only if it was downloaded in time.
+      const indexes = await Promise.all(
+        kinds.map((kind) => history.readIndex({ facilityId, kind })),
+      );
+      return indexes.every(
+        ({ downloadedFromMs }) => (downloadedFromMs ?? Infinity) <= range.fromMs,
+      );
+    }
     await dispatch(tryRequest(() => downloader.pullFeed(facilityId)));
     const results = await Promise.all(
       kinds.map((kind) => dispatch(downloadRecords({ facilityId, kind }, range))),
@@ -63,7 +72,7 @@ export function downloadShifts(fromMs: number): AppThunk<Promise<LoadResult>> {
   };
 }
 
-/** Reads from the disk the user's shifts that started in `range`, at all of their facilities. */
+/** Reads from the disk the user's shifts that started in `range`, at current and former facilities. */
 export function readOwnShifts(range: TimeRange): AppThunk<Promise<OwnShifts>> {
   return async (dispatch, getState, { history }) => {
     const facilityIds = listFacilityIds(getState());
