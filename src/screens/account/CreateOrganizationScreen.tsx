@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { FormIntro } from '../../components/FormIntro';
@@ -8,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { SubmitFooter } from '../../components/SubmitFooter';
 import { nameFormSchema } from '../../domain/accountForms';
 import { useAction } from '../../hooks/useAction';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useSavedFeedback } from '../../hooks/useSavedFeedback';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
@@ -23,14 +23,15 @@ export function CreateOrganizationScreen({ navigation }: ScreenProps<'CreateOrga
   const { runAction, isBusy, errorMessage } = useAction();
   const displayName = useAppSelector(selectDisplayName);
   const isClientOnly = useAppSelector(selectIsClientOnly);
-  const { control, handleSubmit } = useForm({
-    resolver: zodResolver(nameFormSchema),
-    defaultValues: { name: displayName },
+  const { form, clearDraft } = useDraftForm('newOrganization', zodResolver(nameFormSchema), {
+    name: displayName,
   });
+  const { control, handleSubmit } = form;
 
   const submitForm = handleSubmit(({ name }) =>
     runAction(async () => {
       await dispatch(createOrganization(name));
+      clearDraft();
       confirmSaved(t('organization.created'));
       // A client's stack has restarted by now, because its first screen changed.
       if (!isClientOnly && navigation.isFocused()) {

@@ -37,7 +37,7 @@ export function DeletionEffectCard({
         title={name}
         text={t(isDeleted ? 'deletion.organizationDeleted' : 'deletion.recordsStay')}
       />
-      {isDeleted && hasFacilities && (
+      {hasFacilities && (
         <Button
           variant="tinted"
           isCompact

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useForm } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 
@@ -9,6 +9,7 @@ import { PersonIdentity } from '../../components/PersonIdentity';
 import { SubmitFooter } from '../../components/SubmitFooter';
 import { nameFormSchema } from '../../domain/accountForms';
 import { useAction } from '../../hooks/useAction';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useSavedFeedback } from '../../hooks/useSavedFeedback';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectDisplayName } from '../../store/selectors/profile';
@@ -22,15 +23,17 @@ export function ProfileCard() {
   const { runAction, isBusy, errorMessage } = useAction();
   const email = useAppSelector((state) => state.account.email);
   const displayName = useAppSelector(selectDisplayName);
-  const { control, handleSubmit, reset, formState } = useForm({
-    resolver: zodResolver(nameFormSchema),
-    defaultValues: { name: displayName },
+  const { form, clearDraft } = useDraftForm('displayName', zodResolver(nameFormSchema), {
+    name: displayName,
   });
+  const { control, handleSubmit, reset } = form;
+  const isChanged = useWatch({ control, name: 'name' }) !== displayName;
 
   const submitForm = handleSubmit(({ name }) =>
     runAction(async () => {
       await dispatch(changeDisplayName(name));
       reset({ name });
+      clearDraft();
       Keyboard.dismiss();
       confirmSaved(t('nameSaved'));
     }),
@@ -49,7 +52,7 @@ export function ProfileCard() {
         enterKeyHint="done"
         onSubmitEditing={() => void submitForm()}
       />
-      {formState.isDirty && (
+      {isChanged && (
         <SubmitFooter
           isCompact
           label={t('common:actions.save')}

@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   addMember,
+  chooseOption,
   createTeam,
   dropResponse,
   fillField,
@@ -30,6 +31,17 @@ describe('Display name', () => {
     expect(await getMemberships(member)).toMatchObject([{ displayName: 'Night lead' }]);
   });
 
+  it('keeps its draft when the screen is left', async () => {
+    await launchApp();
+    await openFromMore('Account');
+    await fillField('Display name', 'Night lead');
+
+    await pressButton('Back');
+    await pressButton('Account');
+
+    expect(await screen.findByLabelText('Display name')).toHaveDisplayValue('Night lead');
+  });
+
   it('stays in the field when the save fails offline', async () => {
     await launchApp({ isOnline: false });
     await openFromMore('Account');
@@ -43,6 +55,17 @@ describe('Display name', () => {
 });
 
 describe('Own organization', () => {
+  it('keeps the draft of its name when the screen is left', async () => {
+    await launchApp({ member: await addMember(await createTeam()) });
+    await openFromMore('Account', 'Start my own organization');
+    await fillField('Organization name', 'Night Watch');
+
+    await pressButton('Back');
+    await pressButton('Start my own organization');
+
+    expect(await screen.findByLabelText('Organization name')).toHaveDisplayValue('Night Watch');
+  });
+
   it('takes a guard to its first facility', async () => {
     await launchApp({ member: await addMember(await createTeam()) });
     await openFromMore('Account', 'Start my own organization', 'Start free trial');
@@ -148,6 +171,21 @@ describe('Deletion', () => {
 
     await findWelcomeScreen();
     expect(await getMemberships(guard)).toMatchObject([{ role: 'supervisor' }]);
+  });
+
+  it('names the successor in the confirmation', async () => {
+    const guard = await launchLastSupervisor();
+    await chooseOption(guard.displayName);
+
+    await pressButton('Delete account');
+
+    expect(await screen.findByText(/^North gate becomes the supervisor/)).toBeOnTheScreen();
+  });
+
+  it('offers the export to a member whose team stays', async () => {
+    await launchLastSupervisor();
+
+    expect(screen.getByRole('button', { name: 'Export records first' })).toBeOnTheScreen();
   });
 
   it('offers a sole member the export first', async () => {

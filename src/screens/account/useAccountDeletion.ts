@@ -59,9 +59,14 @@ export function useAccountDeletion(effects: readonly DeletionEffect[], reloadEff
     if (lacksSuccessor) {
       return;
     }
+    const successorTexts = effects.flatMap(({ orgId, name: organization, successors }) =>
+      successors
+        .filter(({ userId }) => userId === successorIdByOrgId[orgId])
+        .map(({ displayName: name }) => t('deletion.confirmSuccessor', { name, organization })),
+    );
     const isConfirmed = await confirmAction({
       title: t('deletion.confirmTitle'),
-      message: t('deletion.confirmMessage'),
+      message: [...successorTexts, t('deletion.confirmMessage')].join(' '),
       confirmLabel: t('deletion.confirmAction'),
       isDestructive: true,
     });

@@ -1,7 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { ChoiceRow } from '../../components/ChoiceRow';
@@ -13,6 +12,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { SubmitFooter } from '../../components/SubmitFooter';
 import { nameFormSchema } from '../../domain/accountForms';
 import { useAction } from '../../hooks/useAction';
+import { useDraftForm } from '../../hooks/useDraftForm';
 import { useSavedFeedback } from '../../hooks/useSavedFeedback';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectFacility } from '../../store/selectors/account';
@@ -30,10 +30,10 @@ export function NewFacilityForm() {
   const currentOrgId = useAppSelector((state) => selectFacility(state)?.orgId);
   const [chosenOrgId, setChosenOrgId] = useState(currentOrgId);
   const orgId = (memberships.find((other) => other.orgId === chosenOrgId) ?? memberships[0])?.orgId;
-  const { control, handleSubmit, setError } = useForm({
-    resolver: zodResolver(nameFormSchema),
-    defaultValues: { name: '' },
+  const { form, clearDraft } = useDraftForm('newFacility', zodResolver(nameFormSchema), {
+    name: '',
   });
+  const { control, handleSubmit, setError } = form;
 
   async function saveFacility(targetOrgId: string, name: string): Promise<void> {
     const facilityId = await dispatch(createFacility(targetOrgId, name));
@@ -41,6 +41,7 @@ export function NewFacilityForm() {
       setError('name', { message: 'account:facility.nameTaken' });
       return;
     }
+    clearDraft();
     confirmSaved(t('facility.created'));
     // The user may have left during the request.
     if (navigation.isFocused()) {

@@ -115,6 +115,17 @@ describe('Facility picker', () => {
 });
 
 describe('Facility editor', () => {
+  it('keeps the draft of a new facility when the form is closed', async () => {
+    await launchApp();
+    await openFromMore('Facilities', 'Create facility');
+    await fillField('Facility name', 'Depot');
+
+    await pressButton('Close');
+    await pressButton('Create facility');
+
+    expect(await screen.findByLabelText('Facility name')).toHaveDisplayValue('Depot');
+  });
+
   async function openEditor() {
     const app = await launchApp();
     await openFromMore('Facilities', /Harbour View Towers/);

@@ -9,7 +9,7 @@ import { useDevice } from '../../hooks/useEnvironment';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectMembership, selectSubscription } from '../../store/selectors/account';
-import { ContactCard } from './ContactCard';
+import { ContactPlan } from './ContactPlan';
 import { PlanBenefits } from './PlanBenefits';
 import { PlanOverview } from './PlanOverview';
 import { PlanScreenFrame } from './PlanScreenFrame';
@@ -56,21 +56,21 @@ function MemberPlan({ membership, subscription }: MemberPlanProps) {
   if (isSupervisor && billing) {
     return <StorePlan billing={billing} orgId={membership.orgId} summary={summary} />;
   }
+  if (isSupervisor) {
+    return <ContactPlan membership={membership} summary={summary} />;
+  }
   return (
     <PlanScreenFrame>
       <PlanOverview summary={summary} />
-      {isSupervisor ? (
-        <ContactCard membership={membership} />
-      ) : (
-        <ListGroup>
-          <ListRow
-            icon="account-tie-outline"
-            title={t('askSupervisor.title')}
-            subtitle={summary.state === 'active' ? undefined : t('askSupervisor.message')}
-            maxLineCount={0}
-          />
-        </ListGroup>
-      )}
+
+      <ListGroup>
+        <ListRow
+          icon="account-tie-outline"
+          title={t('askSupervisor.title')}
+          subtitle={summary.state === 'active' ? undefined : t('askSupervisor.message')}
+          maxLineCount={0}
+        />
+      </ListGroup>
       <PlanBenefits />
     </PlanScreenFrame>
   );

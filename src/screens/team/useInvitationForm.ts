@@ -9,12 +9,15 @@ import { useAction } from '../../hooks/useAction';
 import { useDraft } from '../../hooks/useDraft';
 import { useFacility } from '../../hooks/useFacility';
 import { useSavedFeedback } from '../../hooks/useSavedFeedback';
+import { useAppDispatch } from '../../hooks/useStore';
 import { useInviteMemberMutation } from '../../store/membersApi';
+import { updatePreferences } from '../../store/slices/preferences';
 
 /** After each invitation the form keeps its role and facilities, ready for the next person. */
 export function useInvitationForm() {
   const { id: facilityId, orgId } = useFacility();
   const { t } = useTranslation('team');
+  const dispatch = useAppDispatch();
   const confirmSaved = useSavedFeedback();
   const { initialDraft, saveDraft, clearDraft } = useDraft<Invitation>('invitation');
   const [inviteMember] = useInviteMemberMutation();
@@ -48,6 +51,7 @@ export function useInvitationForm() {
     const invitation = await readValidValues(form);
     if (invitation && (await runAction(() => inviteMember({ orgId, invitation }).unwrap()))) {
       setHasInvited(true);
+      dispatch(updatePreferences({ hasInvitedMember: true }));
       confirmSaved(t('invite.sent', { email: invitation.email }));
       reset({ ...invitation, email: '', displayName: '' }, { keepFieldsRef: true });
       setFocus('email');

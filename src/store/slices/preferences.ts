@@ -7,6 +7,9 @@ interface PreferencesState {
   answeredPrimers: PermissionName[];
   accessSubject: 'person' | 'vehicle';
   csvDelimiter: ',' | ';' | null;
+  hasInvitedMember: boolean;
+  /** Facilities whose setup card the user has hidden. */
+  hiddenSetupFacilityIds: string[];
   /** By facility id: the `sequenceNumber` of the last chat message that the user has seen. */
   lastReadSequenceNumbers: Record<string, number>;
 }
@@ -15,6 +18,8 @@ const initialState: PreferencesState = {
   answeredPrimers: [],
   accessSubject: 'vehicle',
   csvDelimiter: null,
+  hasInvitedMember: false,
+  hiddenSetupFacilityIds: [],
   lastReadSequenceNumbers: {},
 };
 

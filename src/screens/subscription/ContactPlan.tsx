@@ -8,9 +8,18 @@ import { ListRow } from '../../components/ListRow';
 import { useToast } from '../../components/ToastProvider';
 import type { Membership } from '../../domain/types';
 import { useEnvironment } from '../../hooks/useEnvironment';
+import { PlanBenefits } from './PlanBenefits';
+import { PlanOverview } from './PlanOverview';
+import { PlanScreenFrame } from './PlanScreenFrame';
+import type { PlanSummary } from './usePlanSummary';
+
+interface ContactPlanProps {
+  membership: Membership;
+  summary: PlanSummary;
+}
 
 /** How to subscribe in a build without store billing. The operator's command takes the `orgId`. */
-export function ContactCard({ membership }: { membership: Membership }) {
+export function ContactPlan({ membership, summary }: ContactPlanProps) {
   const { t } = useTranslation('subscription');
   const { showToast } = useToast();
   const address = useEnvironment().config.subscriptionContact;
@@ -25,7 +34,14 @@ export function ContactCard({ membership }: { membership: Membership }) {
   }
 
   return (
-    <>
+    <PlanScreenFrame
+      footer={
+        address ? (
+          <Button label={t('contact.write')} icon="email-outline" onPress={openMailApp} />
+        ) : null
+      }
+    >
+      <PlanOverview summary={summary} />
       <ListGroup>
         <ListRow
           icon="email-outline"
@@ -36,9 +52,7 @@ export function ContactCard({ membership }: { membership: Membership }) {
         {address ? <DetailRow label={t('contact.address')} value={address} /> : null}
         <DetailRow label={t('contact.organizationId')} value={orgId} />
       </ListGroup>
-      {address ? (
-        <Button label={t('contact.write')} icon="email-outline" onPress={openMailApp} />
-      ) : null}
-    </>
+      <PlanBenefits />
+    </PlanScreenFrame>
   );
 }
