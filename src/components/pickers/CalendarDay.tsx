@@ -1,4 +1,5 @@
 import { differenceInCalendarDays, getDate } from 'date-fns';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../i18n/FormatProvider';
 import { createThemedStyles } from '../../styles/createThemedStyles';
@@ -19,7 +20,8 @@ interface CalendarDayProps {
 }
 
 export function CalendarDay({ dayMs, selection, isDisabled, onPress }: CalendarDayProps) {
-  const { formatWeekdayAndDate } = useFormat();
+  const { t } = useTranslation();
+  const date = useFormat().formatWeekdayAndDate(dayMs);
   const styles = useStyles();
   const daysAfterFirst = differenceInCalendarDays(dayMs, selection.firstDayMs);
   const daysBeforeLast = differenceInCalendarDays(selection.lastDayMs, dayMs);
@@ -29,8 +31,7 @@ export function CalendarDay({ dayMs, selection, isDisabled, onPress }: CalendarD
   return (
     <Touchable
       role="button"
-      aria-label={formatWeekdayAndDate(dayMs)}
-      accessibilityState={{ selected: isSelected }}
+      aria-label={isSelected ? t('picker.selectedDay', { date }) : date}
       disabled={isDisabled}
       onPress={onPress}
       style={[styles.target, isDisabled && styles.disabled]}

@@ -59,7 +59,7 @@ test.each([
 ])('tapping days %j selects whole days from %s to %s', (days, firstDay, lastDay) => {
   const onChange = openPicker(DateRangeField, { range: { fromMs: NOW_MS, toMs: NOW_MS + 1 } });
 
-  pressButtons(...days.map((day) => new RegExp(`day ${day} March$`)), 'Done');
+  pressButtons(...days.map((day) => new RegExp(`day ${day} March`)), 'Done');
 
   expect(onChange).toHaveBeenCalledWith({
     fromMs: parseLocalMs(`2026-03-${firstDay}T00:00`),
@@ -89,22 +89,22 @@ test('tells screen readers which days are selected', () => {
 
   pressButtons('Monday 2 March', 'Wednesday 4 March');
 
-  const selectedDays = screen.getAllByRole('button', { selected: true });
+  const selectedDays = screen.getAllByRole('button', { name: /selected$/ });
   expect(selectedDays.map(({ props }) => props.accessibilityLabel)).toEqual([
-    'Monday 2 March',
-    'Tuesday 3 March',
-    'Wednesday 4 March',
+    'Monday 2 March, selected',
+    'Tuesday 3 March, selected',
+    'Wednesday 4 March, selected',
   ]);
 });
 
 test('enables only the days from minMs to maxMs', () => {
   openRangePicker({ minMs: parseLocalMs('2026-03-10T19:00') });
 
-  const enabledDays = screen.getAllByRole('button', { name: /day \d+ March$/, disabled: false });
+  const enabledDays = screen.getAllByRole('button', { name: /day \d+ March/, disabled: false });
 
   expect(enabledDays.map(({ props }) => props.accessibilityLabel)).toEqual([
     'Tuesday 10 March',
-    'Wednesday 11 March',
+    'Wednesday 11 March, selected',
   ]);
 });
 
