@@ -5,6 +5,7 @@ import type { App, AppEnv, Dependencies } from './dependencies.js';
 import { ApiError, toValidationError } from './errors.js';
 import { MAX_JSON_BODY_BYTES, MAX_PHOTO_BYTES } from './limits.js';
 import { authenticate } from './middleware/authenticate.js';
+import { forbidCaching } from './middleware/forbidCaching.js';
 import { createErrorHandler } from './middleware/handleError.js';
 import { limitBody } from './middleware/limitBody.js';
 import { logRequests } from './middleware/logRequests.js';
@@ -34,6 +35,7 @@ export function createApp(dependencies: Dependencies): App {
   app.onError(createErrorHandler(logger));
   app.notFound((c) => c.json(new ApiError('not_found').toJSON(), 404));
   app.use(logRequests(logger));
+  app.use(forbidCaching);
   if (corsOrigins.length > 0) {
     const origin = corsOrigins.includes('*') ? '*' : corsOrigins;
     app.use(cors({ origin, maxAge: PREFLIGHT_MAX_AGE_SECONDS }));
