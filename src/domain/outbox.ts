@@ -19,6 +19,7 @@ export interface OutboxItem {
 export type SyncState = 'synced' | 'pending' | 'rejected';
 
 export type PendingReason =
+  | 'disk-full'
   | 'no-connection'
   | 'photo-uploading'
   | 'sending'
@@ -26,11 +27,16 @@ export type PendingReason =
   | 'subscription-inactive'
   | 'rejected';
 
-export interface ConnectionStatus {
-  isOnline: boolean;
-  isTokenExpired: boolean;
+export interface RetryStatus {
   /** When the outbox retries after a failure; null while nothing has failed. */
   nextAttemptAtMs: number | null;
+  /** The last run stopped because it could not write to the phone's storage. */
+  isDiskFull: boolean;
+}
+
+export interface ConnectionStatus extends RetryStatus {
+  isOnline: boolean;
+  isTokenExpired: boolean;
 }
 
 const PHOTO_ERROR_CODES = ['photo_missing', 'invalid_photo', 'unknown_photo', 'too_large'];
@@ -74,6 +80,9 @@ export function getPendingReason(item: OutboxItem, status: ConnectionStatus): Pe
   }
   if (status.isTokenExpired) {
     return 'sign-in-again';
+  }
+  if (status.isDiskFull) {
+    return 'disk-full';
   }
   if (needsPhotoUpload(item)) {
     return 'photo-uploading';

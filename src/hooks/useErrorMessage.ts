@@ -2,10 +2,8 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { isRequestError } from '../services/api/errors';
+import { isDiskFullError } from '../services/storage/isDiskFullError';
 import { RecordingBlockedError } from '../store/thunks/records';
-
-/** How SQLite, Android and iOS word a full disk. None of the libraries gives it an error code. */
-const DISK_FULL_PATTERN = /disk is full|SQLITE_FULL|ENOSPC|no space|enough (free )?space/i;
 
 /** Returns a function that names the cause of any caught error in the user's words. */
 export function useErrorMessage() {
@@ -18,7 +16,7 @@ export function useErrorMessage() {
       if (error instanceof RecordingBlockedError) {
         return t(`blocked.${error.block}.title`);
       }
-      return DISK_FULL_PATTERN.test(String(error)) ? t('diskFull') : t('unexpected');
+      return isDiskFullError(error) ? t('diskFull') : t('unexpected');
     },
     [t],
   );

@@ -3,7 +3,7 @@ import pLimit from 'p-limit';
 import type { AppConfig } from '../config';
 import type { Device } from '../device';
 import type { KeyValueStore } from '../device/storage';
-import type { OutboxItem } from '../domain/outbox';
+import type { OutboxItem, RetryStatus } from '../domain/outbox';
 import { createApiClient } from './api/client';
 import { createChatConnection } from './chat/chatConnection';
 import { reportError } from './reportError';
@@ -27,7 +27,7 @@ export interface Environment {
 export interface ServiceListeners {
   onOutboxChange(items: readonly OutboxItem[]): void;
   onHistoryChange(change: HistoryChange): void;
-  onRetryScheduled(nextAttemptAtMs: number | null): void;
+  onRetryStatusChange(changes: Partial<RetryStatus>): void;
   onUnauthorized(): void;
   onChatConnectionChange(isConnected: boolean): void;
   onRecordsChanged(): void;
@@ -83,7 +83,7 @@ export async function openUserServices(options: UserServicesOptions) {
     sendRecords: createRecordTransport(api, chat),
     uploadPhotos: createPhotoUpload(api, device.files),
     clock: device.clock,
-    onRetryScheduled: listeners.onRetryScheduled,
+    onRetryStatusChange: listeners.onRetryStatusChange,
     signal,
   });
 

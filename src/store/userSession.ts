@@ -40,8 +40,7 @@ export async function openUserSession(environment: Environment, userId: string) 
       listeners: {
         onOutboxChange: (items): void => void store.dispatch(setOutboxItems(items)),
         onHistoryChange: (change): void => void store.dispatch(applyHistoryChange(change)),
-        onRetryScheduled: (nextAttemptAtMs): void =>
-          void store.dispatch(updateConnection({ nextAttemptAtMs })),
+        onRetryStatusChange: (changes): void => void store.dispatch(updateConnection(changes)),
         onUnauthorized: (): void => void store.dispatch(updateConnection({ isTokenExpired: true })),
         onChatConnectionChange: (isConnected): void =>
           scheduler.handleChatConnectionChange(isConnected),

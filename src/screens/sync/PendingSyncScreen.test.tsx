@@ -46,6 +46,16 @@ it('shows the reason "Photo uploading"', async () => {
   expect(await screen.findByText('Photo uploading')).toBeOnTheScreen();
 });
 
+it('names a full disk as the reason when an acknowledgement cannot be stored', async () => {
+  const hold = createHold('response');
+  const { device } = await openPendingEntry(hold.interceptor);
+
+  device.storage.setDiskFull(true);
+  hold.release();
+
+  expect(await screen.findByText('Phone storage is full')).toBeOnTheScreen();
+});
+
 it('shows the time of the next attempt after a failure', async () => {
   await openPendingEntry(respondWith(500));
 

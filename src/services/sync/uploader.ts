@@ -1,16 +1,17 @@
 import type { Clock } from '../../device/system';
 import { getBackoffDelayMs } from '../../domain/backoff';
+import type { RetryStatus } from '../../domain/outbox';
 import { MINUTE_MS, SECOND_MS } from '../../domain/time';
 import { coalesceRuns } from '../coalesceRuns';
 import { reportError } from '../reportError';
+import { isDiskFullError } from '../storage/isDiskFullError';
 import { createUploadRun, type UploadRunOptions } from './uploadRun';
 
 const BACKOFF_LIMITS = { minDelayMs: 5 * SECOND_MS, maxDelayMs: 5 * MINUTE_MS };
 
 interface UploaderOptions extends UploadRunOptions {
   clock: Clock;
-  /** Reports when the next retry is due; null when nothing waits for one. */
-  onRetryScheduled(nextAttemptAtMs: number | null): void;
+  onRetryStatusChange(changes: Partial<RetryStatus>): void;
 }
 
 /**
@@ -18,12 +19,12 @@ interface UploaderOptions extends UploadRunOptions {
  * The backoff is a timer and not a time of day, so a jump of the phone's clock cannot stall it.
  */
 export function createUploader(options: UploaderOptions) {
-  const { clock, onRetryScheduled, signal } = options;
+  const { clock, onRetryStatusChange, signal } = options;
   const uploadOutbox = createUploadRun(options);
   const deferredKeys = new Set<string>();
   let retryTimer: ReturnType<typeof setTimeout> | undefined;
   let failedRunCount = 0;
-  let isConnectionFailing = false;
+  let hasLastRunFailed = false;
   let shouldRetryDeferred = false;
 
   function cancelRetry(): void {
@@ -35,7 +36,7 @@ export function createUploader(options: UploaderOptions) {
     failedRunCount += 1;
     const delayMs = getBackoffDelayMs(failedRunCount, BACKOFF_LIMITS);
     retryTimer = setTimeout(retryFailedItems, delayMs);
-    onRetryScheduled(clock.getTimeMs() + delayMs);
+    onRetryStatusChange({ nextAttemptAtMs: clock.getTimeMs() + delayMs });
   }
 
   const startRun = coalesceRuns(async () => {
@@ -46,15 +47,17 @@ export function createUploader(options: UploaderOptions) {
     }
     try {
       await uploadOutbox(deferredKeys);
-      isConnectionFailing = false;
+      hasLastRunFailed = false;
+      onRetryStatusChange({ isDiskFull: false });
     } catch (error) {
-      isConnectionFailing = true;
+      hasLastRunFailed = true;
+      onRetryStatusChange({ isDiskFull: isDiskFullError(error) });
       reportError(error);
     }
-    if (!isConnectionFailing && deferredKeys.size === 0) {
+    if (!hasLastRunFailed && deferredKeys.size === 0) {
       failedRunCount = 0;
       cancelRetry();
-      onRetryScheduled(null);
+      onRetryStatusChange({ nextAttemptAtMs: null });
     } else if (retryTimer === undefined && !signal.aborted) {
       scheduleRetry();
     }
@@ -69,8 +72,8 @@ export function createUploader(options: UploaderOptions) {
 
   // None of these rejects: a failure shows in the items and in the scheduled retry.
   return {
-    /** Uploads what was just saved, unless the last run found no connection. */
-    uploadNewItems: () => (isConnectionFailing ? Promise.resolve() : startRun()),
+    /** Uploads what was just saved, unless the last run failed as a whole. */
+    uploadNewItems: () => (hasLastRunFailed ? Promise.resolve() : startRun()),
 
     /** Uploads every item that is not waiting out the backoff of its own failure. */
     uploadDueItems: startRun,

@@ -12,6 +12,7 @@ const initialState: ConnectionState = {
   isForeground: true,
   isChatConnected: false,
   isTokenExpired: false,
+  isDiskFull: false,
   nextAttemptAtMs: null,
 };
 
