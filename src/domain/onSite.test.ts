@@ -178,3 +178,13 @@ describe('time', () => {
     expect(isLongStay(buildEntry(NOW_MS - stayMs), NOW_MS)).toBe(expected);
   });
 });
+
+it.each([
+  ["Jean-Pierre O'Neill", 'jean pierre oneill'],
+  ['J.Smith', 'j. smith'],
+  ['D´Ávila', "d'avila"],
+])('ends the visit of %s with the exit of "%s"', (entryName, exitName) => {
+  const entry = buildEntry(getPastMs(2), { name: entryName });
+
+  expect(listNow(entry, buildExit(getPastMs(1), { name: exitName }))).toEqual([]);
+});

@@ -17,6 +17,9 @@ it.each([
   ['12345678', { docId: '12 345.678' }],
   ['b-12', { destination: 'Tower B 12' }],
   ['abc123', { note: 'Came with ABC-123' }],
+  ['b tower', { destination: 'Tower B, 1204' }],
+  ['tower m', { destination: 'Tower Main' }],
+  ['b ab 12', { plate: 'B-AB12' }],
   ['tower courier', { name: 'Courier', destination: 'Tower B' }],
 ])('finds "%s" in %j', (query, fields) => {
   expect(matchesEntry(query, fields)).toBe(true);
@@ -24,6 +27,7 @@ it.each([
 
 it.each([
   ['courier lobby', { name: 'Courier', destination: 'Tower B' }],
+  ['tower b', { name: 'Plumber', destination: 'Tower A' }],
   ['ana', { note: 'An apple' }],
   ['null', { name: 'Courier' }],
   ['.*', { name: 'Courier' }],

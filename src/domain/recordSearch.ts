@@ -2,6 +2,7 @@ import { foldIdentifier, foldText } from './text';
 import type { Checkpoint, LogRecord } from './types';
 
 const PUNCTUATION = /[^\p{L}\p{N} ]+/gu;
+const SINGLE_LETTER = /^[a-z]$/;
 
 export type RecordMatcher = (record: LogRecord) => boolean;
 
@@ -48,6 +49,20 @@ function listTerms(query: string) {
 }
 
 /**
+ * Returns a test that each single letter of `words` is a word of a text too, unless the text holds
+ * `words` in sequence. Otherwise "Tower B" would find a plumber in Tower A.
+ */
+function createLetterMatcher(words: string[]) {
+  const letterPatterns = words
+    .filter((word) => SINGLE_LETTER.test(word))
+    .map((letter) => new RegExp(`(^| )${letter}($|[ \\d])`));
+  const sequences = [words.join(' '), words.join('')];
+  return (text: string) =>
+    letterPatterns.every((pattern) => pattern.test(text)) ||
+    sequences.some((sequence) => text.includes(sequence));
+}
+
+/**
  * Returns a test for records that hold every word of `query`, ignoring case, accents and
  * separators. A patrol scan matches by the name of its checkpoint.
  */
@@ -56,9 +71,11 @@ export function createRecordMatcher(
   checkpoints: readonly Pick<Checkpoint, 'id' | 'name'>[],
 ): RecordMatcher {
   const terms = listTerms(query);
+  const hasAllLetters = createLetterMatcher(terms.map(({ joined }) => joined));
   const hasAllTerms = (text: string) =>
     terms.length > 0 &&
-    terms.every(({ joined, spaced }) => text.includes(joined) || text.includes(spaced));
+    terms.every(({ joined, spaced }) => text.includes(joined) || text.includes(spaced)) &&
+    hasAllLetters(text);
   const matchingCheckpointIds = new Set(
     checkpoints.filter(({ name }) => hasAllTerms(foldWords(name))).map(({ id }) => id),
   );

@@ -4,6 +4,10 @@
  */
 // eslint-disable-next-line no-control-regex -- NUL is one of the characters to match.
 const UNSTORABLE_CHARACTERS = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\u0000\uD800-\uDFFF]/g;
+/** Soft hyphens, zero-width spaces and direction marks, which come along with pasted text. */
+const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
+const APOSTROPHES = /['‘’`´]/g;
+const NAME_SEPARATORS = /[-\u2010-\u2015.,]/g;
 const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
 const NEITHER_LETTER_NOR_DIGIT = /[^\p{L}\p{N}]/gu;
 
@@ -26,12 +30,9 @@ export function cleanText(text: string): string {
   return text.replace(UNSTORABLE_CHARACTERS, '$1').normalize('NFC').trim();
 }
 
-/** Returns `text` on one line, with single spaces and without zero-width spaces. */
+/** Returns `text` on one line, with single spaces and without invisible characters. */
 export function collapseSpaces(text: string): string {
-  return text
-    .replace(/\u200B/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
+  return text.replace(INVISIBLE_CHARACTERS, '').replace(/\s+/g, ' ').normalize('NFC').trim();
 }
 
 /** Counts as the server does: an emoji outside the basic plane is one character, not two. */
@@ -39,9 +40,13 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-/** Returns a plate in the form that is stored: upper case, without spaces. */
+/** Returns a plate in the form that is stored: upper case, of normal width, without spaces. */
 export function normalizePlate(plate: string): string {
-  return cleanText(plate).replace(/\s/g, '').toUpperCase().normalize('NFC');
+  return collapseSpaces(cleanText(plate))
+    .normalize('NFKC')
+    .replace(/\s/g, '')
+    .toUpperCase()
+    .normalize('NFC');
 }
 
 /** Returns `text` for comparison only: without case, accents and repeated spaces. */
@@ -53,6 +58,12 @@ export function foldText(text: string): string {
     .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter)
     .replace(/\s+/g, ' ')
     .trim();
+}
+
+/** Returns a name for comparison only: "Jean-Pierre O'Neill" becomes "jean pierre oneill". */
+export function foldName(name: string): string {
+  // A name of only punctuation would fold to nothing.
+  return foldText(name.replace(APOSTROPHES, '').replace(NAME_SEPARATORS, ' ')) || name.trim();
 }
 
 /** Returns a plate or document id for comparison only: folded, and without separators. */

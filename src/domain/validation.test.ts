@@ -11,6 +11,8 @@ test.each([
   ['ABC-123', 'ABC-123'],
   ['MÜ-AB 12', 'MÜ-AB12'],
   ['mu\u0308-ab\u00a012', 'MÜ-AB12'],
+  ['\u202aAB 12\u200b\u202c', 'AB12'],
+  ['ｋｌｍ７７', 'KLM77'],
   ['А123ВС77', 'А123ВС77'],
   ['12가3456', '12가3456'],
 ])('stores the plate %s as %s', (plate, expected) => {
@@ -79,4 +81,16 @@ test('has the length limits of the server', () => {
     chatMessage: ChatMessageInput.properties.text.maxLength,
     note: AccessRecordInput.properties.note.maxLength,
   });
+});
+
+test('stores a pasted name with single spaces', () => {
+  const name = '\u200e María\t Núñez\n';
+
+  expect(parseAccess({ subject: 'person', name }).data.name).toBe('María Núñez');
+});
+
+test('refuses a name of only invisible characters', () => {
+  const { error } = parseAccess({ subject: 'person', name: '\u200b \u200e' });
+
+  expect(error.issues).toMatchObject([{ path: ['name'], message: 'nameRequired' }]);
 });

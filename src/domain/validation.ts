@@ -29,12 +29,14 @@ function convertEmptyToNull(text: string): string | null {
   return text === '' ? null : text;
 }
 
-export const nameSchema = createTextSchema('name').overwrite(collapseSpaces).min(1, 'nameRequired');
+const lineSchema = createTextSchema('name').overwrite(collapseSpaces);
+
+export const nameSchema = lineSchema.min(1, 'nameRequired');
 export const noteTextSchema = createTextSchema('note').min(1, 'noteRequired');
 export const chatTextSchema = createTextSchema('chatMessage').min(1, 'messageRequired');
 export const correctionReasonSchema = createTextSchema('correctionReason').min(1, 'reasonRequired');
 
-const optionalNameSchema = createTextSchema('name').transform(convertEmptyToNull);
+const optionalNameSchema = lineSchema.transform(convertEmptyToNull);
 /** An access record's note, a handover note or a facility's instructions. Empty becomes null. */
 export const optionalNoteSchema = createTextSchema('note').transform(convertEmptyToNull);
 

@@ -1,4 +1,4 @@
-import { foldIdentifier, foldText } from './text';
+import { foldIdentifier, foldName, foldText } from './text';
 import type { AccessRecord } from './types';
 
 export type VisitorFields = Pick<
@@ -19,7 +19,7 @@ const DIGIT = /\p{N}/u;
 const keysByVisitor = new WeakMap<VisitorFields, VisitorKeys>();
 
 function buildVisitorKeys(visitor: VisitorFields): VisitorKeys {
-  const name = foldText(visitor.name ?? '');
+  const name = foldName(visitor.name ?? '');
   const destination = foldText(visitor.destination ?? '');
   if (visitor.subject === 'vehicle') {
     // A plate of only separators would fold to nothing.
