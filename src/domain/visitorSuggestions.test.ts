@@ -1,5 +1,10 @@
 import { buildEntry, buildExit } from '../../e2e/support/accessRecords';
-import { findExitedEntryId, listLatestEntries, suggestEntries } from './visitorSuggestions';
+import {
+  findExitedEntryId,
+  findSimilarPlates,
+  listLatestEntries,
+  suggestEntries,
+} from './visitorSuggestions';
 
 describe('suggestEntries', () => {
   it.each([
@@ -34,6 +39,16 @@ describe('suggestEntries', () => {
     const entries = [4, 3, 2, 1].map((timeMs) => buildEntry(timeMs, { plate: `KLM${timeMs}` }));
 
     expect(suggestEntries(entries, 'klm', 'vehicle')).toEqual(entries.slice(0, 3));
+  });
+});
+
+describe('findSimilarPlates', () => {
+  it.each([
+    ['AB12CDE', 'ab 12 cdf', 1],
+    ['AB12CDE', 'AB12CFF', 0],
+    ['AB1', 'AB2', 0],
+  ])('compares the plate %s with "%s" and finds %d', (plate, query, expectedCount) => {
+    expect(findSimilarPlates([buildEntry(0, { plate })], query)).toHaveLength(expectedCount);
   });
 });
 

@@ -1,13 +1,15 @@
-import { foldIdentifier, foldText } from './text';
+import { foldIdentifier, foldName } from './text';
 import type { AccessRecord } from './types';
 import { canBeSameVisitor, getVisitorKeys, type VisitorFields } from './visitorKeys';
 
 const MAX_SUGGESTION_COUNT = 3;
+/** Shorter plates differ by one character too often for that to suggest a typing error. */
+const MIN_SIMILAR_PLATE_LENGTH = 4;
 
 /** Returns a function that ranks a record for `query`: 0 is the best match, and null is none. */
 function createMatcher(query: string) {
   const plateQuery = foldIdentifier(query);
-  const nameQuery = foldText(query);
+  const nameQuery = foldName(query);
   return (record: AccessRecord): 0 | 1 | null => {
     const { plate, name } = getVisitorKeys(record);
     const plateIndex = plateQuery === '' ? -1 : plate.indexOf(plateQuery);
@@ -44,6 +46,20 @@ export function suggestEntries(
   }
   return entriesByRank
     .flatMap((entries) => entries.slice(0, MAX_SUGGESTION_COUNT))
+    .slice(0, MAX_SUGGESTION_COUNT);
+}
+
+/** Returns the first few of `entries` whose plate differs from `query` in exactly one character. */
+export function findSimilarPlates(entries: readonly AccessRecord[], query: string): AccessRecord[] {
+  const characters = foldIdentifier(query).split('');
+  if (characters.length < MIN_SIMILAR_PLATE_LENGTH) {
+    return [];
+  }
+  const isSimilar = (plate: string) =>
+    plate.length === characters.length &&
+    characters.filter((character, index) => character !== plate[index]).length === 1;
+  return entries
+    .filter((entry) => isSimilar(getVisitorKeys(entry).plate))
     .slice(0, MAX_SUGGESTION_COUNT);
 }
 

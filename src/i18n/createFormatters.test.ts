@@ -32,12 +32,27 @@ test.each([
 });
 
 test.each([
-  [14 * 60_000 + 59_000, '14 min'],
-  [185 * 60_000, '3 h 05 min'],
-  [160 * 3_600_000, '160 h 00 min'],
-  [-3_600_000, '0 min'],
+  [14 * 60_000 + 59_000, '14\u00A0min'],
+  [185 * 60_000, '3\u00A0h 05\u00A0min'],
+  [160 * 3_600_000, '160\u00A0h 00\u00A0min'],
+  [-3_600_000, '0\u00A0min'],
 ])('formats a duration of %d ms as "%s"', (durationMs, expected) => {
   expect(buildFormatters().formatDuration(durationMs)).toBe(expected);
+});
+
+test.each([
+  [47, '47\u00A0h 00\u00A0min'],
+  [76, '3\u00A0days 4\u00A0h'],
+])('formats %d elapsed hours as "%s"', (hourCount, expected) => {
+  expect(buildFormatters().formatElapsedTime(hourCount * 3_600_000)).toBe(expected);
+});
+
+test.each([
+  [new Date(2027, 0, 11, 0, 5), '00:05'],
+  [new Date(2027, 0, 10, 23, 50), '10\u00A0Jan, 23:50'],
+  [new Date(2026, 11, 31, 23, 50), '31 Dec 2026, 23:50'],
+])('formats the recent time %s as "%s"', (date, expected) => {
+  expect(buildFormatters().formatRecentTime(date.getTime(), NOW_MS)).toBe(expected);
 });
 
 test('pads the minutes and seconds of a timer', () => {

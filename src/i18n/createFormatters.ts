@@ -30,7 +30,9 @@ export interface Formatters {
   formatWeekdayAndDate: (instant: Instant) => string;
   /** "20 Jan 2027, 22:38" */
   formatDateTime: (instant: Instant) => string;
-  /** The time alone on the day of `nowMs`, and otherwise the date and time. */
+  /** "20 Jan" in the year of `nowMs`, and otherwise "20 Jan 2026". */
+  formatShortDate: (instant: Instant, nowMs: number) => string;
+  /** "22:38" on the day of `nowMs`, and otherwise "20 Jan, 22:38". */
   formatRecentTime: (instant: Instant, nowMs: number) => string;
   /** "1 Jan 2027 – 20 Jan 2027", or one date when both fall on the same day. */
   formatDateRange: (start: Instant, end: Instant) => string;
@@ -40,6 +42,8 @@ export interface Formatters {
   formatMonth: (instant: Instant) => string;
   /** "3 h 05 min" or "14 min". Rounds down; a negative `durationMs` counts as 0. */
   formatDuration: (durationMs: number) => string;
+  /** Like `formatDuration`, but "3 days 4 h" from 48 hours on. Not for hours worked. */
+  formatElapsedTime: (durationMs: number) => string;
   /** "3:41:07". A negative `durationMs` counts as 0. */
   formatTimer: (durationMs: number) => string;
   /** "12,345.67", with at most two decimals. */
@@ -47,6 +51,8 @@ export interface Formatters {
   /** "7.50", with exactly two decimals. */
   formatDecimal: (value: number) => string;
 }
+
+const HOURS_PER_DAY = 24;
 
 function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
@@ -80,6 +86,17 @@ export function createFormatters(options: FormatterOptions): Formatters {
     return format(instant, pattern, { locale: patterns.locale });
   }
 
+  function formatShortDate(instant: Instant, nowMs: number): string {
+    return formatPattern(instant, isSameYear(instant, nowMs) ? patterns.shortDate : patterns.date);
+  }
+
+  function formatDuration(durationMs: number): string {
+    const { hours, minutes } = splitDuration(durationMs);
+    return hours === 0
+      ? t('duration.minutes', { ns: 'common', minutes })
+      : t('duration.hoursAndMinutes', { ns: 'common', hours, minutes: padTwoDigits(minutes) });
+  }
+
   return {
     language,
     uses24HourClock,
@@ -90,8 +107,8 @@ export function createFormatters(options: FormatterOptions): Formatters {
     formatWeekday: (instant) => capitalizeText(formatPattern(instant, 'EEE').slice(0, 3)),
     formatWeekdayAndDate: (instant) => formatPattern(instant, patterns.weekday),
     formatDateTime: (instant) => formatPattern(instant, dateTimePattern),
-    formatRecentTime: (instant, nowMs) =>
-      formatPattern(instant, isSameDay(instant, nowMs) ? timePattern : dateTimePattern),
+    formatShortDate,
+    formatDuration,
     formatMonth: (instant) => capitalizeText(formatPattern(instant, patterns.month)),
     formatNumber: (value) => numberFormat.format(value),
     formatDecimal: (value) => decimalFormat.format(value),
@@ -107,11 +124,17 @@ export function createFormatters(options: FormatterOptions): Formatters {
       const pattern = isSameYear(instant, nowMs) ? patterns.weekday : patterns.weekdayWithYear;
       return capitalizeText(formatPattern(instant, pattern));
     },
-    formatDuration: (durationMs) => {
-      const { hours, minutes } = splitDuration(durationMs);
-      return hours === 0
-        ? t('duration.minutes', { ns: 'common', minutes })
-        : t('duration.hoursAndMinutes', { ns: 'common', hours, minutes: padTwoDigits(minutes) });
+    formatRecentTime: (instant, nowMs) => {
+      const time = formatPattern(instant, timePattern);
+      return isSameDay(instant, nowMs) ? time : `${formatShortDate(instant, nowMs)}, ${time}`;
+    },
+
+    formatElapsedTime: (durationMs) => {
+      const { hours } = splitDuration(durationMs);
+      const days = Math.floor(hours / HOURS_PER_DAY);
+      return days < 2
+        ? formatDuration(durationMs)
+        : t('duration.daysAndHours', { ns: 'common', days, hours: hours % HOURS_PER_DAY });
     },
     formatTimer: (durationMs) => {
       const { hours, minutes, seconds } = splitDuration(durationMs);

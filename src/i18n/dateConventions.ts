@@ -8,6 +8,7 @@ import type { Language } from './language';
 interface DatePatterns {
   locale: Locale;
   date: string;
+  shortDate: string;
   dayAndMonth: string;
   weekday: string;
   weekdayWithYear: string;
@@ -17,6 +18,7 @@ interface DatePatterns {
 const MONTH_FIRST_ENGLISH: DatePatterns = {
   locale: enUS,
   date: 'MMM d, y',
+  shortDate: 'MMM\u00A0d',
   dayAndMonth: 'MMMM d',
   weekday: 'EEEE, MMMM d',
   weekdayWithYear: 'EEE, MMM d, y',
@@ -25,6 +27,7 @@ const MONTH_FIRST_ENGLISH: DatePatterns = {
 
 const IBERIAN_PATTERNS = {
   date: 'd MMM y',
+  shortDate: 'd\u00A0MMM',
   dayAndMonth: "d 'de' MMMM",
   weekday: "EEEE, d 'de' MMMM",
   weekdayWithYear: 'EEE, d MMM y',
@@ -35,6 +38,7 @@ const DAY_FIRST_PATTERNS: Record<Language, DatePatterns> = {
   en: {
     locale: enUS,
     date: 'd MMM y',
+    shortDate: 'd\u00A0MMM',
     dayAndMonth: 'd MMMM',
     weekday: 'EEEE d MMMM',
     weekdayWithYear: 'EEE d MMM y',

@@ -23,10 +23,17 @@ interface AccessFieldsProps {
   suggestions?: ReactNode;
   /** Drawn beside the button that reveals the document and the note. */
   photoField?: ReactNode;
+  /** Called after the plate or the name has changed. */
+  onVisitorChange?: () => void;
 }
 
 /** The fields of `accessSchema`. Render it under react-hook-form's `FormProvider`. */
-export function AccessFields({ autoFocus, suggestions, photoField }: AccessFieldsProps) {
+export function AccessFields({
+  autoFocus,
+  suggestions,
+  photoField,
+  onVisitorChange,
+}: AccessFieldsProps) {
   const { t } = useTranslation('access');
   const styles = useStyles();
   const { control, setFocus } = useFormContext<AccessFormValues>();
@@ -53,6 +60,7 @@ export function AccessFields({ autoFocus, suggestions, photoField }: AccessField
           label={t('fields.plate')}
           icon="car-outline"
           isPlate
+          onChangeText={onVisitorChange}
           autoFocus={autoFocus}
           {...getNextKeyProps('name')}
         />
@@ -63,6 +71,7 @@ export function AccessFields({ autoFocus, suggestions, photoField }: AccessField
           name="name"
           label={t('fields.name')}
           autoFocus={autoFocus}
+          onChangeText={onVisitorChange}
           {...NAME_INPUT_PROPS}
           {...getNextKeyProps('destination')}
         />
@@ -74,6 +83,7 @@ export function AccessFields({ autoFocus, suggestions, photoField }: AccessField
           name="name"
           label={t('fields.driverName')}
           isOptional
+          onChangeText={onVisitorChange}
           {...NAME_INPUT_PROPS}
           {...getNextKeyProps('destination')}
         />

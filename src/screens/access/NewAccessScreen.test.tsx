@@ -7,6 +7,7 @@ import {
   fillDisk,
   fillField,
   getServerRecords,
+  lapsePlan,
   launchApp,
   pressButton,
   putRecord,
@@ -140,6 +141,18 @@ describe('saving', () => {
     expect(screen.queryByText(/Entry saved/)).toBeNull();
   });
 
+  it('shows the subscribe prompt when the plan lapsed while the form was open', async () => {
+    const { app, team } = await openEntryForm({ isOnline: false });
+    await fillField('Plate', 'KLM4821');
+    await lapsePlan(team);
+    app.device.network.setOnline(true);
+    await screen.findAllByText(/^The subscription is inactive/, { includeHiddenElements: true });
+
+    await pressButton('Save entry');
+
+    expect(await screen.findByText(/Nothing was deleted/)).toBeOnTheScreen();
+  });
+
   it('does not wait for the location', async () => {
     await openEntryForm({ isOnline: false, fixDelayMs: 7_000 });
     await fillField('Plate', 'KLM4821');
@@ -222,7 +235,7 @@ describe('suggestions', () => {
     await launchApp({ team });
     await pressButton('New exit');
 
-    await pressButton(/Tower A · On site/);
+    await pressButton(/On site.+Tower A/);
     await saveAccessForm();
 
     expect((await getSyncedRecords(team))[2]).toMatchObject({

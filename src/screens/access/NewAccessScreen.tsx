@@ -1,8 +1,8 @@
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
+import { DraftBanner } from '../../components/DraftBanner';
 import { ErrorText } from '../../components/ErrorText';
 import { Screen } from '../../components/Screen';
 import type { ValidAccessFields } from '../../domain/validation';
@@ -11,6 +11,7 @@ import { findExitedEntryId } from '../../domain/visitorSuggestions';
 import { useFormSave } from '../../hooks/useFormSave';
 import { useFormLocation } from '../../hooks/useLocation';
 import { useOnSiteNow } from '../../hooks/useOnSiteNow';
+import { useRecordingGuard } from '../../hooks/useRecordingGuard';
 import { useAppDispatch } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { updatePreferences } from '../../store/slices/preferences';
@@ -18,12 +19,14 @@ import { saveAccess } from '../../store/thunks/access';
 import { LocationStatus } from '../capture/LocationStatus';
 import { PhotoField } from '../capture/PhotoField';
 import { AccessFields } from './AccessFields';
+import { PickedVisitorNotice } from './PickedVisitorNotice';
 import { useAccessForm } from './useAccessForm';
 import { VisitorSuggestions } from './VisitorSuggestions';
 
 export function NewAccessScreen({ navigation, route }: ScreenProps<'NewAccess'>) {
   const { t } = useTranslation('access');
   const dispatch = useAppDispatch();
+  const checkCanRecord = useRecordingGuard();
   const access = useAccessForm(route.params.direction);
   const { form, values, query, draftPhotoPath } = access;
   const entriesOnSite = useOnSiteNow();
@@ -52,15 +55,7 @@ export function NewAccessScreen({ navigation, route }: ScreenProps<'NewAccess'>)
       title={t('title')}
       onClose={navigation.goBack}
       ground="surface"
-      banner={
-        access.isDraftRestored && (
-          <Banner
-            icon="history"
-            message={t('draft.restored')}
-            action={{ label: t('draft.clear'), onPress: access.clearForm }}
-          />
-        )
-      }
+      banner={access.isDraftRestored && <DraftBanner onClear={access.clearForm} />}
       footer={
         <>
           {errorMessage ? (
@@ -71,7 +66,7 @@ export function NewAccessScreen({ navigation, route }: ScreenProps<'NewAccess'>)
           <Button
             label={t(`save.${values.direction}`)}
             isBusy={isSaving}
-            onPress={() => submitForm()}
+            onPress={() => checkCanRecord() && submitForm()}
           />
         </>
       }
@@ -79,8 +74,15 @@ export function NewAccessScreen({ navigation, route }: ScreenProps<'NewAccess'>)
       <FormProvider {...form}>
         <AccessFields
           autoFocus
+          onVisitorChange={access.clearStaleValues}
           suggestions={
-            query !== null && (
+            query === null ? (
+              <PickedVisitorNotice
+                direction={values.direction}
+                openEntry={entriesOnSite.find(({ id }) => id === access.pickedEntryId)}
+                onSwitchToExit={() => form.setValue('direction', 'out')}
+              />
+            ) : (
               <VisitorSuggestions
                 direction={values.direction}
                 subject={values.subject}

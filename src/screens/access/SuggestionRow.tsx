@@ -2,12 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Icon } from '../../components/Icon';
 import { ListRow } from '../../components/ListRow';
-import { isLongStay } from '../../domain/onSite';
 import { getEventTimeMs } from '../../domain/records';
 import type { AccessRecord } from '../../domain/types';
 import { getVisitorLabel } from '../../domain/visitorKeys';
 import { useFormat } from '../../i18n/FormatProvider';
-import { describeVisit, preventWrapping } from '../onSite/describeVisit';
+import { useDescribeVisit } from '../onSite/useDescribeVisit';
 import { ICON_BY_SUBJECT } from '../records/describeRecord';
 
 interface SuggestionRowProps {
@@ -19,23 +18,16 @@ interface SuggestionRowProps {
 
 export function SuggestionRow({ entry, isOnSite, nowMs, onPress }: SuggestionRowProps) {
   const { t } = useTranslation('access');
-  const { formatDayAndMonth, formatDayHeading, formatDuration } = useFormat();
-
-  function getTimeText(): string {
-    if (!isOnSite) {
-      return formatDayHeading(entry.occurredAt, nowMs);
-    }
-    return isLongStay(entry, nowMs)
-      ? t('suggestion.onSiteSince', { day: formatDayAndMonth(entry.occurredAt) })
-      : t('suggestion.onSiteFor', {
-          duration: preventWrapping(formatDuration(nowMs - getEventTimeMs(entry))),
-        });
-  }
+  const { formatDayHeading, formatElapsedTime } = useFormat();
+  const describeVisit = useDescribeVisit();
+  const timeText = isOnSite
+    ? t('suggestion.onSiteFor', { duration: formatElapsedTime(nowMs - getEventTimeMs(entry)) })
+    : formatDayHeading(entry.occurredAt, nowMs);
 
   return (
     <ListRow
       title={getVisitorLabel(entry)}
-      subtitle={describeVisit(entry, getTimeText())}
+      subtitle={describeVisit(entry, timeText)}
       icon={ICON_BY_SUBJECT[entry.subject]}
       tone={isOnSite ? 'success' : 'neutral'}
       maxLineCount={3}

@@ -1,9 +1,15 @@
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
+import { Banner } from '../../components/Banner';
 import { ListGroup } from '../../components/ListGroup';
 import { MINUTE_MS } from '../../domain/time';
 import type { AccessRecord } from '../../domain/types';
-import { listLatestEntries, suggestEntries } from '../../domain/visitorSuggestions';
+import {
+  findSimilarPlates,
+  listLatestEntries,
+  suggestEntries,
+} from '../../domain/visitorSuggestions';
 import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { SuggestionRow } from './SuggestionRow';
@@ -14,9 +20,13 @@ interface VisitorSuggestionsProps extends Pick<AccessRecord, 'direction' | 'subj
   onPick: (entry: AccessRecord) => void;
 }
 
-/** Suggests earlier visitors once the user types. An exit suggests those on site from the start. */
+/**
+ * Suggests earlier visitors once the user types. An exit suggests those on site from the start, and
+ * says so when none of them matches, since a mistyped exit leaves its visitor on the list.
+ */
 export function VisitorSuggestions(props: VisitorSuggestionsProps) {
   const { direction, subject, query, entriesOnSite, onPick } = props;
+  const { t } = useTranslation('access');
   const records = useRecords('access');
   const nowMs = useNow(MINUTE_MS);
   const needsHistory = direction === 'in' && query.trim() !== '';
@@ -25,25 +35,34 @@ export function VisitorSuggestions(props: VisitorSuggestionsProps) {
     [needsHistory, records],
   );
   const candidates = direction === 'out' ? entriesOnSite : earlierEntries;
-  const entries = useMemo(
+  const matches = useMemo(
     () => suggestEntries(candidates, query, subject),
     [candidates, query, subject],
   );
+  const isUnmatchedExit = direction === 'out' && query.trim() !== '' && matches.length === 0;
+  const entries = isUnmatchedExit ? findSimilarPlates(entriesOnSite, query) : matches;
 
-  if (entries.length === 0) {
-    return null;
-  }
   return (
-    <ListGroup>
-      {entries.map((entry) => (
-        <SuggestionRow
-          key={entry.id}
-          entry={entry}
-          isOnSite={entriesOnSite.includes(entry)}
-          nowMs={nowMs}
-          onPress={() => onPick(entry)}
+    <>
+      {isUnmatchedExit && (
+        <Banner
+          isInline
+          message={t(entries.length > 0 ? 'notice.similarPlate' : 'notice.notOnSite')}
         />
-      ))}
-    </ListGroup>
+      )}
+      {entries.length > 0 && (
+        <ListGroup>
+          {entries.map((entry) => (
+            <SuggestionRow
+              key={entry.id}
+              entry={entry}
+              isOnSite={entriesOnSite.includes(entry)}
+              nowMs={nowMs}
+              onPress={() => onPick(entry)}
+            />
+          ))}
+        </ListGroup>
+      )}
+    </>
   );
 }

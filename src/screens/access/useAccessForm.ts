@@ -2,27 +2,22 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
+import { createAutofill, removeStaleValues, type Autofill } from '../../domain/autofill';
 import type { AccessRecord } from '../../domain/types';
 import { accessSchema, type AccessFormValues } from '../../domain/validation';
 import { useDraft } from '../../hooks/useDraft';
 import { useDevice } from '../../hooks/useEnvironment';
 import { useAppSelector } from '../../hooks/useStore';
 import { reportError } from '../../services/reportError';
-import { EMPTY_TEXT_VALUES, getAccessFormValues } from './accessFormValues';
+import { EMPTY_TEXT_VALUES } from './accessFormValues';
 
 /** Without it, a reset forgets the inputs, and the keyboard's Next key no longer moves the focus. */
 const RESET_OPTIONS = { keepFieldsRef: true };
 
-/** The suggestion that filled the form, and the plate or name that it wrote. */
-interface PickedSuggestion {
-  entryId: string;
-  text: string;
-}
-
 interface AccessDraft {
   values: AccessFormValues;
   draftPhotoPath: string | null;
-  picked: PickedSuggestion | null;
+  autofill: Autofill | null;
 }
 
 function getRequiredText({ subject, plate, name }: AccessFormValues): string {
@@ -41,7 +36,7 @@ export function useAccessForm(initialDirection: AccessRecord['direction']) {
     `access/${initialDirection}`,
   );
   const [draftPhotoPath, setDraftPhotoPath] = useState(initialDraft?.draftPhotoPath ?? null);
-  const [picked, setPicked] = useState(initialDraft?.picked ?? null);
+  const [autofill, setAutofill] = useState(initialDraft?.autofill ?? null);
   const [isDraftRestored, setIsDraftRestored] = useState(initialDraft !== undefined);
   const form = useForm({
     resolver: zodResolver(accessSchema),
@@ -58,27 +53,25 @@ export function useAccessForm(initialDirection: AccessRecord['direction']) {
 
   useEffect(() => {
     if (hasText(values) || draftPhotoPath !== null) {
-      saveDraft({ values: { ...values }, draftPhotoPath, picked });
+      saveDraft({ values: { ...values }, draftPhotoPath, autofill });
     } else {
       clearDraft();
     }
-  }, [clearDraft, draftPhotoPath, picked, saveDraft, values]);
+  }, [autofill, clearDraft, draftPhotoPath, saveDraft, values]);
 
-  /** Fills the form from an earlier `entry`. Its note belongs to that visit, so it is not copied. */
   function pickSuggestion(entry: AccessRecord): void {
-    const entryValues = getAccessFormValues(entry);
-    // After an earlier pick, the destination is that visitor's and not something the user typed.
-    const typedDestination = picked ? '' : values.destination;
-    form.reset(
-      {
-        ...entryValues,
-        direction: values.direction,
-        destination: typedDestination || entryValues.destination,
-        note: values.note,
-      },
-      RESET_OPTIONS,
-    );
-    setPicked({ entryId: entry.id, text: getRequiredText(entryValues) });
+    const nextAutofill = createAutofill(values, entry, autofill);
+    form.reset({ ...nextAutofill.values }, RESET_OPTIONS);
+    setAutofill(nextAutofill);
+  }
+
+  /** Call it after the plate or the name has changed. */
+  function clearStaleValues(): void {
+    if (autofill) {
+      const next = removeStaleValues(form.getValues(), autofill);
+      autofill.filledNames.forEach((name) => form.setValue(name, next.values[name]));
+      setAutofill(next.autofill);
+    }
   }
 
   function clearForm(): void {
@@ -87,7 +80,7 @@ export function useAccessForm(initialDirection: AccessRecord['direction']) {
     }
     form.reset({ ...values, ...EMPTY_TEXT_VALUES }, RESET_OPTIONS);
     setDraftPhotoPath(null);
-    setPicked(null);
+    setAutofill(null);
     setIsDraftRestored(false);
   }
 
@@ -95,9 +88,10 @@ export function useAccessForm(initialDirection: AccessRecord['direction']) {
     form,
     values,
     /** The text to suggest visitors for; null while it is the text of the picked suggestion. */
-    query: picked?.text === requiredText ? null : requiredText,
-    pickedEntryId: picked?.entryId ?? null,
+    query: autofill && getRequiredText(autofill.values) === requiredText ? null : requiredText,
+    pickedEntryId: autofill?.entryId ?? null,
     pickSuggestion,
+    clearStaleValues,
     draftPhotoPath,
     setDraftPhotoPath,
     isDraftRestored,

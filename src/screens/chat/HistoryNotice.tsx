@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View } from 'react-native';
 
 import { Banner } from '../../components/Banner';
+import { Text } from '../../components/Text';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { useTheme } from '../../styles/ThemeProvider';
 import type { HistoryStatus } from './useOlderMessages';
@@ -29,7 +30,12 @@ export function HistoryNotice({ status, onRetry }: HistoryNoticeProps) {
           action={{ label: t('common:actions.retry'), onPress: onRetry }}
         />
       ) : (
-        <ActivityIndicator aria-label={t('common:loading')} color={tones.accent.foreground} />
+        <View style={styles.loading}>
+          <ActivityIndicator aria-hidden color={tones.accent.foreground} />
+          <Text variant="secondary" tone="secondary" style={styles.loadingText}>
+            {t('olderLoading')}
+          </Text>
+        </View>
       )}
     </View>
   );
@@ -37,4 +43,11 @@ export function HistoryNotice({ status, onRetry }: HistoryNoticeProps) {
 
 const useStyles = createThemedStyles(({ spacing }) => ({
   notice: { paddingVertical: spacing.md },
+  loading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.sm,
+  },
+  loadingText: { flexShrink: 1 },
 }));

@@ -1,13 +1,11 @@
-import { startOfDay } from 'date-fns';
 import { useMemo, useState, type RefObject } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, View } from 'react-native';
 
 import { IconButton } from '../../components/IconButton';
 import { sortByArrival } from '../../domain/chat';
-import { MINUTE_MS } from '../../domain/time';
 import type { ChatMessage } from '../../domain/types';
-import { useNow } from '../../hooks/useNow';
+import { useTodayStartMs } from '../../hooks/useTodayStartMs';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { HistoryNotice } from './HistoryNotice';
 import { MessageRow } from './MessageRow';
@@ -33,7 +31,7 @@ export function MessageList({
   const { t } = useTranslation('chat');
   const styles = useStyles();
   const sortedMessages = useMemo(() => sortByArrival(messages), [messages]);
-  const todayStartMs = startOfDay(useNow(MINUTE_MS)).getTime();
+  const todayStartMs = useTodayStartMs();
   const { historyStatus, loadOlderMessages } = useOlderMessages();
   const [isScrolledBack, setIsScrolledBack] = useState(false);
 

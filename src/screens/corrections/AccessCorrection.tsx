@@ -12,7 +12,7 @@ import { CorrectionForm } from './CorrectionForm';
 import { getDraftName } from './getDraftName';
 
 export function AccessCorrection({ record }: { record: AccessRecord }) {
-  const { form, clearDraft } = useDraftForm(
+  const { form, ...draft } = useDraftForm(
     getDraftName(record, 'fields'),
     zodResolver(accessSchema),
     getAccessFormValues(record),
@@ -24,7 +24,7 @@ export function AccessCorrection({ record }: { record: AccessRecord }) {
   }
 
   return (
-    <CorrectionForm record={record} kindForm={{ readFields, clearDraft }}>
+    <CorrectionForm record={record} kindForm={{ ...draft, readFields }}>
       <FormProvider {...form}>
         <AccessFields />
       </FormProvider>

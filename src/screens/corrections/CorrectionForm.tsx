@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { DraftBanner } from '../../components/DraftBanner';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
 import { SubmitFooter } from '../../components/SubmitFooter';
@@ -23,13 +24,15 @@ export function CorrectionForm<Corrected extends CorrectableRecord>({
 }: CorrectionFormProps<Corrected>) {
   const { t } = useTranslation('corrections');
   const navigation = useNavigation();
-  const { form, saveCorrection, isSaving, errorMessage } = useCorrectionForm(record, kindForm);
+  const { form, isDraftRestored, resetCorrection, saveCorrection, isSaving, errorMessage } =
+    useCorrectionForm(record, kindForm);
   const kind: CorrectableRecord['kind'] = record.kind;
   return (
     <Screen
       title={t(`title.${kind}`)}
       ground="surface"
       onClose={navigation.goBack}
+      banner={isDraftRestored && <DraftBanner onClear={resetCorrection} />}
       footer={
         <SubmitFooter
           label={t('save')}
@@ -39,8 +42,6 @@ export function CorrectionForm<Corrected extends CorrectableRecord>({
         />
       }
     >
-      {children}
-      <CorrectionTimes record={record} control={form.control} />
       <FormTextField
         control={form.control}
         name="correctionReason"
@@ -50,6 +51,8 @@ export function CorrectionForm<Corrected extends CorrectableRecord>({
         hint={t('explanation')}
         enterKeyHint="done"
       />
+      {children}
+      <CorrectionTimes record={record} control={form.control} />
     </Screen>
   );
 }

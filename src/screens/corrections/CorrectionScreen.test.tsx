@@ -50,6 +50,19 @@ describe('an entry', () => {
     return { team, device };
   }
 
+  it('returns an abandoned correction to the recorded values on request', async () => {
+    const { guard } = await createTeamWithEntry();
+    await openRecord('KLM4821', { member: guard });
+    await pressButton('Correct');
+    await fillField('Plate', 'XYZ789');
+    await pressButton('Close');
+    await pressButton('Correct');
+
+    await pressButton('Clear');
+
+    expect(screen.getByLabelText('Plate')).toHaveDisplayValue('KLM4821');
+  });
+
   it('shows both versions while they are unsent', async () => {
     await saveAndCorrectOffline();
 

@@ -14,7 +14,7 @@ const noteFieldsSchema = z.object({ text: noteTextSchema });
 
 export function NoteCorrection({ record }: { record: LogNote }) {
   const { t } = useTranslation('notes');
-  const { form, clearDraft } = useDraftForm(
+  const { form, ...draft } = useDraftForm(
     getDraftName(record, 'fields'),
     zodResolver(noteFieldsSchema),
     { text: record.text },
@@ -22,7 +22,7 @@ export function NoteCorrection({ record }: { record: LogNote }) {
   return (
     <CorrectionForm
       record={record}
-      kindForm={{ readFields: () => readValidValues(form), clearDraft }}
+      kindForm={{ ...draft, readFields: () => readValidValues(form) }}
     >
       <FormTextField
         control={form.control}

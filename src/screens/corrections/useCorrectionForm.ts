@@ -30,6 +30,8 @@ export type CorrectionValues = z.input<typeof correctionSchema>;
 export interface KindForm<Corrected> {
   /** Resolves with null, after showing the errors, when a field is invalid. */
   readFields(): Promise<Partial<Corrected> | null>;
+  isDraftRestored: boolean;
+  resetForm(): void;
   clearDraft(): void;
 }
 
@@ -43,7 +45,7 @@ export function useCorrectionForm<Corrected extends CorrectableRecord>(
   const dispatch = useAppDispatch();
   const { saveForm, isSaving, errorMessage } = useFormSave();
   const [problem, setProblem] = useState<string | undefined>();
-  const { form, clearDraft } = useDraftForm(
+  const { form, isDraftRestored, resetForm, clearDraft } = useDraftForm(
     getDraftName(record, 'times'),
     zodResolver(correctionSchema),
     { ...getRecordTimes(record), correctionReason: '' },
@@ -69,5 +71,17 @@ export function useCorrectionForm<Corrected extends CorrectableRecord>(
     }, t('saved'));
   }
 
-  return { form, saveCorrection, isSaving, errorMessage: problem ?? errorMessage };
+  function resetCorrection(): void {
+    resetForm();
+    kindForm?.resetForm();
+  }
+
+  return {
+    form,
+    isDraftRestored: isDraftRestored || Boolean(kindForm?.isDraftRestored),
+    resetCorrection,
+    saveCorrection,
+    isSaving,
+    errorMessage: problem ?? errorMessage,
+  };
 }

@@ -1,15 +1,19 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import {
+  addCheckpoints,
   addFacility,
+  callApi,
   createTeam,
   getServerRecords,
   lapsePlan,
   launchApp,
+  launchAt,
   pressButton,
   putRecord,
   waitForSyncedBadge,
 } from '../../../e2e/support/jest';
+import { MINUTE_MS, toIsoTime } from '../../domain/time';
 
 async function waitForTimerTick() {
   const shownText = (await screen.findByRole('timer')).props.children;
@@ -79,3 +83,40 @@ it.each(['New entry', 'Clock in'])(
     expect(await screen.findByText('Subscribe to keep recording')).toBeOnTheScreen();
   },
 );
+
+it('shows the date of a latest record from another day', async () => {
+  const team = await createTeam();
+  await putRecord(team.supervisor, 'access', { occurredAt: '2026-11-08T23:50:00+01:00' });
+
+  await launchAt('2026-11-11T00:20', { team });
+
+  expect(await screen.findByRole('button', { name: /^Courier/ })).toHaveTextContent(/8 Nov23:50/);
+});
+
+it('counts the finished rounds', async () => {
+  const team = await createTeam();
+  const [{ id: checkpointId }] = await addCheckpoints(team, ['Loading dock']);
+  await putRecord(team.supervisor, 'patrol-scan', { checkpointId });
+
+  await launchApp({ team, isOnline: false });
+
+  expect(await screen.findByText('1 round done')).toBeOnTheScreen();
+});
+
+it.each([
+  [5, 'Standing instructions'],
+  [45, 'On site now'],
+])('%d minutes into a shift, shows "%s" first', async (minuteCount, expectedTitle) => {
+  const team = await createTeam();
+  const startAt = toIsoTime(Date.now() - minuteCount * MINUTE_MS);
+  await putRecord(team.supervisor, 'shift', { startAt });
+  await callApi(team.supervisor, `PATCH /facilities/${team.facilityId}`, {
+    instructions: 'Check IDs',
+  });
+
+  await launchApp({ team, isOnline: false });
+
+  await screen.findByText('Check IDs');
+  const [firstTitle] = screen.getAllByText(/^(Standing instructions|On site now)$/);
+  expect(firstTitle).toHaveTextContent(expectedTitle);
+});

@@ -1,12 +1,11 @@
 import { Screen } from '../../components/Screen';
-import { HandoverCard } from '../shifts/HandoverCard';
 import { StatusBanner } from '../sync/StatusBanner';
 import { SyncBadge } from '../sync/SyncBadge';
 import { FacilitySwitcher } from './FacilitySwitcher';
 import { LatestRecords } from './LatestRecords';
 import { QuickActions } from './QuickActions';
 import { ShiftCard } from './ShiftCard';
-import { SummaryCards } from './SummaryCards';
+import { ShiftOverview } from './ShiftOverview';
 
 /** Each part reads its own data, so a change re-renders only the part that shows it. */
 export function HomeScreen() {
@@ -22,8 +21,7 @@ export function HomeScreen() {
     >
       <QuickActions />
       <ShiftCard />
-      <HandoverCard />
-      <SummaryCards />
+      <ShiftOverview />
       <LatestRecords />
     </Screen>
   );

@@ -9,6 +9,7 @@ import { compareNewestFirst, LOG_KINDS } from '../../domain/records';
 import type { LogRecord } from '../../domain/types';
 import { useFacility } from '../../hooks/useFacility';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTodayStartMs } from '../../hooks/useTodayStartMs';
 import { selectRecords } from '../../store/selectors/records';
 import type { RootState } from '../../store/store';
 import { createThemedStyles } from '../../styles/createThemedStyles';
@@ -30,6 +31,7 @@ export function LatestRecords() {
   const navigation = useNavigation();
   const facilityId = useFacility().id;
   const records = useAppSelector((state) => selectLatestRecords(state, facilityId), shallowEqual);
+  const todayStartMs = useTodayStartMs();
   const seeAllAction = {
     label: t('common:actions.seeAll'),
     onPress: () => navigation.navigate('Tabs', { screen: 'Records' }),
@@ -43,7 +45,7 @@ export function LatestRecords() {
       />
       <ListGroup>
         {records.map((record) => (
-          <RecordRow key={record.id} record={record} />
+          <RecordRow key={record.id} record={record} todayStartMs={todayStartMs} />
         ))}
         {records.length === 0 && (
           <ListRow

@@ -66,16 +66,24 @@ function OnSiteCard() {
 }
 
 function CheckpointsCard() {
-  const { t } = useTranslation('home');
+  const { t } = useTranslation(['home', 'patrol']);
   const navigation = useNavigation();
-  const { scannedCount, totalCount } = useCurrentRound();
+  const { scannedCount, totalCount, completedRoundCount } = useCurrentRound();
   const title = t('checkpoints.title');
   const cardProps = { title, count: scannedCount, onPress: () => navigation.navigate('Patrol') };
   if (totalCount === 0) {
     return <SummaryCard {...cardProps} detail={t('checkpoints.none')} />;
   }
+  const detail =
+    completedRoundCount > 0
+      ? t('patrol:round.completedCount', { count: completedRoundCount })
+      : undefined;
   return (
-    <SummaryCard {...cardProps} countSuffix={t('checkpoints.total', { total: totalCount })}>
+    <SummaryCard
+      {...cardProps}
+      countSuffix={t('checkpoints.total', { total: totalCount })}
+      detail={detail}
+    >
       <ProgressBar label={title} value={scannedCount} max={totalCount} />
     </SummaryCard>
   );

@@ -135,3 +135,13 @@ it('starts empty after a note was saved', async () => {
 
   expect(await findTextField()).toHaveDisplayValue('');
 });
+
+it('clears a restored draft on request', async () => {
+  await openEditor('Lift stuck', { isOnline: false });
+  await pressButton('Close');
+  await pressButton('Add log note');
+
+  await pressButton('Clear');
+
+  expect(await findTextField()).toHaveDisplayValue('');
+});

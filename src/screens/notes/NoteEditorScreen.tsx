@@ -2,6 +2,7 @@ import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../components/Button';
+import { DraftBanner } from '../../components/DraftBanner';
 import { ErrorText } from '../../components/ErrorText';
 import { FormTextField } from '../../components/FormTextField';
 import { Screen } from '../../components/Screen';
@@ -14,12 +15,14 @@ import { useNoteForm } from './useNoteForm';
 
 export function NoteEditorScreen({ navigation }: ScreenProps<'NoteEditor'>) {
   const { t } = useTranslation('notes');
-  const { control, locationState, saveNote, isSaving, errorMessage } = useNoteForm();
+  const { control, isDraftRestored, clearForm, locationState, saveNote, isSaving, errorMessage } =
+    useNoteForm();
   return (
     <Screen
       title={t('title')}
       ground="surface"
       onClose={navigation.goBack}
+      banner={isDraftRestored && <DraftBanner onClear={clearForm} />}
       footer={
         <>
           <ErrorText message={errorMessage} />

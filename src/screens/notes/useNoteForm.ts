@@ -11,6 +11,7 @@ import { useFormSave } from '../../hooks/useFormSave';
 import { useFormLocation } from '../../hooks/useLocation';
 import { useRecordingGuard } from '../../hooks/useRecordingGuard';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
+import { reportError } from '../../services/reportError';
 import { selectOpenShift } from '../../store/selectors/records';
 import { createRecord } from '../../store/thunks/records';
 
@@ -24,13 +25,17 @@ const EMPTY_NOTE = { text: '', chosenMs: null, draftPhotoPath: null };
 
 export function useNoteForm() {
   const { t } = useTranslation('notes');
-  const { clock } = useDevice();
+  const { clock, files } = useDevice();
   const dispatch = useAppDispatch();
   const openShift = useAppSelector(selectOpenShift);
   const checkCanRecord = useRecordingGuard();
   const { locationState, getLocation } = useFormLocation();
   const { saveForm, isSaving, errorMessage } = useFormSave();
-  const { form, clearDraft } = useDraftForm('log-note', zodResolver(noteFormSchema), EMPTY_NOTE);
+  const { form, isDraftRestored, resetForm, clearDraft } = useDraftForm(
+    'log-note',
+    zodResolver(noteFormSchema),
+    EMPTY_NOTE,
+  );
 
   async function writeNote({ text, chosenMs, draftPhotoPath }: z.output<typeof noteFormSchema>) {
     const nowMs = clock.getTimeMs();
@@ -46,5 +51,21 @@ export function useNoteForm() {
     }
   }
 
-  return { control: form.control, locationState, saveNote, isSaving, errorMessage };
+  function clearForm(): void {
+    const { draftPhotoPath } = form.getValues();
+    if (draftPhotoPath !== null) {
+      files.removePath(draftPhotoPath).catch(reportError);
+    }
+    resetForm();
+  }
+
+  return {
+    control: form.control,
+    isDraftRestored,
+    clearForm,
+    locationState,
+    saveNote,
+    isSaving,
+    errorMessage,
+  };
 }

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../../components/Button';
 import { ListRow } from '../../components/ListRow';
 import type { RowPosition } from '../../components/RowFrame';
 import { isLongStay } from '../../domain/onSite';
@@ -11,7 +10,8 @@ import type { AccessRecord } from '../../domain/types';
 import { getVisitorLabel } from '../../domain/visitorKeys';
 import { useFormat } from '../../i18n/FormatProvider';
 import { ICON_BY_SUBJECT } from '../records/describeRecord';
-import { describeVisit, preventWrapping } from './describeVisit';
+import { ExitButton } from './ExitButton';
+import { useDescribeVisit } from './useDescribeVisit';
 
 interface OnSiteRowProps {
   entry: AccessRecord;
@@ -28,34 +28,24 @@ export const OnSiteRow = memo(function OnSiteRow({
   onExit,
 }: OnSiteRowProps) {
   const { t } = useTranslation('onSite');
-  const { formatDateTime, formatDuration } = useFormat();
+  const { formatDuration, formatRecentTime } = useFormat();
+  const describeVisit = useDescribeVisit();
   const navigation = useNavigation();
-  const visitor = getVisitorLabel(entry);
   const isLong = isLongStay(entry, atMs);
   const subtitle =
     isLong || !onExit
-      ? describeVisit(entry, t('entered', { time: formatDateTime(entry.occurredAt) }), '\n')
-      : describeVisit(entry, preventWrapping(formatDuration(atMs - getEventTimeMs(entry))));
+      ? describeVisit(entry, t('entered', { time: formatRecentTime(entry.occurredAt, atMs) }), '\n')
+      : describeVisit(entry, formatDuration(atMs - getEventTimeMs(entry)));
   return (
     <ListRow
-      title={visitor}
+      title={getVisitorLabel(entry)}
       subtitle={subtitle}
       icon={ICON_BY_SUBJECT[entry.subject]}
       tone={isLong ? 'warning' : 'success'}
-      maxLineCount={5}
+      maxLineCount={3}
       position={position}
       onPress={() => navigation.navigate('RecordDetail', { record: entry })}
-      action={
-        onExit && (
-          <Button
-            label={t('exit.button')}
-            aria-label={t('exit.buttonLabel', { visitor })}
-            variant="tinted"
-            isCompact
-            onPress={() => onExit(entry)}
-          />
-        )
-      }
+      action={onExit && <ExitButton entry={entry} onExit={onExit} />}
     />
   );
 });

@@ -85,6 +85,24 @@ it('logs no exit when the confirmation is cancelled', async () => {
   expect(await screen.findByText('0 people · 1 vehicle')).toBeOnTheScreen();
 });
 
+it('labels a document id', async () => {
+  await openOnSite([{ name: 'Courier', docId: '99887766' }]);
+
+  expect(screen.getByText(/min · ID 99887766$/)).toBeOnTheScreen();
+});
+
+it('logs an exit from the detail of its entry', async () => {
+  await openOnSite([{ plate: 'KLM4821' }]);
+  await pressButton(/^KLM4821/);
+  await screen.findByText('Still on site');
+
+  await pressButton('Exit KLM4821');
+  await pressButton('Save exit');
+
+  await screen.findByText('Exit saved: KLM4821');
+  expect(screen.queryByText('Still on site')).toBeNull();
+});
+
 it('shares a roll call of everyone, without document ids', async () => {
   const { device } = await openOnSite([
     { plate: 'KLM4821' },
@@ -95,7 +113,7 @@ it('shares a roll call of everyone, without document ids', async () => {
 
   const { text } = await waitForSharedItem(device);
   expect(text).toMatch(
-    /^Roll call: Harbour View Towers\n.+\n\n1 person\n1\. Courier · Lobby · Entered .+\n\n1 vehicle\n1\. KLM4821/,
+    /^Roll call: Harbour View Towers\n.+\n\n1\sperson\n1\. Courier · Lobby · Entered .+\n\n1\svehicle\n1\. KLM4821/,
   );
 });
 
@@ -133,7 +151,7 @@ describe('a past instant', () => {
 
     await pickThirdAtTwo();
 
-    expect(await screen.findByText('Entered 3 Mar 2024, 00:30')).toBeOnTheScreen();
+    expect(await screen.findByText('Entered 00:30')).toBeOnTheScreen();
     expect(listExitButtons()).toEqual([]);
   });
 
@@ -142,7 +160,7 @@ describe('a past instant', () => {
 
     await pickThirdAtTwo();
 
-    expect(await screen.findByText('Entered 10 Feb 2024, 09:00')).toBeOnTheScreen();
+    expect(await screen.findByText('Entered 10 Feb, 09:00')).toBeOnTheScreen();
   });
 
   it('warns offline when those days are not on the phone', async () => {

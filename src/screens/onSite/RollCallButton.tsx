@@ -2,12 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { SubmitFooter } from '../../components/SubmitFooter';
 import type { AccessRecord } from '../../domain/types';
-import { getVisitorLabel } from '../../domain/visitorKeys';
 import { useAction } from '../../hooks/useAction';
 import { useDevice } from '../../hooks/useEnvironment';
 import { useFacility } from '../../hooks/useFacility';
 import { useFormat } from '../../i18n/FormatProvider';
-import { describeVisit } from './describeVisit';
 import { useFreshnessText } from './useFreshnessText';
 
 const SUBJECTS = ['person', 'vehicle'] as const;
@@ -31,8 +29,8 @@ export function RollCallButton({ entries, pastMs, isIncomplete }: RollCallButton
   function formatLine(entry: AccessRecord, index: number): string {
     const enteredText = t('entered', { time: formatDateTime(entry.occurredAt) });
     // A roll call goes to people outside the team, who have no need of document ids.
-    const details = describeVisit({ ...entry, docId: null }, enteredText);
-    return `${index + 1}. ${getVisitorLabel(entry)} · ${details}`;
+    const parts = [entry.plate, entry.name, entry.destination, enteredText];
+    return `${index + 1}. ${parts.filter(Boolean).join(' · ')}`;
   }
 
   function formatGroup(subject: AccessRecord['subject']): string {

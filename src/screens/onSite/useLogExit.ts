@@ -11,12 +11,13 @@ import { useSavedFeedback } from '../../hooks/useSavedFeedback';
 import { useAppDispatch } from '../../hooks/useStore';
 import { useFormat } from '../../i18n/FormatProvider';
 import { saveExit } from '../../store/thunks/access';
-import { describeVisit } from './describeVisit';
+import { useDescribeVisit } from './useDescribeVisit';
 
 /** Returns `logExit`, which asks first: rows shift as the team records, so a mis-tap is likely. */
 export function useLogExit() {
   const { t } = useTranslation(['onSite', 'access']);
   const { formatDateTime } = useFormat();
+  const describeVisit = useDescribeVisit();
   const dispatch = useAppDispatch();
   const checkCanRecord = useRecordingGuard();
   const confirmAction = useConfirm();
@@ -53,6 +54,7 @@ export function useLogExit() {
       checkCanRecord,
       confirmAction,
       confirmSaved,
+      describeVisit,
       dispatch,
       formatDateTime,
       requestLocation,

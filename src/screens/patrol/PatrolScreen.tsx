@@ -9,6 +9,7 @@ import { useRecordingGuard } from '../../hooks/useRecordingGuard';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectIsSupervisor } from '../../store/selectors/account';
+import { StatusBanner } from '../sync/StatusBanner';
 import { RoundCard } from './RoundCard';
 import { RouteList } from './RouteList';
 
@@ -29,6 +30,7 @@ export function PatrolScreen({ navigation }: ScreenProps<'Patrol'>) {
       title={t('title')}
       onBack={navigation.goBack}
       body="plain"
+      banner={<StatusBanner />}
       actions={
         isSupervisor && (
           <IconButton

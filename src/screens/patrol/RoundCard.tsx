@@ -35,7 +35,6 @@ export function RoundCard() {
         label={t('round.progress', { scannedCount, totalCount })}
         value={scannedCount}
         max={totalCount}
-        tone="patrol"
       />
       <Text tone="secondary">
         {t('round.nextPrefix')} <Text variant="bodyStrong">{nextCheckpoint?.name}</Text>

@@ -1,15 +1,13 @@
-import { startOfDay } from 'date-fns';
 import { useMemo, type ReactElement } from 'react';
 import { FlatList } from 'react-native';
 
 import { getRowPosition } from '../../components/RowFrame';
 import { useListStyles } from '../../components/useListStyles';
 import { mapLatestScans } from '../../domain/patrol';
-import { MINUTE_MS } from '../../domain/time';
 import type { Checkpoint } from '../../domain/types';
 import { useActiveCheckpoints } from '../../hooks/useCheckpoints';
 import { useCurrentRound } from '../../hooks/useCurrentRound';
-import { useNow } from '../../hooks/useNow';
+import { useTodayStartMs } from '../../hooks/useTodayStartMs';
 import { useRecords } from '../../hooks/useRecords';
 import { EmptyCheckpoints } from './EmptyCheckpoints';
 import { RouteRow } from './RouteRow';
@@ -28,7 +26,7 @@ export function RouteList({ header, onSelect }: RouteListProps) {
   const scans = useRecords('patrol-scan');
   const latestScanById = useMemo(() => mapLatestScans(scans), [scans]);
   const { scannedCheckpointIds, nextCheckpoint } = useCurrentRound();
-  const todayStartMs = startOfDay(useNow(MINUTE_MS)).getTime();
+  const todayStartMs = useTodayStartMs();
 
   function getStatus({ id }: Checkpoint) {
     if (scannedCheckpointIds.has(id)) {

@@ -71,14 +71,14 @@ function UnsentRow({ item }: { item: OutboxItem }) {
 
 function GapBanner({ gap: { cause, durationMs } }: { gap: DeliveryGap }) {
   const { t } = useTranslation('records');
-  const { formatDuration } = useFormat();
+  const { formatElapsedTime } = useFormat();
   const isClockWrong = cause === 'clock-ahead' || cause === 'clock-behind';
   return (
     <Banner
       isInline
       tone={isClockWrong ? 'warning' : 'info'}
       icon={isClockWrong ? 'clock-alert-outline' : 'cloud-upload-outline'}
-      message={t(`delivery.${cause}`, { duration: formatDuration(durationMs) })}
+      message={t(`delivery.${cause}`, { duration: formatElapsedTime(durationMs) })}
     />
   );
 }

@@ -9,6 +9,7 @@ import { selectHasPhoto } from '../../store/selectors/recordDetails';
 import { selectLatestVersion } from '../../store/selectors/records';
 import { CorrectionActions } from '../corrections/CorrectionActions';
 import { VersionHistory } from '../corrections/VersionHistory';
+import { OpenVisitCard } from '../onSite/OpenVisitCard';
 import { DeliveryDetails } from './DeliveryDetails';
 import { getTypeLabel } from './describeRecord';
 import { RecordFields } from './RecordFields';
@@ -36,6 +37,7 @@ export function RecordDetailScreen({ navigation, route }: ScreenProps<'RecordDet
       )}
       <RecordSummary record={record} />
       {hasPhoto && <RecordPhoto record={record} />}
+      {record.kind === 'access' && record.direction === 'in' && <OpenVisitCard entry={record} />}
       <RecordFields record={record} />
       <DeliveryDetails record={record} />
       <VersionHistory record={record} />

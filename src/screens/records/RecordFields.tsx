@@ -29,7 +29,10 @@ export function RecordFields({ record }: { record: LogRecord }) {
           !summarizedNames.includes(name) && <DetailRow key={name} label={label} value={value} />,
       )}
       {timeOnSiteMs !== undefined && (
-        <DetailRow label={t('field.timeOnSite')} value={formatters.formatDuration(timeOnSiteMs)} />
+        <DetailRow
+          label={t('field.timeOnSite')}
+          value={formatters.formatElapsedTime(timeOnSiteMs)}
+        />
       )}
       <DetailRow label={t('field.author')} value={record.authorName} />
       <DetailRow

@@ -3,12 +3,11 @@ import { memo } from 'react';
 
 import { ListRow } from '../../components/ListRow';
 import type { RowPosition } from '../../components/RowFrame';
-import { Text } from '../../components/Text';
 import { getEventTime } from '../../domain/records';
 import type { LogRecord } from '../../domain/types';
 import { useAppSelector } from '../../hooks/useStore';
-import { useFormat } from '../../i18n/FormatProvider';
 import { selectUserId } from '../../store/selectors/account';
+import { RowTime } from './RowTime';
 import { SyncMark } from './SyncMark';
 import { useRecordDescription } from './useRecordDescription';
 
@@ -19,15 +18,20 @@ interface RecordRowProps {
   record: LogRecord;
   /** Omit inside a `ListGroup`. */
   position?: RowPosition;
+  /** Given in a list without day headings, so that a record of another day shows its date. */
+  todayStartMs?: number;
 }
 
 function shortenTitle(title: string): string {
   return Array.from(title.replace(/\s+/g, ' ')).slice(0, MAX_TITLE_LENGTH).join('');
 }
 
-export const RecordRow = memo(function RecordRow({ record, position }: RecordRowProps) {
+export const RecordRow = memo(function RecordRow({
+  record,
+  position,
+  todayStartMs,
+}: RecordRowProps) {
   const navigation = useNavigation();
-  const { formatTime } = useFormat();
   const { title, subtitle, icon, tone } = useRecordDescription(record);
   const isOwn = useAppSelector(selectUserId) === record.userId;
 
@@ -51,9 +55,7 @@ export const RecordRow = memo(function RecordRow({ record, position }: RecordRow
       onPress={openDetail}
       trailing={
         <>
-          <Text variant="footnote" tone="secondary" isTabular maxFontSizeMultiplier={1.4}>
-            {formatTime(getEventTime(record))}
-          </Text>
+          <RowTime time={getEventTime(record)} todayStartMs={todayStartMs} />
           <SyncMark recordId={record.id} />
         </>
       }

@@ -4,7 +4,6 @@ import { View } from 'react-native';
 import { Banner } from '../../components/Banner';
 import { Skeleton } from '../../components/Skeleton';
 import { Text } from '../../components/Text';
-import { useErrorMessage } from '../../hooks/useErrorMessage';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { DayList } from './DayList';
@@ -17,7 +16,7 @@ export function Timeline({ filter }: { filter: RecordFilter }) {
   const styles = useStyles();
   const { days, end, showMoreDays, retryLoading } = useTimeline(filter);
   const isEmpty = days.length === 0;
-  const isKnownEmpty = end.status === 'complete' || end.status === 'incomplete';
+  const isKnownEmpty = end === 'complete' || end === 'incomplete';
   return (
     <DayList
       days={days}
@@ -40,17 +39,14 @@ interface TimelineFooterProps {
 
 function TimelineFooter({ end, isEmpty, onRetry }: TimelineFooterProps) {
   const { t } = useTranslation(['records', 'common']);
-  const getErrorMessage = useErrorMessage();
   const isOnline = useIsOnline();
   const retryAction = { label: t('common:actions.retry'), onPress: onRetry };
 
-  switch (end.status) {
+  switch (end) {
     case 'loading':
       return <Skeleton rowCount={isEmpty ? 6 : 2} />;
     case 'failed':
-      return (
-        <Banner isInline tone="danger" message={getErrorMessage(end.error)} action={retryAction} />
-      );
+      return <Banner isInline tone="danger" message={t('footer.failed')} action={retryAction} />;
     case 'incomplete':
       return (
         <Banner

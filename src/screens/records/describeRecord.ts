@@ -44,7 +44,7 @@ function summarizeAccess(record: AccessRecord, context: DescriptionContext): Sum
       isVehicle && record.name,
       timeOnSiteMs === undefined
         ? record.destination
-        : t('row.onSite', { duration: formatters.formatDuration(timeOnSiteMs) }),
+        : t('row.onSite', { duration: formatters.formatElapsedTime(timeOnSiteMs) }),
     ],
     icon: ICON_BY_SUBJECT[record.subject],
     tone: record.direction === 'in' ? 'success' : 'accent',

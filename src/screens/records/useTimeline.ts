@@ -4,6 +4,7 @@ import { useEffect, useState } from 'react';
 import { useFacility } from '../../hooks/useFacility';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useAppDispatch, useAppStore } from '../../hooks/useStore';
+import { reportError } from '../../services/reportError';
 import { selectLoadedFromMs } from '../../store/selectors/records';
 import { loadOlderRecords } from '../../store/thunks/history';
 import { listFilterKinds, type RecordFilter } from './recordFilters';
@@ -13,8 +14,7 @@ import { useRecordDays } from './useRecordDays';
 const DAYS_PER_LOAD = 7;
 
 /** What lies below the last day. `incomplete`: the phone holds no more, but the server may. */
-export type TimelineEnd =
-  { status: 'loading' | 'complete' | 'incomplete' } | { status: 'failed'; error: unknown };
+export type TimelineEnd = 'loading' | 'complete' | 'incomplete' | 'failed';
 
 /** A load that got no further. It is tried again once any of its conditions changes. */
 interface StoppedLoad {
@@ -46,10 +46,13 @@ export function useTimeline(filter: RecordFilter) {
     dispatch(loadOlderRecords(facilityId, kinds, DAYS_PER_LOAD)).then(
       () => {
         if (selectLoadedFromMs(store.getState(), facilityId, kinds) === loadedFromMs) {
-          setStoppedLoad({ conditions, end: { status: 'incomplete' } });
+          setStoppedLoad({ conditions, end: 'incomplete' });
         }
       },
-      (error: unknown) => setStoppedLoad({ conditions, end: { status: 'failed', error } }),
+      (error: unknown) => {
+        reportError(error);
+        setStoppedLoad({ conditions, end: 'failed' });
+      },
     );
   }, [conditions, dispatch, facilityId, filter, loadedFromMs, shouldLoad, store]);
 
@@ -57,7 +60,7 @@ export function useTimeline(filter: RecordFilter) {
     if (isAtEnd && isStopped) {
       return stoppedLoad.end;
     }
-    return { status: isAtEnd && loadedFromMs === 0 ? 'complete' : 'loading' };
+    return isAtEnd && loadedFromMs === 0 ? 'complete' : 'loading';
   }
 
   return { days, end: getEnd(), showMoreDays, retryLoading: () => setStoppedLoad(null) };

@@ -6,7 +6,7 @@ import { ListRow } from '../../components/ListRow';
 import type { RowPosition } from '../../components/RowFrame';
 import { Text } from '../../components/Text';
 import type { OutboxItem, PendingReason } from '../../domain/outbox';
-import { useFormat } from '../../i18n/FormatProvider';
+import { RowTime } from '../records/RowTime';
 import { useRecordDescription } from '../records/useRecordDescription';
 import { RejectedItemActions } from './RejectedItemActions';
 import { usePendingReasonText } from './usePendingReasonText';
@@ -17,11 +17,16 @@ interface PendingRowProps {
   item: OutboxItem;
   reason: PendingReason;
   position: RowPosition;
+  todayStartMs: number;
 }
 
-export const PendingRow = memo(function PendingRow({ item, reason, position }: PendingRowProps) {
+export const PendingRow = memo(function PendingRow({
+  item,
+  reason,
+  position,
+  todayStartMs,
+}: PendingRowProps) {
   const { t } = useTranslation('sync');
-  const { formatTime } = useFormat();
   const record = item.payload;
   const description = useRecordDescription(record);
   const reasonText = usePendingReasonText(item, reason);
@@ -50,13 +55,22 @@ export const PendingRow = memo(function PendingRow({ item, reason, position }: P
       position={position}
       trailing={
         <>
-          <Text variant="footnote" tone="secondary" isTabular>
-            {formatTime(record.revisedAt ?? record.createdAt)}
-          </Text>
+          <RowTime time={record.revisedAt ?? record.createdAt} todayStartMs={todayStartMs} />
           {!isRejected && <Icon name="clock-outline" size={16} tone="warning" />}
         </>
       }
-      footer={isRejected && <RejectedItemActions item={item} title={title} />}
+      footer={
+        isRejected && (
+          <>
+            {reason === 'subscription-inactive' && (
+              <Text variant="secondary" tone="secondary">
+                {t('sentOnRenewal')}
+              </Text>
+            )}
+            <RejectedItemActions item={item} title={title} />
+          </>
+        )
+      }
     />
   );
 });

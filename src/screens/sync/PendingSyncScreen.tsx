@@ -9,6 +9,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { useListStyles } from '../../components/useListStyles';
 import { getItemKey, getPendingReason, type OutboxItem } from '../../domain/outbox';
 import { useAppSelector } from '../../hooks/useStore';
+import { useTodayStartMs } from '../../hooks/useTodayStartMs';
 import { useFormat } from '../../i18n/FormatProvider';
 import type { ScreenProps } from '../../navigation/routes';
 import { selectOutboxItems } from '../../store/selectors/outbox';
@@ -31,6 +32,7 @@ export function PendingSyncScreen({ navigation }: ScreenProps<'PendingSync'>) {
   const items = useAppSelector(selectOutboxItems);
   const connection = useAppSelector((state) => state.connection);
   const sections = useMemo(() => buildSections(items), [items]);
+  const todayStartMs = useTodayStartMs();
   const hasItems = items.length > 0;
   const isSignInOffered = hasItems && connection.isTokenExpired;
 
@@ -65,6 +67,7 @@ export function PendingSyncScreen({ navigation }: ScreenProps<'PendingSync'>) {
         renderItem={({ item, index, section }) => (
           <PendingRow
             item={item}
+            todayStartMs={todayStartMs}
             reason={getPendingReason(item, connection)}
             position={getRowPosition(index, section.data.length)}
           />
