@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/domain/time';
 import {
   addCheckpoints,
   addMember,
+  captureOnceVisible,
   captureScreen,
   createTeam,
   expect,
@@ -85,6 +86,22 @@ test('new access filled from a suggestion', async ({ openPhone }) => {
   await phone.page.getByLabel('Destination').press('Enter');
   await expect(phone.page.getByLabel('ID document')).toBeFocused();
   await captureScreen(phone, 'access-details');
+});
+
+test('notices of new access', async ({ openPhone }) => {
+  const phone = await openPhone({ member: await createBusyGuard() });
+  await pressButton(phone, 'New entry');
+  await fillField(phone, 'Plate', 'KLM0');
+  await pressButton(phone, /^KLM0937/);
+  await captureOnceVisible(phone, 'Already on site', 'access-already-on-site');
+
+  await pressButton(phone, 'Make it an exit');
+  await fillField(phone, 'Plate', 'KLM4827');
+  await captureOnceVisible(phone, 'Check for a typo', 'access-exit-mistyped');
+
+  await phone.updateSettings({ isDiskFull: true });
+  await pressButton(phone, 'Save exit');
+  await captureOnceVisible(phone, 'storage is full', 'access-disk-full');
 });
 
 test('primers and the blocked camera', async ({ openPhone }) => {

@@ -6,11 +6,11 @@ import {
   addMember,
   captureScreen,
   createTeam,
-  expect,
   fillField,
   openTab,
   pressButton,
   putRecord,
+  scrollRecordsTo,
   test,
   uploadPhoto,
   waitForText,
@@ -112,10 +112,7 @@ test('the end of a long history', async ({ openPhone }) => {
   }
   const phone = await openPhone({ member: supervisor });
   await openTab(phone, 'Records');
-  await expect(async () => {
-    await phone.page.getByTestId('record-list').evaluate((list) => list.scrollBy(0, 100_000));
-    await expect(phone.page.getByText('No earlier records')).toBeInViewport({ timeout: 200 });
-  }).toPass({ intervals: [50] });
+  await scrollRecordsTo(phone, phone.page.getByText('No earlier records'));
   await captureScreen(phone, 'records-end');
 });
 
@@ -166,6 +163,18 @@ test('corrections', async ({ openPhone }) => {
   await pressButton(phone, 'Correct');
   await pressButton(phone, 'Add the end time');
   await captureScreen(phone, 'correction-shift');
+});
+
+test('correcting a note, with a restored draft', async ({ openPhone }) => {
+  const phone = await openPhone({ member: (await createBusyTeam()).supervisor });
+  await openTab(phone, 'Records');
+  await pressButton(phone, /Gate light out/);
+  await pressButton(phone, /^Correct$/);
+  await fillField(phone, 'Reason', 'Wrong time for the electrician');
+  await pressButton(phone, 'Close');
+  await pressButton(phone, /^Correct$/);
+  await waitForText(phone, 'Unsaved draft restored');
+  await captureScreen(phone, 'correction-note');
 });
 
 test('note editor', async ({ openPhone }) => {

@@ -1,4 +1,4 @@
-import { expect } from '@playwright/test';
+import { expect, type Locator } from '@playwright/test';
 import { captureScreen } from './captureScreen';
 import type { Phone } from './phone';
 
@@ -36,4 +36,12 @@ export async function waitForText({ page }: Phone, text: Name): Promise<void> {
 export async function captureOnceVisible(phone: Phone, text: Name, screenshotName: string) {
   await waitForText(phone, text);
   await captureScreen(phone, screenshotName);
+}
+
+/** Scrolls Records down, through the days that load on the way, until `target` is in view. */
+export async function scrollRecordsTo({ page }: Phone, target: Locator): Promise<void> {
+  await expect(async () => {
+    await page.getByTestId('record-list').evaluate((list) => list.scrollBy(0, 100_000));
+    await expect(target).toBeInViewport({ timeout: 200 });
+  }).toPass({ intervals: [50], timeout: 60_000 });
 }
