@@ -76,13 +76,13 @@ function findReplacedEntry(openEntries: OpenEntries, entry: AccessRecord) {
 
 /** Finds the one entry that `exit` ends: by `entryId`, by plate or document, or the latest by name. */
 function findEndedEntry(openEntries: OpenEntries, exit: AccessRecord) {
-  const [identified] = openEntries.byIdentifier.listMatches(exit);
+  const findIdentified = () => openEntries.byIdentifier.listMatches(exit)[0];
   if (exit.entryId !== null) {
     // Never by name: two guards can log the same exit, and the second must not end a namesake's.
-    return openEntries.findById(exit.entryId) ?? identified;
+    return openEntries.findById(exit.entryId) ?? findIdentified();
   }
   return (
-    identified ??
+    findIdentified() ??
     openEntries.byName.listMatches(exit).find((entry) => canBeSameVisitor(entry, exit))
   );
 }

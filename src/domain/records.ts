@@ -85,21 +85,24 @@ export function overlayUnsentRecords(
   return mergeNewestFirst(visibleRecords, [...unsentById.values()].sort(compareNewestFirst));
 }
 
-/** Merges two lists that are each newest first, in linear time. */
+/** Merges two lists that are each newest first. It compares records only until one list ends. */
 export function mergeNewestFirst<Item extends DutyRecord>(
   firstList: readonly Item[],
   secondList: readonly Item[],
 ): Item[] {
   const merged: Item[] = [];
+  let firstIndex = 0;
   let secondIndex = 0;
-  for (const first of firstList) {
-    let second = secondList[secondIndex];
-    while (second && compareNewestFirst(second, first) < 0) {
+  while (firstIndex < firstList.length && secondIndex < secondList.length) {
+    const first = firstList[firstIndex] as Item;
+    const second = secondList[secondIndex] as Item;
+    if (compareNewestFirst(second, first) < 0) {
       merged.push(second);
       secondIndex += 1;
-      second = secondList[secondIndex];
+    } else {
+      merged.push(first);
+      firstIndex += 1;
     }
-    merged.push(first);
   }
-  return merged.concat(secondList.slice(secondIndex));
+  return merged.concat(firstList.slice(firstIndex), secondList.slice(secondIndex));
 }

@@ -8,6 +8,7 @@ const UNSTORABLE_CHARACTERS = /([\uD800-\uDBFF][\uDC00-\uDFFF])|[\u0000\uD800-\u
 const INVISIBLE_CHARACTERS = /[\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060-\u2069\uFEFF]/g;
 const APOSTROPHES = /['‘’`´]/g;
 const NAME_SEPARATORS = /[-\u2010-\u2015.,]/g;
+const PRINTABLE_ASCII = /^[ -~]*$/;
 const COMBINING_ACCENTS = /[\u0300-\u036F]/g;
 const NEITHER_LETTER_NOR_DIGIT = /[^\p{L}\p{N}]/gu;
 
@@ -49,15 +50,19 @@ export function normalizePlate(plate: string): string {
     .normalize('NFC');
 }
 
-/** Returns `text` for comparison only: without case, accents and repeated spaces. */
-export function foldText(text: string): string {
+function foldLetters(text: string): string {
   return text
     .normalize('NFKD')
     .toLowerCase()
     .replace(COMBINING_ACCENTS, '')
-    .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter)
-    .replace(/\s+/g, ' ')
-    .trim();
+    .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter);
+}
+
+/** Returns `text` for comparison only: without case, accents and repeated spaces. */
+export function foldText(text: string): string {
+  // Thousands of fields are folded after start-up, and most have no accent to remove.
+  const folded = PRINTABLE_ASCII.test(text) ? text.toLowerCase() : foldLetters(text);
+  return folded.replace(/\s+/g, ' ').trim();
 }
 
 /** Returns a name for comparison only: "Jean-Pierre O'Neill" becomes "jean pierre oneill". */

@@ -67,9 +67,12 @@ export function findSimilarPlates(entries: readonly AccessRecord[], query: strin
 export function listLatestEntries(recordsNewestFirst: readonly AccessRecord[]): AccessRecord[] {
   const entryByVisitor = new Map<string, AccessRecord>();
   for (const record of recordsNewestFirst) {
+    if (record.direction === 'out' || record.isVoided) {
+      continue;
+    }
     const { identifier, name } = getVisitorKeys(record);
     const visitorKey = identifier || `name/${name}`;
-    if (record.direction === 'in' && !record.isVoided && !entryByVisitor.has(visitorKey)) {
+    if (!entryByVisitor.has(visitorKey)) {
       entryByVisitor.set(visitorKey, record);
     }
   }

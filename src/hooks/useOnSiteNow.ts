@@ -1,4 +1,5 @@
-import { useMemo } from 'react';
+import { weakMapMemoize } from '@reduxjs/toolkit';
+import { useDeferredValue } from 'react';
 
 import { listOnSiteNow } from '../domain/onSite';
 import { HOUR_MS } from '../domain/time';
@@ -6,10 +7,16 @@ import type { AccessRecord } from '../domain/types';
 import { useNow } from './useNow';
 import { useRecords } from './useRecords';
 
-/** Returns the entries of those on site at the selected facility, newest first. */
-export function useOnSiteNow(): AccessRecord[] {
-  const records = useRecords('access');
+/** The list takes a pass over 30 days of records, so the screens that show it share one result. */
+const listOnSiteOnce = weakMapMemoize(listOnSiteNow);
+
+/**
+ * Returns the entries of those on site at the selected facility, newest first. After a change it
+ * follows in a later render, so that the confirmation of a save does not wait for it.
+ */
+export function useOnSiteNow(): readonly AccessRecord[] {
+  const records = useDeferredValue(useRecords('access'));
   // The time only moves the start of the 30 days, so an hour is precise enough.
-  const nowMs = useNow(HOUR_MS);
-  return useMemo(() => listOnSiteNow(records, nowMs), [nowMs, records]);
+  const hourStartMs = Math.floor(useNow(HOUR_MS) / HOUR_MS) * HOUR_MS;
+  return listOnSiteOnce(records, hourStartMs);
 }

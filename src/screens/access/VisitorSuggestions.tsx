@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
@@ -14,6 +14,8 @@ import { useNow } from '../../hooks/useNow';
 import { useRecords } from '../../hooks/useRecords';
 import { SuggestionRow } from './SuggestionRow';
 
+const NO_RECORDS: readonly AccessRecord[] = [];
+
 interface VisitorSuggestionsProps extends Pick<AccessRecord, 'direction' | 'subject'> {
   query: string;
   entriesOnSite: readonly AccessRecord[];
@@ -27,13 +29,11 @@ interface VisitorSuggestionsProps extends Pick<AccessRecord, 'direction' | 'subj
 export function VisitorSuggestions(props: VisitorSuggestionsProps) {
   const { direction, subject, query, entriesOnSite, onPick } = props;
   const { t } = useTranslation('access');
-  const records = useRecords('access');
+  // Deferred, so the visitors are listed after the form's first paint and before the first key.
+  const records = useDeferredValue(useRecords('access'), NO_RECORDS);
+  const latestEntries = useMemo(() => listLatestEntries(records), [records]);
   const nowMs = useNow(MINUTE_MS);
-  const needsHistory = direction === 'in' && query.trim() !== '';
-  const earlierEntries = useMemo(
-    () => (needsHistory ? listLatestEntries(records) : []),
-    [needsHistory, records],
-  );
+  const earlierEntries = query.trim() === '' ? NO_RECORDS : latestEntries;
   const candidates = direction === 'out' ? entriesOnSite : earlierEntries;
   const matches = useMemo(
     () => suggestEntries(candidates, query, subject),

@@ -24,6 +24,9 @@ import type { JsonStore } from './jsonStore';
 /** A record changes at most four keys, and a transaction takes 500. */
 const MAX_RECORDS_PER_WRITE = 120;
 
+/** About 500 KB of JSON. Each read is parsed in a task of its own, so taps get in between. */
+const MAX_CHUNKS_PER_READ = 8;
+
 export interface HistoryChange {
   addedRecords: StoredRecord[];
   openShift: StoredShift | null;
@@ -85,7 +88,10 @@ export async function openHistoryStore({ store, userId, signal, onChange }: Hist
   async function readRange(collection: Collection, range: TimeRange): Promise<StoredRecord[]> {
     const index = await readIndex(store, collection);
     const keys = findPageDays(index, range).flatMap((day) => getChunkKeys(collection, index, day));
-    const chunks = await store.readValues<StoredRecord[]>(keys);
+    const chunks: (StoredRecord[] | null)[] = [];
+    for (const readKeys of splitIntoChunks(keys, MAX_CHUNKS_PER_READ)) {
+      chunks.push(...(await store.readValues<StoredRecord[]>(readKeys)));
+    }
     const from = toIsoTime(range.fromMs);
     const to = range.toMs === Infinity ? null : toIsoTime(range.toMs);
     return chunks
