@@ -13,6 +13,8 @@ import { useOlderMessages } from './useOlderMessages';
 
 /** Within this many points of the newest message, the list follows new ones; beyond, it holds still. */
 const FOLLOW_DISTANCE = 160;
+/** In screen heights. */
+const RENDERED_WINDOW_SIZE = 7;
 const SCROLL_ANCHOR = { minIndexForVisible: 0, autoscrollToTopThreshold: FOLLOW_DISTANCE };
 
 interface MessageListProps {
@@ -43,6 +45,7 @@ export function MessageList({
         aria-label={t('listLabel')}
         data={sortedMessages}
         initialNumToRender={14}
+        windowSize={RENDERED_WINDOW_SIZE}
         contentContainerStyle={styles.content}
         maintainVisibleContentPosition={SCROLL_ANCHOR}
         keyboardShouldPersistTaps="handled"

@@ -43,6 +43,8 @@ function TimelineFooter({ end, isEmpty, onRetry }: TimelineFooterProps) {
   const retryAction = { label: t('common:actions.retry'), onPress: onRetry };
 
   switch (end) {
+    case 'more':
+      return null;
     case 'loading':
       return <Skeleton rowCount={isEmpty ? 6 : 2} />;
     case 'failed':

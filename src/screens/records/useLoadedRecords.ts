@@ -1,7 +1,7 @@
 import { shallowEqual } from 'react-redux';
 
 import { useFacility } from '../../hooks/useFacility';
-import { useAppSelector } from '../../hooks/useStore';
+import { useFocusedSelector } from '../../hooks/useFocusedSelector';
 import { selectLoadedFromMs, selectRecords } from '../../store/selectors/records';
 import { listFilterKinds, type RecordFilter } from './recordFilters';
 
@@ -9,10 +9,10 @@ import { listFilterKinds, type RecordFilter } from './recordFilters';
 export function useLoadedRecords(filter: RecordFilter) {
   const facilityId = useFacility().id;
   const kinds = listFilterKinds(filter);
-  const lists = useAppSelector(
+  const lists = useFocusedSelector(
     (state) => kinds.map((kind) => selectRecords(state, facilityId, kind)),
     shallowEqual,
   );
-  const loadedFromMs = useAppSelector((state) => selectLoadedFromMs(state, facilityId, kinds));
+  const loadedFromMs = useFocusedSelector((state) => selectLoadedFromMs(state, facilityId, kinds));
   return { lists, loadedFromMs };
 }

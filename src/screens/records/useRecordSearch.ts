@@ -29,8 +29,11 @@ export function useRecordSearch(filter: RecordFilter, query: string) {
   const isMatch = useMemo(() => createRecordMatcher(query, checkpoints), [checkpoints, query]);
   const matchLists = useMemo(() => {
     const loadedLists = lists.map((records) => records.filter(isMatch));
+    if (!older) {
+      return loadedLists;
+    }
     const loadedIds = new Set(loadedLists.flat().map(({ id }) => id));
-    const olderMatches = (older?.matches ?? [])
+    const olderMatches = older.matches
       .filter(({ id }) => !loadedIds.has(id))
       .map((match) => (olderRevisions[match.id] ?? match) as typeof match);
     return [...loadedLists, olderMatches.sort(compareNewestFirst)];

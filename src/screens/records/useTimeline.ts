@@ -13,8 +13,11 @@ import { useRecordDays } from './useRecordDays';
 
 const DAYS_PER_LOAD = 7;
 
-/** What lies below the last day. `incomplete`: the phone holds no more, but the server may. */
-export type TimelineEnd = 'loading' | 'complete' | 'incomplete' | 'failed';
+/**
+ * What lies below the last day. `more`: days in memory, which scrolling adds at once.
+ * `incomplete`: the phone holds no more, but the server may.
+ */
+export type TimelineEnd = 'more' | 'loading' | 'complete' | 'incomplete' | 'failed';
 
 /** A load that got no further. It is tried again once any of its conditions changes. */
 interface StoppedLoad {
@@ -57,10 +60,13 @@ export function useTimeline(filter: RecordFilter) {
   }, [conditions, dispatch, facilityId, filter, loadedFromMs, shouldLoad, store]);
 
   function getEnd(): TimelineEnd {
-    if (isAtEnd && isStopped) {
+    if (!isAtEnd) {
+      return { status: 'more' };
+    }
+    if (isStopped) {
       return stoppedLoad.end;
     }
-    return isAtEnd && loadedFromMs === 0 ? 'complete' : 'loading';
+    return loadedFromMs === 0 ? 'complete' : 'loading';
   }
 
   return { days, end: getEnd(), showMoreDays, retryLoading: () => setStoppedLoad(null) };

@@ -1,4 +1,4 @@
-import { createSelector, lruMemoize } from '@reduxjs/toolkit';
+import { createSelector, lruMemoize, weakMapMemoize } from '@reduxjs/toolkit';
 
 import { getPhotoKey } from '../../domain/outbox';
 import { getTimeOnSiteMs } from '../../domain/timeOnSite';
@@ -25,9 +25,12 @@ export function selectHasPhoto(state: RootState, record: DutyRecord): boolean {
   return getPhotoKey(record) !== null || selectIdsWithUnsentPhoto(state).has(record.id);
 }
 
+/** Each mounted row asks after every action, and finding an entry can scan the whole list. */
+const getCachedTimeOnSiteMs = weakMapMemoize(getTimeOnSiteMs);
+
 /** Returns the stay that an exit ended, when its entry is in memory. */
 export function selectTimeOnSiteMs(state: RootState, record: DutyRecord): number | undefined {
   return record.kind === 'access'
-    ? getTimeOnSiteMs(record, selectRecords(state, record.facilityId, 'access'))
+    ? getCachedTimeOnSiteMs(record, selectRecords(state, record.facilityId, 'access'))
     : undefined;
 }
