@@ -15,14 +15,17 @@ const RESOLUTION_DPI = 150;
 const COLUMN_COUNT = 3;
 const WINDOW_STEP_PX = 60;
 
-/** Decodes the QR codes of a page. jsQR finds one in an image, so a window slides over each column. */
+/**
+ * Decodes the QR codes of a page, in reading order. jsQR finds one in an image, so a window slides
+ * over each column.
+ */
 async function decodePage(pagePath: string): Promise<string[]> {
   const { width, height } = await sharp(pagePath).metadata();
   const size = Math.floor(width / COLUMN_COUNT);
   const pageImage = sharp(await sharp(pagePath).ensureAlpha().raw().toBuffer(), {
     raw: { width, height, channels: 4 },
   });
-  const contents = new Set<string>();
+  const positionByContent = new Map<string, { x: number; y: number }>();
   for (let top = 0; top + size <= height; top += WINDOW_STEP_PX) {
     for (let left = 0; left + size <= width; left += size) {
       const pixels = await pageImage
@@ -32,10 +35,17 @@ async function decodePage(pagePath: string): Promise<string[]> {
       const code = jsQR(new Uint8ClampedArray(pixels), size, size, {
         inversionAttempts: 'dontInvert',
       });
-      if (code) contents.add(code.data);
+      if (code)
+        positionByContent.set(code.data, { x: left, y: top + code.location.topLeftCorner.y });
     }
   }
-  return [...contents];
+  // Codes of one row can be found in different windows, so the order comes from their positions.
+  return [...positionByContent]
+    .sort(([, first], [, second]) => {
+      const isSameRow = Math.abs(first.y - second.y) < WINDOW_STEP_PX;
+      return isSameRow ? first.x - second.x : first.y - second.y;
+    })
+    .map(([content]) => content);
 }
 
 async function printLabelSheet(phone: Phone) {

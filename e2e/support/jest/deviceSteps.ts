@@ -41,10 +41,18 @@ export async function waitForSharedItem({ shareSheet }: FakeDevice) {
   return shareSheet.getSharedItems()[0]!;
 }
 
-/** Waits until the drafts of `userId` on the disk contain `text`. */
-export async function waitForStoredDraft(device: FakeDevice, userId: string, text: string) {
+/** Waits until the slice `sliceName` of `userId` on the disk contains `text`. */
+export async function waitForStoredSlice(
+  device: FakeDevice,
+  userId: string,
+  sliceName: string,
+  text: string,
+) {
   const userStore = await openUserStore(device.storage, userId);
-  await waitFor(async () =>
-    expect(JSON.stringify(await userStore.getMany(['persist:drafts']))).toContain(text),
-  );
+  const key = `persist:${sliceName}`;
+  await waitFor(async () => expect((await userStore.getMany([key]))[key]).toContain(text));
+}
+
+export function waitForStoredDraft(device: FakeDevice, userId: string, text: string) {
+  return waitForStoredSlice(device, userId, 'drafts', text);
 }

@@ -16,6 +16,7 @@ import {
   requestCode,
   respondWith,
   signInMember,
+  waitForStoredSlice,
 } from '../../../e2e/support/jest';
 
 const CONSENT_TITLE = 'Before you start';
@@ -197,9 +198,13 @@ describe('Consent', () => {
   });
 
   it('is accepted offline and not asked again after a restart', async () => {
-    const { restartApp } = await launchApp({ hasConsented: false, isOnline: false });
+    const { device, member, restartApp } = await launchApp({
+      hasConsented: false,
+      isOnline: false,
+    });
     await pressButton('Accept');
     await screen.findByRole('tab', { name: 'Home' });
+    await waitForStoredSlice(device, member.userId, 'account', '"consentAcceptedAt":"\\"');
 
     await restartApp();
 
