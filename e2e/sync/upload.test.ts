@@ -183,6 +183,24 @@ test('does not hold other records behind a photo that keeps failing', async () =
   expect(await getServerRecords(team)).toMatchObject([{ id: plainEntry.id }]);
 });
 
+test('sends a new record ahead of the rest of a photo backlog', async () => {
+  const { team, phone } = await openOfflinePhone();
+  for (let index = 0; index < 8; index++) {
+    await phone.saveEntry({}, { draftPhotoPath: await phone.takePhoto() });
+  }
+  const hold = createHold('request');
+  phone.device.network.addInterceptor(hold.interceptor, { match: PHOTO_UPLOAD });
+  phone.device.network.setOnline(true);
+  await hold.reached;
+  const newEntry = await phone.saveEntry();
+
+  hold.release();
+  await phone.waitUntilSynced();
+
+  const serverIds = (await getServerRecords(team)).map(({ id }) => id);
+  expect(serverIds.indexOf(newEntry.id)).toBe(5);
+});
+
 test('keeps the photo of an entry that is corrected before it syncs', async () => {
   const { team, phone } = await openOfflinePhone();
   const entry = await phone.saveEntry({}, { draftPhotoPath: await phone.takePhoto() });

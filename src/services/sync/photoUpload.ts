@@ -5,12 +5,19 @@ import type { OutboxItem } from '../../domain/outbox';
 import type { ApiClient } from '../api/client';
 import { isRefusal } from '../api/errors';
 
-const PHOTO_UPLOAD_CONCURRENCY = 6;
+/** Android's HTTP client runs five requests to a host at once. A sixth would wait, and time out. */
+const PHOTO_UPLOAD_CONCURRENCY = 5;
 
 export type PhotoResult = { photoKey: string } | { errorCode: string } | { failure: unknown };
 
-/** Resolves with a result for each of `items`: uploaded, refused for good, or failed for now. */
-export type UploadPhotos = (items: readonly OutboxItem[]) => Promise<Map<OutboxItem, PhotoResult>>;
+/**
+ * Resolves with a result for each of `items`: uploaded, refused for good, or failed for now. Once
+ * `shouldStop` returns true no further upload starts, and the remaining items get no result.
+ */
+export type UploadPhotos = (
+  items: readonly OutboxItem[],
+  shouldStop: () => boolean,
+) => Promise<Map<OutboxItem, PhotoResult>>;
 
 export function createPhotoUpload(api: ApiClient, files: Files): UploadPhotos {
   const runLimited = pLimit(PHOTO_UPLOAD_CONCURRENCY);
@@ -28,10 +35,14 @@ export function createPhotoUpload(api: ApiClient, files: Files): UploadPhotos {
     }
   }
 
-  return async (items) =>
-    new Map(
-      await Promise.all(
-        items.map(async (item) => [item, await runLimited(uploadPhoto, item)] as const),
-      ),
-    );
+  return async (items, shouldStop) => {
+    const resultByItem = new Map<OutboxItem, PhotoResult>();
+    async function uploadUnlessStopped(item: OutboxItem): Promise<void> {
+      if (!shouldStop()) {
+        resultByItem.set(item, await uploadPhoto(item));
+      }
+    }
+    await Promise.all(items.map((item) => runLimited(uploadUnlessStopped, item)));
+    return resultByItem;
+  };
 }

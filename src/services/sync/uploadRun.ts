@@ -7,8 +7,8 @@ import type { OutboxStore } from '../storage/outboxStore';
 import type { UploadPhotos } from './photoUpload';
 import { MAX_BATCH_SIZE, type SendRecords } from './recordTransport';
 
-/** Small enough that a record saved during a long backlog does not wait for all of it. */
-const PHOTOS_PER_STEP = 24;
+/** The photo keys of a step are stored at its end, so a kill repeats at most this many uploads. */
+const PHOTOS_PER_STEP = 40;
 /** Enough to halve a full batch down to its one failing item, and then to try the others. */
 const MAX_CONSECUTIVE_FAILURES = 12;
 
@@ -114,7 +114,10 @@ export function createUploadRun(options: UploadRunOptions) {
   async function sendPhotos(items: OutboxItem[], deferredKeys: Set<string>): Promise<void> {
     const photoKeyByPath = new Map<string | null, string>();
     const failures: unknown[] = [];
-    for (const [item, result] of await uploadPhotos(items)) {
+    // A change of the outbox ends the step, so that a new record does not wait for a backlog.
+    const initialItems = outbox.getItems();
+    const resultByItem = await uploadPhotos(items, () => outbox.getItems() !== initialItems);
+    for (const [item, result] of resultByItem) {
       if ('photoKey' in result) {
         photoKeyByPath.set(item.photoLocalPath, result.photoKey);
       } else if ('errorCode' in result) {
@@ -134,7 +137,7 @@ export function createUploadRun(options: UploadRunOptions) {
       }),
     );
     // One photo that fails among others says nothing about the connection.
-    if (failures.length > 1 && failures.length === items.length) {
+    if (failures.length > 1 && failures.length === resultByItem.size) {
       throw failures[0];
     }
   }
