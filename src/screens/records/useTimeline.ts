@@ -61,7 +61,7 @@ export function useTimeline(filter: RecordFilter) {
 
   function getEnd(): TimelineEnd {
     if (!isAtEnd) {
-      return { status: 'more' };
+      return 'more';
     }
     if (isStopped) {
       return stoppedLoad.end;
