@@ -3,6 +3,7 @@ import { Keyboard, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { createThemedStyles } from '../styles/createThemedStyles';
+import { ThemedStatusBar } from '../styles/ThemeProvider';
 import { QueuedModal } from './QueuedModal';
 
 interface FullScreenModalProps {
@@ -20,6 +21,8 @@ export function FullScreenModal({ label, onClose, children }: FullScreenModalPro
   return (
     // The screen underneath may have just opened the keyboard for an autofocused field.
     <QueuedModal aria-label={label} onShow={() => Keyboard.dismiss()} onRequestClose={onClose}>
+      {/* The scanner underneath may have set a light status bar. */}
+      <ThemedStatusBar />
       <View onAccessibilityEscape={onClose} style={[styles.page, { paddingBottom }]}>
         {children}
       </View>

@@ -17,10 +17,15 @@ export function ThemeProvider({ preference, children }: ThemeProviderProps) {
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
   return (
     <ThemeContext value={isDark ? darkTheme : lightTheme}>
-      <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />
+      <ThemedStatusBar />
       {children}
     </ThemeContext>
   );
+}
+
+/** Matches the status bar to the theme. The one that mounted last applies. */
+export function ThemedStatusBar() {
+  return <StatusBar barStyle={useTheme().isDark ? 'light-content' : 'dark-content'} />;
 }
 
 export function useTheme(): Theme {
