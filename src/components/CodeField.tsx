@@ -91,7 +91,8 @@ const styles = StyleSheet.create({
   field: { gap: 8 },
   cells: { flexDirection: 'row', gap: 8 },
   cell: { flex: 1, justifyContent: 'center', minHeight: 60, paddingHorizontal: 0 },
-  // iOS sends no touches to a fully transparent view. The text is tiny, so that a tap on any cell
-  // puts the caret after the last digit.
-  input: { opacity: 0.02, fontSize: 1 },
+  // iOS sends no touches to a view whose opacity is 0.01 or less. The text is tiny, so that a tap
+  // on any cell puts the caret after the last digit.
+  // eslint-disable-next-line react-native/no-color-literals -- The cells draw the digits.
+  input: { opacity: 0.011, fontSize: 1, color: 'transparent' },
 });
