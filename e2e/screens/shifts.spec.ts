@@ -133,7 +133,7 @@ test('overlapping and forgotten shifts', async ({ openPhone }) => {
   await openFromMore(phone, 'Shift history');
   await captureOnceVisible(phone, 'Overlaps', 'shift-history-overlap');
   await pressButton(phone, /In progress/);
-  await captureOnceVisible(phone, 'may have been forgotten', 'shift-detail-forgotten');
+  await captureOnceVisible(phone, 'clock-out forgotten', 'shift-detail-forgotten');
   await pressButton(phone, 'Back');
   await pressButton(phone, 'Hours statement');
   await captureOnceVisible(phone, 'Shifts overlap', 'hours-statement-overlap');
@@ -157,5 +157,5 @@ test('history during its first load and after a failed read', async ({ openPhone
   await openFromMore(phone);
   await phone.runOnDevice(({ storage }) => storage.failNextRead());
   await pressButton(phone, 'Shift history');
-  await captureOnceVisible(phone, 'Something went wrong', 'shift-history-error');
+  await captureOnceVisible(phone, "That didn't work", 'shift-history-error');
 });

@@ -125,8 +125,9 @@ export function renderHoursStatement(
       unsyncedCount > 0 && t('unsynced', { count: unsyncedCount }),
     ]),
     tables,
-    renderSumRow(context, 'total', allShifts),
+    // The signatures stay on the page of the total that they approve.
     html`<div class="unbroken">
+      ${renderSumRow(context, 'total', allShifts)}
       <p class="remark muted small">${t('hours.basis')}</p>
       <div class="row signatures muted small">
         <div><p>${t('hours.signature')}</p></div>
