@@ -69,16 +69,16 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>) {
           maxLineCount={0}
         />
       </ListGroup>
+      <ScopeField
+        scopes={form.scopes}
+        selectedScope={scope}
+        onChange={resetBefore(form.setScopeId)}
+      />
       <PeriodField
         presets={EXPORT_PRESETS}
         period={period}
         nowMs={nowMs}
         onChange={resetBefore(form.setPeriod)}
-      />
-      <ScopeField
-        scopes={form.scopes}
-        selectedScope={scope}
-        onChange={resetBefore(form.setScopeId)}
       />
       <DelimiterField delimiter={delimiter} onChange={resetBefore(form.setDelimiter)} />
     </Screen>

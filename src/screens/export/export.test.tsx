@@ -14,6 +14,7 @@ import {
   putRecord,
   queueNotes,
   shareCsv,
+  updateMember,
   waitForCsv,
   type SignedInLaunchOptions,
   type TestTeam,
@@ -123,6 +124,14 @@ describe('the rows', () => {
     expect(await exportRows()).toMatchObject([
       { Status: status, 'Reason for change': 'Wrong door', 'Changed by': 'Site supervisor' },
     ]);
+  });
+
+  it('name the supervisor whose deactivation ended a guard’s shift', async () => {
+    const guard = await addMember(team);
+    await putRecord(guard, 'shift', { startAt: '2026-10-27T08:00:00Z' });
+    await updateMember(team, guard, { active: false });
+
+    expect(await exportRows()).toMatchObject([{ Type: 'Shift', 'Changed by': 'Site supervisor' }]);
   });
 
   it('include and mark an unsynced record', async () => {

@@ -145,6 +145,8 @@ export function buildExportRow(record: LogRecord, context: RowContext): ExportRo
   const eventTime = getEventTime(record);
   const { date, time, offset } = splitLocalTime(eventTime);
   const status = getStatus(record);
+  // A shift that a supervisor ended is no correction, but its end is not the guard's own.
+  const isOwnOriginal = status === 'Original' && record.editorName === record.authorName;
   return {
     ...getKindCells(record, context),
     Date: date,
@@ -153,7 +155,7 @@ export function buildExportRow(record: LogRecord, context: RowContext): ExportRo
     Status: status,
     Facility: context.facilityName,
     'Recorded by': record.authorName,
-    'Changed by': status === 'Original' ? null : record.editorName,
+    'Changed by': isOwnOriginal ? null : record.editorName,
     'Reason for change': record.correctionReason,
     'Sync state': SYNC_STATE_LABELS[context.getSyncState(record.id)],
     'UTC time': eventTime,
