@@ -167,3 +167,14 @@ describe('editing oneself', () => {
     await waitFor(() => expect(screen.queryByRole('button', { name: 'Members' })).toBeNull());
   });
 });
+
+it('preselects no facility for a supervisor who becomes a client', async () => {
+  const team = await createTeam();
+  await addMember(team, 'supervisor', { displayName: 'Night lead' });
+  await launchApp({ team });
+  await openFromMore('Members', /Night lead/);
+
+  await chooseOption('Client');
+
+  expect(await screen.findByRole('checkbox', { name: 'Harbour View Towers' })).not.toBeChecked();
+});
