@@ -111,3 +111,17 @@ describe('with overlapping shifts', () => {
     expect(text).toMatch(/counted twice.*Overlaps 07:00.*Overlaps 14:00/);
   });
 });
+
+it('drops the error of one period when another is chosen', async () => {
+  const { device } = await openLastMonth();
+  await chooseOption('Last week');
+  await screen.findByText('No hours in this period');
+  device.storage.failNextRead();
+  await chooseOption('Last month');
+  await screen.findByText(/That didn't work/);
+
+  await chooseOption('Last week');
+
+  await screen.findByText('No hours in this period');
+  expect(screen.queryByText(/That didn't work/)).toBeNull();
+});

@@ -82,7 +82,8 @@ it('recovers from a failed read on Retry', async () => {
   fireEvent.press(link);
   await screen.findByText(/That didn't work/);
 
-  await pressButton('Retry');
+  // Found and pressed in one step, because the button moves to a banner once the list is read.
+  fireEvent.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByText('In progress')).toBeOnTheScreen();
   expect(screen.queryByText(/That didn't work/)).toBeNull();

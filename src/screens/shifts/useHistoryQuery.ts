@@ -30,7 +30,7 @@ export function useHistoryQuery<Data>(query: HistoryQuery<Data>) {
   const getErrorMessage = useErrorMessage();
   const [download, setDownload] = useState<LoadResult & { query: HistoryQuery<Data> }>();
   const [result, setResult] = useState<QueryResult<Data>>();
-  const [error, setError] = useState<unknown>();
+  const [failure, setFailure] = useState<{ query: HistoryQuery<Data>; error: unknown }>();
   const [attemptCount, setAttemptCount] = useState(0);
 
   const isComplete = download?.query === query ? download.isComplete : undefined;
@@ -41,9 +41,12 @@ export function useHistoryQuery<Data>(query: HistoryQuery<Data>) {
 
   useEffect(() => {
     let isCurrent = true;
-    dispatch(query.download).then((loadResult) => {
-      if (isCurrent) setDownload({ ...loadResult, query });
-    }, setError);
+    dispatch(query.download).then(
+      (loadResult) => {
+        if (isCurrent) setDownload({ ...loadResult, query });
+      },
+      (error: unknown) => setFailure({ query, error }),
+    );
     return () => {
       isCurrent = false;
     };
@@ -52,9 +55,12 @@ export function useHistoryQuery<Data>(query: HistoryQuery<Data>) {
   useFocusEffect(
     useCallback(() => {
       let isCurrent = true;
-      dispatch(query.read).then((data) => {
-        if (isCurrent) setResult({ query, data, isComplete });
-      }, setError);
+      dispatch(query.read).then(
+        (data) => {
+          if (isCurrent) setResult({ query, data, isComplete });
+        },
+        (error: unknown) => setFailure({ query, error }),
+      );
       return () => {
         isCurrent = false;
       };
@@ -63,7 +69,7 @@ export function useHistoryQuery<Data>(query: HistoryQuery<Data>) {
   );
 
   function retryQuery(): void {
-    setError(undefined);
+    setFailure(undefined);
     setAttemptCount(attemptCount + 1);
   }
 
@@ -74,7 +80,7 @@ export function useHistoryQuery<Data>(query: HistoryQuery<Data>) {
     isLoading: isStale || result.isComplete === undefined,
     /** True when the server may hold records that the phone could not download. */
     isIncomplete: !isStale && result.isComplete === false,
-    errorMessage: error === undefined ? null : getErrorMessage(error),
+    errorMessage: failure?.query === query ? getErrorMessage(failure.error) : null,
     retryQuery,
   };
 }
