@@ -16,6 +16,8 @@ describe('parseNameList', () => {
     ['a semicolon file with empty cells', '1;Lobby;;\r\n;;;\r\n2;"Roof door";;'],
     ['a comma file with a header', 'No,Name\n1,Lobby\n2,Roof door'],
     ['quotes and trailing commas', '"Lobby",\n“Roof door”'],
+    ['a file with every cell quoted', '"1","Lobby"\n"2","Roof door"'],
+    ['a Markdown fence and a rule', '```text\nLobby\n-----\nRoof door\n```'],
     ['zero-width spaces', '\u200BLobby\nRoof door\u200B'],
     ['one line with semicolons', 'Lobby; Roof door'],
     ['a spreadsheet row', 'Lobby\tRoof door'],

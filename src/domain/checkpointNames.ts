@@ -13,6 +13,9 @@ const BULLET = /^(?:[-–—*+](?:\s+|$)|[•◦▪●○‣·☐☑✓✔✅]\u
 const LIST_NUMBER = /^(?:\(?\d{1,3}(?:\.-|[.),])(?!\d)\s*|\d{1,3}[\t;]|\d{1,2}\s+[-–]\s+)/;
 /** What empty spreadsheet cells and the punctuation of a list leave around a name. */
 const OUTER_SEPARATORS = /^[\s,;]+|[\s,;]+$/g;
+const QUOTED_NUMBER = /^"(\d{1,3})"/;
+/** A blank line, a rule such as "-----", or a Markdown fence. */
+const NO_NAME = /^(?:[-_=*~]*|```\w*)$/;
 const QUOTED_TEXT = /^["“]((?:[^"“”]|"")*)["”]$/;
 
 export interface NameList {
@@ -53,7 +56,7 @@ export function parseNameList(text: string): NameList {
   const lines = cleanText(text).split(LINE_BREAK);
   const items = lines
     .flatMap((line) => (lines.length === 1 ? line.split(CELL_SEPARATOR) : line))
-    .map((item) => item.trim().replace(BULLET, ''));
+    .map((item) => item.trim().replace(BULLET, '').replace(QUOTED_NUMBER, '$1'));
   const isNumbered = isNumberedList(items);
   const hasNumber = (item: string) => isNumbered && LIST_NUMBER.test(item);
   const firstNumberedIndex = items.findIndex(hasNumber);
@@ -62,7 +65,7 @@ export function parseNameList(text: string): NameList {
   for (const [index, item] of items.entries()) {
     const name = cleanName(hasNumber(item) ? item.replace(LIST_NUMBER, '') : item);
     const isHeading = index < firstNumberedIndex || (!hasNumber(item) && name.endsWith(':'));
-    if (name !== '') {
+    if (!NO_NAME.test(name)) {
       list[isHeading ? 'headings' : 'names'].push(name);
     }
   }
