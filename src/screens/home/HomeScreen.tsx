@@ -1,4 +1,5 @@
 import { Screen } from '../../components/Screen';
+import { SetupCard } from '../facilities/SetupCard';
 import { StatusBanner } from '../sync/StatusBanner';
 import { SyncBadge } from '../sync/SyncBadge';
 import { FacilitySwitcher } from './FacilitySwitcher';
@@ -21,6 +22,7 @@ export function HomeScreen() {
     >
       <QuickActions />
       <ShiftCard />
+      <SetupCard />
       <ShiftOverview />
       <LatestRecords />
     </Screen>
