@@ -6,6 +6,7 @@ import {
   addMember,
   captureScreen,
   createTeam,
+  expect,
   fillField,
   openTab,
   pressButton,
@@ -113,6 +114,7 @@ test('the end of a long history', async ({ openPhone }) => {
   const phone = await openPhone({ member: supervisor });
   await openTab(phone, 'Records');
   await scrollRecordsTo(phone, phone.page.getByText('No earlier records'));
+  await expect(phone.page.getByText('All doors locked.').last()).toBeInViewport();
   await captureScreen(phone, 'records-end');
 });
 

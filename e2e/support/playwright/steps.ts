@@ -42,6 +42,6 @@ export async function captureOnceVisible(phone: Phone, text: Name, screenshotNam
 export async function scrollRecordsTo({ page }: Phone, target: Locator): Promise<void> {
   await expect(async () => {
     await page.getByTestId('record-list').evaluate((list) => list.scrollBy(0, 100_000));
-    await expect(target).toBeInViewport({ timeout: 200 });
+    await expect(target).toBeInViewport({ ratio: 1, timeout: 200 });
   }).toPass({ intervals: [50], timeout: 60_000 });
 }

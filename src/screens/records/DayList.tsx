@@ -54,7 +54,6 @@ export function DayList({ days, onEndReached, header, footer, placeholder }: Day
       sections={sections}
       renderItem={renderRow}
       renderSectionHeader={renderDayHeader}
-      stickySectionHeadersEnabled
       initialNumToRender={INITIAL_CELL_COUNT}
       windowSize={RENDERED_WINDOW_SIZE}
       onEndReached={onEndReached}
