@@ -5,6 +5,7 @@ import type { Shift } from './types';
 
 /** An open shift longer than this suggests a forgotten clock-out. */
 export const MAX_PLAUSIBLE_SHIFT_MS = 16 * HOUR_MS;
+const USUAL_SHIFT_MS = 8 * HOUR_MS;
 
 export type TotalsPeriod = 'week' | 'month';
 
@@ -76,6 +77,11 @@ export function listOverlappingShifts(shifts: readonly Shift[]): Shift[] {
 /** Tells whether `shift` has been open for so long that its clock-out was probably forgotten. */
 export function isForgottenShift(shift: Shift, nowMs: number): boolean {
   return shift.endAt === null && getShiftDurationMs(shift, nowMs) > MAX_PLAUSIBLE_SHIFT_MS;
+}
+
+/** Returns the end to propose for an open `shift`: `nowMs`, or a usual length if it was forgotten. */
+export function suggestShiftEndMs(shift: Shift, nowMs: number): number {
+  return isForgottenShift(shift, nowMs) ? Date.parse(shift.startAt) + USUAL_SHIFT_MS : nowMs;
 }
 
 /** Groups `shifts` by `getKey`. Groups and their shifts keep the order of `shifts`. */

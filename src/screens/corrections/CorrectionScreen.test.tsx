@@ -11,6 +11,7 @@ import {
   getServerRecords,
   lapsePlan,
   launchApp,
+  launchAt,
   openRecord,
   pressButton,
   pressText,
@@ -165,6 +166,18 @@ describe('a forgotten clock-out', () => {
     await enterTime(hour, '00');
     return team;
   }
+
+  it('is proposed to end after 8 hours when it has been open for 40', async () => {
+    const team = await createTeam();
+    await putRecord(await addMember(team), 'shift', { startAt: '2026-11-10T07:00:00+01:00' });
+    await launchAt('2026-11-11T23:00', { team });
+    await pressText('Clocked in');
+    await pressButton('Correct');
+
+    await pressButton('Add the end time');
+
+    expect(await screen.findByText('Duration: 8 h 00 min')).toBeOnTheScreen();
+  });
 
   it('is closed at the given time', async () => {
     const team = await setShiftEnd('15');

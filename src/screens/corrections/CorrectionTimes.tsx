@@ -7,6 +7,7 @@ import { Button } from '../../components/Button';
 import { DashedButton } from '../../components/DashedButton';
 import { DateTimeField } from '../../components/pickers/DateTimeField';
 import { findTimeProblems, type CorrectableRecord } from '../../domain/corrections';
+import { suggestShiftEndMs } from '../../domain/shiftHours';
 import { SECOND_MS } from '../../domain/time';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n/FormatProvider';
@@ -45,7 +46,11 @@ export function CorrectionTimes({ record, control }: CorrectionTimesProps) {
         error={problems.eventAtMs && t(`problem.${problems.eventAtMs}`)}
       />
       {wasOpen && endAtMs === null && (
-        <DashedButton icon="clock-out" label={t('addEnd')} onPress={() => setEndAtMs(nowMs)} />
+        <DashedButton
+          icon="clock-out"
+          label={t('addEnd')}
+          onPress={() => setEndAtMs(suggestShiftEndMs(record, nowMs))}
+        />
       )}
       {endAtMs !== null && (
         <>

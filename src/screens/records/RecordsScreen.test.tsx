@@ -120,7 +120,7 @@ describe('the list', () => {
     await openRecords({ team });
 
     expect(await screen.findByText('Saturday 24 October')).toBeOnTheScreen();
-    expect(screen.getByText('19:00 – 07:00')).toBeOnTheScreen();
+    expect(screen.getByText('19:00 – 07:00 (+1)')).toBeOnTheScreen();
     expect(screen.getByText('Shift · 13 h 00 min')).toBeOnTheScreen();
   });
 

@@ -6,6 +6,7 @@ import type { AccessRecord, DutyRecord, Shift } from '../../domain/types';
 import { isCorrected } from '../../domain/versions';
 import { getVisitorLabel } from '../../domain/visitorKeys';
 import type { Formatters } from '../../i18n/createFormatters';
+import { formatEndTime } from '../../services/reports/formatShiftTimes';
 import type { Tone } from '../../styles/theme';
 
 export const ICON_BY_SUBJECT = { person: 'account-outline', vehicle: 'car-outline' } as const;
@@ -57,7 +58,7 @@ function summarizeShift(shift: Shift, { t, formatters }: DescriptionContext): Su
     return { title: t('row.clockedIn'), details, icon: 'clock-in', tone: 'neutral' };
   }
   return {
-    title: `${formatters.formatTime(shift.startAt)} – ${formatters.formatTime(shift.endAt)}`,
+    title: `${formatters.formatTime(shift.startAt)} – ${formatEndTime(formatters, shift.startAt, shift.endAt)}`,
     details: [formatters.formatDuration(getShiftDurationMs(shift))],
     icon: 'clock-out',
     tone: 'neutral',

@@ -3,14 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
 import { DateTimeSheet } from '../../components/pickers/DateTimeSheet';
-import { isForgottenShift } from '../../domain/shiftHours';
-import { HOUR_MS, MINUTE_MS } from '../../domain/time';
+import { isForgottenShift, suggestShiftEndMs } from '../../domain/shiftHours';
+import { MINUTE_MS } from '../../domain/time';
 import type { Shift } from '../../domain/types';
 import { useNow } from '../../hooks/useNow';
 import { useFormat } from '../../i18n/FormatProvider';
-
-/** The picker opens this long after the start of the shift. */
-const SUGGESTED_DURATION_MS = 8 * HOUR_MS;
 
 interface LongShiftBannerProps {
   shift: Shift;
@@ -51,7 +48,7 @@ export function LongShiftBanner({ shift, correctedEndMs, onChange }: LongShiftBa
       {isPicking && (
         <DateTimeSheet
           title={t('clockOut.endTitle')}
-          valueMs={correctedEndMs ?? startMs + SUGGESTED_DURATION_MS}
+          valueMs={correctedEndMs ?? suggestShiftEndMs(shift, nowMs)}
           minMs={startMs}
           maxMs={nowMs}
           onChange={onChange}
