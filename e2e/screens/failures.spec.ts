@@ -51,14 +51,21 @@ async function queueEntry(phone: Phone) {
   await expect(phone.page.getByText('Entry saved')).toBeHidden();
 }
 
-test('records while older days load', async ({ openPhone }) => {
-  const phone = await openPhone({ member: (await createTeamWithOldNotes()).supervisor });
+test('a facility during its first download', async ({ openPhone }) => {
+  const phone = await openPhone({ member: await addMember(await createTeam()), facilityId: null });
   await phone.runOnDevice(({ network }) => {
-    network.addInterceptor(() => new Promise(() => {}), { match: /\/history/ });
+    network.addInterceptor(() => new Promise(() => {}), { match: /^GET \/facilities\// });
   });
+  await pressButton(phone, /Harbour View Towers/);
+  await captureOnceVisible(phone, 'Not downloaded yet', 'home-loading');
+
+  await pressButton(phone, /^On site now/);
+  await captureOnceVisible(phone, 'Not known yet', 'on-site-loading');
+  await pressButton(phone, 'Back');
   await openTab(phone, 'Records');
-  await scrollRecordsTo(phone, phone.page.getByRole('progressbar', { name: 'Loading' }));
   await captureScreen(phone, 'records-loading');
+  await openTab(phone, 'Chat');
+  await captureScreen(phone, 'chat-loading');
 });
 
 test('records that are not on the phone', async ({ openPhone }) => {

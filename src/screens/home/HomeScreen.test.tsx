@@ -120,3 +120,26 @@ it.each([
   const [firstTitle] = screen.getAllByText(/^(Standing instructions|On site now)$/);
   expect(firstTitle).toHaveTextContent(expectedTitle);
 });
+
+describe('before the facility’s first download', () => {
+  async function pickFacilityOffline() {
+    await launchApp({ facilityId: null, isOnline: false });
+    await pressButton(/Harbour View Towers/);
+  }
+
+  it('shows no count of those on site', async () => {
+    await pickFacilityOffline();
+
+    expect(
+      await screen.findByRole('button', { name: 'On site now – Not downloaded yet' }),
+    ).toBeOnTheScreen();
+  });
+
+  it('does not say that nobody is on site', async () => {
+    await pickFacilityOffline();
+
+    await pressButton(/^On site now/);
+
+    expect(await screen.findByText('Not known yet')).toBeOnTheScreen();
+  });
+});

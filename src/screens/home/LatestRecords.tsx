@@ -8,6 +8,7 @@ import { SectionHeader } from '../../components/SectionHeader';
 import { compareNewestFirst, LOG_KINDS } from '../../domain/records';
 import type { LogRecord } from '../../domain/types';
 import { useFacility } from '../../hooks/useFacility';
+import { usePulledAtMs } from '../../hooks/usePulledAtMs';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTodayStartMs } from '../../hooks/useTodayStartMs';
 import { selectRecords } from '../../store/selectors/records';
@@ -31,6 +32,7 @@ export function LatestRecords() {
   const navigation = useNavigation();
   const facilityId = useFacility().id;
   const records = useAppSelector((state) => selectLatestRecords(state, facilityId), shallowEqual);
+  const isDownloaded = usePulledAtMs() !== undefined;
   const todayStartMs = useTodayStartMs();
   const seeAllAction = {
     label: t('common:actions.seeAll'),
@@ -49,10 +51,10 @@ export function LatestRecords() {
         ))}
         {records.length === 0 && (
           <ListRow
-            icon="clipboard-text-outline"
+            icon={isDownloaded ? 'clipboard-text-outline' : 'cloud-download-outline'}
             tone="neutral"
-            title={t('latest.emptyTitle')}
-            subtitle={t('latest.emptyMessage')}
+            title={t(isDownloaded ? 'latest.emptyTitle' : 'notDownloaded')}
+            subtitle={t(isDownloaded ? 'latest.emptyMessage' : 'latest.notDownloadedMessage')}
             maxLineCount={0}
           />
         )}

@@ -9,14 +9,19 @@ import { ProgressBar } from '../../components/ProgressBar';
 import { Text } from '../../components/Text';
 import { countBySubject } from '../../domain/onSite';
 import { useCurrentRound } from '../../hooks/useCurrentRound';
+import { useFacility } from '../../hooks/useFacility';
 import { useOnSiteNow } from '../../hooks/useOnSiteNow';
+import { usePulledAtMs } from '../../hooks/usePulledAtMs';
+import { useAppSelector } from '../../hooks/useStore';
 import { useFormat } from '../../i18n/FormatProvider';
+import { selectHasLoadedCheckpoints } from '../../store/selectors/checkpoints';
 import { createThemedStyles } from '../../styles/createThemedStyles';
 import { CardRow } from './CardRow';
 
 interface SummaryCardProps {
   title: string;
-  count: number;
+  /** Null while it is unknown. */
+  count: number | null;
   /** Follows `count`, as in "6 of 9". */
   countSuffix?: string;
   detail?: string;
@@ -26,7 +31,8 @@ interface SummaryCardProps {
 
 function SummaryCard({ title, count, countSuffix, detail, onPress, children }: SummaryCardProps) {
   const styles = useStyles();
-  const countText = useFormat().formatNumber(count);
+  const { formatNumber } = useFormat();
+  const countText = count === null ? '–' : formatNumber(count);
   const label = [title, countText, countSuffix, detail].filter(Boolean).join(' ');
   return (
     <Card label={label} onPress={onPress} style={styles.card}>
@@ -51,16 +57,20 @@ function SummaryCard({ title, count, countSuffix, detail, onPress, children }: S
 }
 
 function OnSiteCard() {
-  const { t } = useTranslation('onSite');
+  const { t } = useTranslation(['onSite', 'home']);
   const navigation = useNavigation();
   const entries = useOnSiteNow();
   const { person, vehicle } = countBySubject(entries);
+  const isDownloaded = usePulledAtMs() !== undefined;
+  const cardProps = { title: t('title'), onPress: () => navigation.navigate('OnSite') };
+  if (!isDownloaded) {
+    return <SummaryCard {...cardProps} count={null} detail={t('home:notDownloaded')} />;
+  }
   return (
     <SummaryCard
-      title={t('title')}
+      {...cardProps}
       count={entries.length}
       detail={`${t('personCount', { count: person })} · ${t('vehicleCount', { count: vehicle })}`}
-      onPress={() => navigation.navigate('OnSite')}
     />
   );
 }
@@ -69,8 +79,13 @@ function CheckpointsCard() {
   const { t } = useTranslation(['home', 'patrol']);
   const navigation = useNavigation();
   const { scannedCount, totalCount, completedRoundCount } = useCurrentRound();
+  const facilityId = useFacility().id;
+  const isDownloaded = useAppSelector((state) => selectHasLoadedCheckpoints(state, facilityId));
   const title = t('checkpoints.title');
   const cardProps = { title, count: scannedCount, onPress: () => navigation.navigate('Patrol') };
+  if (!isDownloaded) {
+    return <SummaryCard {...cardProps} count={null} detail={t('notDownloaded')} />;
+  }
   if (totalCount === 0) {
     return <SummaryCard {...cardProps} detail={t('checkpoints.none')} />;
   }

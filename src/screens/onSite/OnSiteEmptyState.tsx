@@ -2,7 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../components/EmptyState';
+import { usePulledAtMs } from '../../hooks/usePulledAtMs';
 import { useRecordingGuard } from '../../hooks/useRecordingGuard';
+import { usePullToRefresh } from '../records/usePullToRefresh';
 
 interface OnSiteEmptyStateProps {
   isPast: boolean;
@@ -10,10 +12,27 @@ interface OnSiteEmptyStateProps {
 }
 
 export function OnSiteEmptyState({ isPast, onPickTime }: OnSiteEmptyStateProps) {
-  const { t } = useTranslation(['onSite', 'home']);
+  const { t } = useTranslation(['onSite', 'home', 'common']);
   const navigation = useNavigation();
   const checkCanRecord = useRecordingGuard();
+  const isDownloaded = usePulledAtMs() !== undefined;
+  const { isRefreshing, refreshRecords } = usePullToRefresh();
 
+  if (!isDownloaded) {
+    return (
+      <EmptyState
+        illustration="onSite"
+        title={t('empty.unknownTitle')}
+        message={t('empty.unknownMessage')}
+        action={{
+          label: t('common:actions.retry'),
+          icon: 'refresh',
+          isBusy: isRefreshing,
+          onPress: refreshRecords,
+        }}
+      />
+    );
+  }
   if (isPast) {
     return (
       <EmptyState

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { useDevice } from '../../hooks/useEnvironment';
-import { useFacility } from '../../hooks/useFacility';
-import { useAppSelector } from '../../hooks/useStore';
+import { usePulledAtMs } from '../../hooks/usePulledAtMs';
 import { useFormat } from '../../i18n/FormatProvider';
 
 /** Returns the sentence that says up to when the phone holds the whole team's records. */
@@ -10,8 +9,7 @@ export function useFreshnessText(): string {
   const { t } = useTranslation('onSite');
   const { clock } = useDevice();
   const { formatRecentTime } = useFormat();
-  const facilityId = useFacility().id;
-  const pulledAtMs = useAppSelector((state) => state.syncTimes.pulledAtMs[facilityId]);
+  const pulledAtMs = usePulledAtMs();
   return pulledAtMs === undefined
     ? t('freshness.never')
     : t('freshness.pulled', { time: formatRecentTime(pulledAtMs, clock.getTimeMs()) });

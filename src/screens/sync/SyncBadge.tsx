@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Badge } from '../../components/Badge';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { usePulledAtMs } from '../../hooks/usePulledAtMs';
 import { useAppSelector } from '../../hooks/useStore';
 import { useFormat } from '../../i18n/FormatProvider';
 import { selectOutboxItems } from '../../store/selectors/outbox';
@@ -14,6 +15,7 @@ export function SyncBadge() {
   const navigation = useNavigation();
   const items = useAppSelector(selectOutboxItems);
   const isOnline = useIsOnline();
+  const isDownloaded = usePulledAtMs() !== undefined;
   const isTokenExpired = useAppSelector((state) => state.connection.isTokenExpired);
 
   function getAppearance() {
@@ -33,6 +35,13 @@ export function SyncBadge() {
         label: t(isOnline ? 'badge.paused' : 'badge.offline'),
         tone: 'neutral',
         icon: 'cloud-off-outline',
+      } as const;
+    }
+    if (!isDownloaded) {
+      return {
+        label: t('badge.downloading'),
+        tone: 'neutral',
+        icon: 'cloud-download-outline',
       } as const;
     }
     return { label: t('badge.synced'), tone: 'success', icon: 'cloud-check-outline' } as const;

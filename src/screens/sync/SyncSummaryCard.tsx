@@ -9,17 +9,13 @@ import { Text } from '../../components/Text';
 import { useToast } from '../../components/ToastProvider';
 import { useAction } from '../../hooks/useAction';
 import { useDevice } from '../../hooks/useEnvironment';
+import { usePulledAtMs } from '../../hooks/usePulledAtMs';
 import { useSignInAgain } from '../../hooks/useSignInAgain';
 import { useAppSelector, useAppStore } from '../../hooks/useStore';
 import { useFormat } from '../../i18n/FormatProvider';
 import { selectOutboxItems } from '../../store/selectors/outbox';
-import type { RootState } from '../../store/store';
 import { retryItems } from '../../store/thunks/outbox';
 import { createThemedStyles } from '../../styles/createThemedStyles';
-
-function selectLastSyncMs({ account, syncTimes }: RootState): number | undefined {
-  return syncTimes.pulledAtMs[account.selectedFacilityId ?? ''];
-}
 
 /** How much is waiting, when it goes, and the action that sends it sooner. */
 export function SyncSummaryCard({ itemCount }: { itemCount: number }) {
@@ -32,7 +28,7 @@ export function SyncSummaryCard({ itemCount }: { itemCount: number }) {
   const { showToast } = useToast();
   const { runAction, isBusy, errorMessage } = useAction();
   const { isOnline, isTokenExpired, nextAttemptAtMs } = useAppSelector((state) => state.connection);
-  const lastSyncMs = useAppSelector(selectLastSyncMs);
+  const lastSyncMs = usePulledAtMs();
 
   async function retryAllItems(): Promise<void> {
     const rejectedItems = selectOutboxItems(store.getState()).filter(
