@@ -1,4 +1,4 @@
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { createThemedStyles } from '../styles/createThemedStyles';
 import { useTheme } from '../styles/ThemeProvider';
 import type { ButtonAction } from './Button';
@@ -6,6 +6,9 @@ import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 import { useAnnouncement } from './useAnnouncement';
+
+/** At the normal text size. An inline banner moves its action under a narrower message. */
+const MIN_MESSAGE_WIDTH = 190;
 
 const APPEARANCES = {
   info: { colorTone: 'accent', defaultIcon: 'information-outline' },
@@ -26,6 +29,7 @@ interface BannerProps {
 
 export function Banner({ message, tone = 'info', icon, action, isInline }: BannerProps) {
   const styles = useStyles();
+  const { fontScale } = useWindowDimensions();
   const { colorTone, defaultIcon } = APPEARANCES[tone];
   // A pinned banner does not scroll, so large text must not let it fill the screen.
   const maxFontScale = isInline ? undefined : 1.4;
@@ -34,22 +38,24 @@ export function Banner({ message, tone = 'info', icon, action, isInline }: Banne
   useAnnouncement(isAlert ? message : undefined);
   return (
     <View style={[styles.banner, isInline && styles.inline, { backgroundColor }]}>
-      <Icon name={icon ?? defaultIcon} size={18} tone={colorTone} />
-      <Text
-        role={isAlert ? 'alert' : undefined}
-        variant="label"
-        tone={colorTone}
-        maxFontSizeMultiplier={maxFontScale}
-        style={styles.message}
-      >
-        {message}
-      </Text>
+      <View style={[styles.content, isInline && { flexBasis: MIN_MESSAGE_WIDTH * fontScale }]}>
+        <Icon name={icon ?? defaultIcon} size={18} tone={colorTone} />
+        <Text
+          role={isAlert ? 'alert' : undefined}
+          variant="label"
+          tone={colorTone}
+          maxFontSizeMultiplier={maxFontScale}
+          style={styles.message}
+        >
+          {message}
+        </Text>
+      </View>
       {action && (
         <Touchable
           role="button"
           aria-label={action.label}
           onPress={action.onPress}
-          style={styles.action}
+          style={[styles.action, isInline && styles.inlineAction]}
         >
           <Text
             variant="labelStrong"
@@ -70,11 +76,27 @@ const useStyles = createThemedStyles(({ spacing, radii, sizes }) => ({
   banner: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.sm,
+    columnGap: spacing.sm,
     paddingHorizontal: spacing.lg,
   },
-  inline: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md, borderRadius: radii.md },
+  inline: {
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'flex-end',
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.md,
+  },
+  content: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+  },
   message: { flex: 1, paddingVertical: 9 },
   action: { justifyContent: 'center', maxWidth: '40%' },
+  inlineAction: { maxWidth: '100%' },
   actionLabel: { textDecorationLine: 'underline' },
 }));
