@@ -52,7 +52,7 @@ async function queueEntry(phone: Phone) {
 }
 
 test('a facility during its first download', async ({ openPhone }) => {
-  const phone = await openPhone({ member: await addMember(await createTeam()), facilityId: null });
+  const phone = await openPhone({ member: (await createTeam()).supervisor, facilityId: null });
   await phone.runOnDevice(({ network }) => {
     network.addInterceptor(() => new Promise(() => {}), { match: /^GET \/facilities\// });
   });

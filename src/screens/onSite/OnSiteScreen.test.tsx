@@ -100,7 +100,7 @@ it('logs an exit from the detail of its entry', async () => {
   await pressButton('Save exit');
 
   await screen.findByText('Exit saved: KLM4821');
-  expect(screen.queryByText('Still on site')).toBeNull();
+  await waitFor(() => expect(screen.queryByText('Still on site')).toBeNull());
 });
 
 it('shares a roll call of everyone, without document ids', async () => {

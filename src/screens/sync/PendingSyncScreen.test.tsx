@@ -5,6 +5,7 @@ import {
   addMember,
   createHold,
   createTeam,
+  fillDisk,
   getServerRecords,
   launchApp,
   pressButton,
@@ -50,7 +51,7 @@ it('names a full disk as the reason when an acknowledgement cannot be stored', a
   const hold = createHold('response');
   const { device } = await openPendingEntry(hold.interceptor);
 
-  device.storage.setDiskFull(true);
+  fillDisk(device);
   hold.release();
 
   expect(await screen.findByText('Phone storage is full')).toBeOnTheScreen();
