@@ -171,3 +171,12 @@ test('Portuguese', async ({ openPhone }) => {
   await openFromMore(phone);
   await captureOnceVisible(phone, 'Meu trabalho', 'more-pt');
 });
+
+test('a new supervisor’s next steps', async ({ openPhone }) => {
+  const team = await createTeam();
+  await addFacility(team, 'Depot');
+  const phone = await openPhone({ member: team.supervisor });
+  await captureOnceVisible(phone, 'Set up this facility', 'facility-setup');
+  await pressButton(phone, /^Plan the round/);
+  await captureOnceVisible(phone, 'No checkpoints yet', 'checkpoints-empty');
+});

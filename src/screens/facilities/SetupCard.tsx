@@ -11,6 +11,7 @@ import { useFacility } from '../../hooks/useFacility';
 import { useNow } from '../../hooks/useNow';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { selectIsSupervisor, selectRecordingBlock } from '../../store/selectors/account';
+import { selectHasLoadedCheckpoints } from '../../store/selectors/checkpoints';
 import { selectOpenShift } from '../../store/selectors/records';
 import { updatePreferences } from '../../store/slices/preferences';
 
@@ -28,7 +29,10 @@ export function SetupCard() {
   const hiddenIds = useAppSelector((state) => state.preferences.hiddenSetupFacilityIds);
   const canSetUp = useAppSelector(
     (state) =>
-      selectIsSupervisor(state) && !selectOpenShift(state) && !selectRecordingBlock(state, nowMs),
+      selectIsSupervisor(state) &&
+      selectHasLoadedCheckpoints(state, facilityId) &&
+      !selectOpenShift(state) &&
+      !selectRecordingBlock(state, nowMs),
   );
 
   const steps = [

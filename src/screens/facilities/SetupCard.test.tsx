@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  addMember,
+  createEmail,
+  createTeam,
+  launchApp,
+  launchWithCheckpoints,
+  pressButton,
+  submitInvitation,
+} from '../../../e2e/support/jest';
+
+const TITLE = 'Set up this facility';
+
+it('leads a new supervisor to the checkpoints', async () => {
+  await launchApp();
+
+  await pressButton(/Plan the round/);
+
+  expect(await screen.findByRole('button', { name: 'Add checkpoints' })).toBeOnTheScreen();
+});
+
+it('omits the round once the facility has checkpoints', async () => {
+  await launchWithCheckpoints();
+
+  await screen.findByText(TITLE);
+
+  expect(screen.queryByText('Plan the round')).toBeNull();
+});
+
+it('omits the invitation once one is sent', async () => {
+  await launchApp();
+  await pressButton(/Invite your guards/);
+  await submitInvitation(createEmail());
+  await screen.findByText(/^Invitation sent/);
+
+  await pressButton('Back');
+
+  await screen.findByText(TITLE);
+  expect(screen.queryByText('Invite your guards')).toBeNull();
+});
+
+it('disappears on Hide', async () => {
+  await launchApp();
+
+  await pressButton('Hide');
+
+  expect(screen.queryByText(TITLE)).toBeNull();
+});
+
+it('is not shown to a guard', async () => {
+  await launchApp({ member: await addMember(await createTeam()) });
+
+  await screen.findByRole('button', { name: 'Clock in' });
+
+  expect(screen.queryByText(TITLE)).toBeNull();
+});
+
+it('is not shown before the facility’s checkpoints are downloaded', async () => {
+  await launchApp({ facilityId: null, isOnline: false });
+
+  await pressButton(/Harbour View Towers/);
+
+  await screen.findByRole('button', { name: 'Clock in' });
+  expect(screen.queryByText(TITLE)).toBeNull();
+});
