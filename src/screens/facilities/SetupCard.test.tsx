@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
 import {
+  addFacility,
   addMember,
   createEmail,
   createTeam,
+  dropRequest,
   launchApp,
   launchWithCheckpoints,
   pressButton,
@@ -57,10 +59,13 @@ it('is not shown to a guard', async () => {
 });
 
 it('is not shown before the facility’s checkpoints are downloaded', async () => {
-  await launchApp({ facilityId: null, isOnline: false });
+  const { device, team } = await launchApp();
+  device.network.addInterceptor(dropRequest, { match: /checkpoints/ });
+  await addFacility(team, 'Depot');
+  await pressButton(/^Facility/);
 
-  await pressButton(/Harbour View Towers/);
+  await pressButton(/^Depot/);
 
-  await screen.findByRole('button', { name: 'Clock in' });
+  await screen.findByRole('button', { name: /^Facility.*Depot/ });
   expect(screen.queryByText(TITLE)).toBeNull();
 });
