@@ -7,9 +7,12 @@ const DEBIAN_DIRECTORY = '/usr/lib/postgresql';
 
 /** Returns the path of an installed PostgreSQL program, such as `initdb` or `pgbench`. */
 export function findPostgresProgram(name: string): string {
-  if (existsSync(DEBIAN_DIRECTORY)) {
-    const newestVersion = Math.max(...readdirSync(DEBIAN_DIRECTORY).map(Number));
-    return join(DEBIAN_DIRECTORY, String(newestVersion), 'bin', name);
-  }
-  return join(execFileSync('pg_config', ['--bindir'], { encoding: 'utf8' }).trim(), name);
+  const debianVersions = existsSync(DEBIAN_DIRECTORY) ? readdirSync(DEBIAN_DIRECTORY) : [];
+  const debianPath = debianVersions
+    .sort((first, second) => Number(second) - Number(first))
+    .map((version) => join(DEBIAN_DIRECTORY, version, 'bin', name))
+    .find((path) => existsSync(path));
+  return (
+    debianPath ?? join(execFileSync('pg_config', ['--bindir'], { encoding: 'utf8' }).trim(), name)
+  );
 }

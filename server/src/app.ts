@@ -4,7 +4,7 @@ import { cors } from 'hono/cors';
 import type { App, AppEnv, Dependencies } from './dependencies.js';
 import { ApiError, toValidationError } from './errors.js';
 import { MAX_JSON_BODY_BYTES, MAX_PHOTO_BYTES } from './limits.js';
-import { authenticate } from './middleware/authenticate.js';
+import { authenticateCaller } from './middleware/authenticateCaller.js';
 import { forbidCaching } from './middleware/forbidCaching.js';
 import { createErrorHandler } from './middleware/handleError.js';
 import { limitBody } from './middleware/limitBody.js';
@@ -46,7 +46,7 @@ export function createApp(dependencies: Dependencies): App {
   app.use('/auth/*', limitBody(MAX_JSON_BODY_BYTES));
   addSignInRoutes(app, dependencies);
 
-  app.use(authenticate(database));
+  app.use(authenticateCaller(database));
   addChatRoute(app, dependencies);
   app.use('/media', limitBody(MAX_PHOTO_BYTES + MULTIPART_OVERHEAD_BYTES));
   addMediaRoutes(app, dependencies);

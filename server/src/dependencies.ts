@@ -19,7 +19,7 @@ export interface Dependencies {
   mediaDirectory: string;
   /** Browser origins that may call the API. `*` allows any. */
   corsOrigins: string[];
-  /** Addresses or CIDR ranges whose `X-Forwarded-For` is believed. */
+  /** Addresses or CIDR ranges whose `X-Forwarded-For` is trusted. */
   trustedProxies: string[];
   socketIdleTimeoutMs: number;
 }

@@ -103,7 +103,7 @@ describe('content for a client', () => {
   let fixture: RouteFixture;
   let client: ApiClient;
   let message: ReturnType<typeof buildChatMessage>;
-  let everythingReadable: string;
+  let responseText: string;
 
   beforeAll(async () => {
     fixture = await createRouteFixture(server);
@@ -116,28 +116,28 @@ describe('content for a client', () => {
       .map(([, { buildRequest }]) => buildRequest(fixture)[0]);
     paths.push(`${fixture.facilityPath}/history?kind=chat-message`);
     const responses = await Promise.all(paths.map((path) => client.get(path)));
-    everythingReadable = JSON.stringify(responses.map(({ body }) => body));
+    responseText = JSON.stringify(responses.map(({ body }) => body));
   });
 
   test("includes the facility's records", () => {
-    expect(everythingReadable).toContain(fixture.note.id);
+    expect(responseText).toContain(fixture.note.id);
   });
 
   test('includes no chat', () => {
-    expect(everythingReadable).not.toContain(message.text);
+    expect(responseText).not.toContain(message.text);
   });
 
   test('includes no checkpoint code', () => {
-    expect(everythingReadable).not.toContain(fixture.checkpoint.code);
+    expect(responseText).not.toContain(fixture.checkpoint.code);
   });
 
   test("includes no other member's e-mail address", () => {
-    expect(everythingReadable).not.toContain(fixture.guard.email);
-    expect(everythingReadable).not.toContain(fixture.supervisor.email);
+    expect(responseText).not.toContain(fixture.guard.email);
+    expect(responseText).not.toContain(fixture.supervisor.email);
   });
 
   test('includes no other facility', () => {
-    expect(everythingReadable).not.toContain('Another site');
+    expect(responseText).not.toContain('Another site');
   });
 
   test("excludes a chat message's revisions", async () => {

@@ -46,7 +46,8 @@ test('a request to start an organization that is sent twice starts one', async (
 });
 
 describe('account deletion', () => {
-  const preview = async (user: User) => (await user.get('/me/deletion')).body.organizations;
+  const getDeletionEffects = async (user: User) =>
+    (await user.get('/me/deletion')).body.organizations;
   const deleteAccount = (user: User, successor?: User) =>
     user.request(
       'DELETE',
@@ -55,7 +56,7 @@ describe('account deletion', () => {
     );
 
   test('announces that an organization with no other member goes too', async () => {
-    expect(await preview(team.supervisor)).toEqual([
+    expect(await getDeletionEffects(team.supervisor)).toEqual([
       { orgId: team.orgId, name: 'Quay Security', effect: 'delete', successors: [] },
     ]);
   });
@@ -106,7 +107,7 @@ describe('account deletion', () => {
     await team.addMember({ role: 'client' });
     await team.updateMember(await team.addMember(), { active: false });
 
-    expect(await preview(team.supervisor)).toMatchObject([
+    expect(await getDeletionEffects(team.supervisor)).toMatchObject([
       {
         effect: 'successor_required',
         successors: [{ userId: guard.userId, displayName: 'North gate' }],
@@ -143,12 +144,12 @@ describe('account deletion', () => {
     await team.addMember();
     await team.addMember({ role: 'supervisor' });
 
-    expect(await preview(team.supervisor)).toMatchObject([{ effect: 'leave' }]);
+    expect(await getDeletionEffects(team.supervisor)).toMatchObject([{ effect: 'leave' }]);
   });
 
   test('keeps an organization whose other members have left', async () => {
     await deleteAccount(await team.addMember());
 
-    expect(await preview(team.supervisor)).toMatchObject([{ effect: 'leave' }]);
+    expect(await getDeletionEffects(team.supervisor)).toMatchObject([{ effect: 'leave' }]);
   });
 });

@@ -128,7 +128,7 @@ describe('the chat socket', () => {
   );
 
   test('refuses a message after a lapse', async () => {
-    await team.lapse();
+    await team.lapsePlan();
 
     const id = chat.sendMessage('Hello');
 

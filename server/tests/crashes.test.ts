@@ -24,23 +24,26 @@ async function startLoadedProcesses() {
   // This server only signs the team up, and provides the inbox and the media directory.
   const server = await startTestServer(cluster.databaseUrl, { logger: createLogger('silent') });
   const { supervisor, facilityId } = await server.createTeam();
-  const [victim, survivor] = await Promise.all([
+  const [killedProcess, remainingProcess] = await Promise.all([
     startServerProcess(server),
     startServerProcess(server),
   ]);
-  const client = new ApiClient(survivor.apiUrl, supervisor.token);
+  const client = new ApiClient(remainingProcess.apiUrl, supervisor.token);
   const chat = await openChat(client, facilityId);
-  const load = new UploadLoad([new ApiClient(victim.apiUrl, supervisor.token), client], facilityId);
+  const load = new UploadLoad(
+    [new ApiClient(killedProcess.apiUrl, supervisor.token), client],
+    facilityId,
+  );
   await load.waitForRecords(RECORDS_PER_PHASE);
-  return { facilityId, victim, client, chat, load };
+  return { facilityId, killedProcess, client, chat, load };
 }
 
 describe.each(['fast', 'immediate'] as const)(
   'after kill -9 of one of two loaded processes, and a PostgreSQL restart in %s mode',
   (stopMode) => {
     async function runCrashes() {
-      const { victim, load, ...connections } = await startLoadedProcesses();
-      victim.child.kill('SIGKILL');
+      const { killedProcess, load, ...connections } = await startLoadedProcesses();
+      killedProcess.child.kill('SIGKILL');
       await load.waitForRecords(RECORDS_PER_PHASE);
       await cluster.stop(stopMode);
       await cluster.start();
@@ -50,12 +53,18 @@ describe.each(['fast', 'immediate'] as const)(
       return { load, ...connections };
     }
 
-    test('the survivor serves each acknowledged record once, and each photo whole', async () => {
+    test('the remaining process serves each acknowledged record once', async () => {
       const { client, facilityId, load } = await runCrashes();
 
       const storedIds = (await client.listRecords(facilityId)).map(({ id }) => id);
 
       expect(storedIds.toSorted()).toEqual(load.acknowledgedIds.toSorted());
+    });
+
+    test('the remaining process serves each acknowledged photo whole', async () => {
+      const { client, load } = await runCrashes();
+
+      expect(load.acknowledgedPhotos.size).toBeGreaterThan(0);
       for (const [photoKey, photo] of load.acknowledgedPhotos) {
         expect(photo.equals((await client.get(`/media/${photoKey}`)).body)).toBe(true);
       }

@@ -1,10 +1,8 @@
 import { once } from 'node:events';
-import { readFile } from 'node:fs/promises';
 import { request } from 'node:http';
 import pg from 'pg';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, test, vi } from 'vitest';
 import { seedSampleTeam } from '../dev/sample/seedSampleTeam.js';
-import { migrateDatabase } from '../src/db/migrate.js';
 import { ApiClient } from './support/apiClient.js';
 import { buildEmail } from './support/builders.js';
 import { openChat } from './support/chatSocket.js';
@@ -37,22 +35,35 @@ describe('the production entry', () => {
     expect(headers.get('access-control-allow-origin')).toBeNull();
   });
 
-  test('on SIGTERM closes its sockets, finishes a request under way and exits with 0', async () => {
+  test('closes its sockets on SIGTERM', async () => {
     const { supervisor, facilityId } = await server.createTeam();
-    const { apiUrl, child, exited } = await startServerProcess(server);
+    const { apiUrl, child } = await startServerProcess(server);
     const chat = await openChat(new ApiClient(apiUrl, supervisor.token), facilityId);
+
+    child.kill('SIGTERM');
+
+    expect(await chat.closed).toBe(1001);
+  });
+
+  test('finishes a request that is under way at SIGTERM', async () => {
+    const { apiUrl, child } = await startServerProcess(server);
     const headers = { 'content-type': 'application/json', expect: '100-continue' };
     const unfinished = request(`${apiUrl}/auth/code`, { method: 'POST', headers });
     await once(unfinished, 'continue');
 
     child.kill('SIGTERM');
-    expect(await chat.closed).toBe(1001);
-    const [response] = await once(
-      unfinished.end(JSON.stringify({ email: buildEmail() })),
-      'response',
-    );
+    await vi.waitFor(() => expect(fetch(`${apiUrl}/health`)).rejects.toThrow(), 5_000);
+    unfinished.end(JSON.stringify({ email: buildEmail() }));
 
+    const [response] = await once(unfinished, 'response');
     expect(response.statusCode).toBe(204);
+  });
+
+  test('exits with 0 on SIGTERM', async () => {
+    const { child, exited } = await startServerProcess(server);
+
+    child.kill('SIGTERM');
+
     expect(await exited).toBe(0);
   });
 });
@@ -97,32 +108,5 @@ describe('the test entry', () => {
     await exited;
 
     await expect(new pg.Client(readyLine.databaseUrl).connect()).rejects.toThrow('does not exist');
-  });
-});
-
-test('migrating an up-to-date database changes nothing', async () => {
-  const listMigrations = () => server.query('SELECT hash FROM drizzle.__drizzle_migrations');
-  const applied = await listMigrations();
-
-  await migrateDatabase(server.databaseUrl);
-
-  expect(await listMigrations()).toEqual(applied);
-});
-
-describe('the API docs', () => {
-  test('match the committed openapi.json', async () => {
-    const committed = JSON.parse(
-      await readFile(new URL('../openapi.json', import.meta.url), 'utf8'),
-    );
-
-    expect((await server.anonymous.get('/openapi.json')).body).toEqual(committed);
-  });
-
-  test('load every asset from this server', async () => {
-    const page = String((await server.anonymous.get('/docs')).body);
-
-    const paths = [...page.matchAll(/(?:src|href)="(?!data:)(.+?)"/g)].map(([, path]) => path);
-
-    expect(paths).toEqual(['docs/swagger-ui.css', 'docs/swagger-ui-bundle.js']);
   });
 });

@@ -28,7 +28,7 @@ test.each([
   async (language, expectedText) => {
     const team = await server.createTeam();
 
-    const { body } = await team.invite({}, { 'accept-language': language });
+    const { body } = await team.inviteMember({}, { 'accept-language': language });
 
     expect(server.getLatestMail(body.email).text).toContain(expectedText);
   },
@@ -37,7 +37,7 @@ test.each([
 test("a client's invitation points to the web panel", async () => {
   const team = await server.createTeam();
 
-  const { body } = await team.invite({ role: 'client' });
+  const { body } = await team.inviteMember({ role: 'client' });
 
   expect(server.getLatestMail(body.email).text).toContain('web panel');
 });
@@ -45,7 +45,7 @@ test("a client's invitation points to the web panel", async () => {
 test('markup in a name is shown as typed', async () => {
   const team = await server.createTeam('<b>Dock</b> & yard');
 
-  const mail = server.getLatestMail((await team.invite()).body.email);
+  const mail = server.getLatestMail((await team.inviteMember()).body.email);
 
   expect(mail.html).toContain('&lt;b&gt;Dock&lt;/b&gt; &amp; yard');
   expect(mail.text).toContain('<b>Dock</b> & yard');
@@ -54,7 +54,7 @@ test('markup in a name is shown as typed', async () => {
 test('a line break in a name stays inside the subject header', async () => {
   const team = await server.createTeam('Dock\r\nX-Extra: yes');
 
-  const mail = server.getLatestMail((await team.invite()).body.email);
+  const mail = server.getLatestMail((await team.inviteMember()).body.email);
 
   expect(mail.subject).toMatch(/^Join Dock\s+X-Extra: yes on Dutybook$/);
 });

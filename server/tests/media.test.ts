@@ -11,12 +11,12 @@ beforeEach(async () => {
   team = await server.createTeam();
 });
 
-const upload = (bytes: Uint8Array, facilityId = team.facilityId) =>
+const uploadPhoto = (bytes: Uint8Array, facilityId = team.facilityId) =>
   team.supervisor.uploadPhoto(facilityId, bytes);
 
 test.each(['jpeg', 'png', 'webp'] as const)('serves an uploaded %s unchanged', async (format) => {
   const photo = await buildImage().toFormat(format).toBuffer();
-  const { photoKey } = (await upload(photo)).body;
+  const { photoKey } = (await uploadPhoto(photo)).body;
 
   const { body, headers } = await team.supervisor.get(`/media/${photoKey}`);
 
@@ -27,14 +27,14 @@ test.each(['jpeg', 'png', 'webp'] as const)('serves an uploaded %s unchanged', a
 test('stores one file for parallel uploads of the same bytes', async () => {
   const photo = await buildPhoto();
 
-  const responses = await Promise.all([upload(photo), upload(photo), upload(photo)]);
+  const responses = await Promise.all([uploadPhoto(photo), uploadPhoto(photo), uploadPhoto(photo)]);
 
   const fileNames = await readdir(join(server.instance.mediaDirectory, team.facilityId));
   expect(responses.map(({ body }) => [body.photoKey])).toEqual(Array(3).fill(fileNames));
 });
 
 test('accepts a record with an uploaded photo', async () => {
-  const { photoKey } = (await upload(await buildPhoto())).body;
+  const { photoKey } = (await uploadPhoto(await buildPhoto())).body;
 
   const { body } = await team.supervisor.putRecord(
     buildAccessRecord(team.facilityId, { photoKey }),
@@ -52,7 +52,7 @@ test('refuses a record with an unknown photo', async () => {
 });
 
 test("refuses a record with another facility's photo", async () => {
-  const { photoKey } = (await upload(await buildPhoto(), await team.addFacility())).body;
+  const { photoKey } = (await uploadPhoto(await buildPhoto(), await team.addFacility())).body;
 
   const response = await team.supervisor.putRecord(
     buildAccessRecord(team.facilityId, { photoKey }),
@@ -73,17 +73,19 @@ test.each([
     async () => (await buildImage(1600, 1200).jpeg().toBuffer()).subarray(0, -200),
   ],
 ])('refuses %s', async (_description, buildBytes) => {
-  expect(await upload(await buildBytes())).toMatchObject(matchRefusal(422, 'invalid_photo'));
+  expect(await uploadPhoto(await buildBytes())).toMatchObject(matchRefusal(422, 'invalid_photo'));
 });
 
 test('refuses a photo over 25 megapixels', async () => {
   const photo = await buildImage(5001, 5000).jpeg().toBuffer();
 
-  expect(await upload(photo)).toMatchObject(matchRefusal(422, 'too_large', 'pixels'));
+  expect(await uploadPhoto(photo)).toMatchObject(matchRefusal(422, 'too_large', 'pixels'));
 });
 
 test('accepts a photo of exactly 8 MB', async () => {
-  expect((await upload(Buffer.concat([await buildPhoto()], 8 * 1024 * 1024))).status).toBe(200);
+  expect((await uploadPhoto(Buffer.concat([await buildPhoto()], 8 * 1024 * 1024))).status).toBe(
+    200,
+  );
 });
 
 test('refuses a form with no photo field', async () => {

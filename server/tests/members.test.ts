@@ -12,7 +12,7 @@ beforeEach(async () => {
 
 describe('an invitation', () => {
   test('adds a listed member', async () => {
-    const { body: member } = await team.invite();
+    const { body: member } = await team.inviteMember();
 
     expect(member).toMatchObject({ role: 'guard', active: true, facilityIds: [team.facilityId] });
     expect((await team.supervisor.get(team.membersPath)).body.members).toContainEqual(member);
@@ -21,7 +21,7 @@ describe('an invitation', () => {
   test("adds a membership to someone else's existing account", async () => {
     const { supervisor: freelancer } = await server.createTeam();
 
-    await team.invite({ email: freelancer.email });
+    await team.inviteMember({ email: freelancer.email });
 
     expect((await freelancer.get('/me')).body.memberships).toMatchObject([
       { role: 'supervisor' },
@@ -30,7 +30,7 @@ describe('an invitation', () => {
   });
 
   test('is refused for an existing member, in any letter case', async () => {
-    const response = await team.invite({ email: team.supervisor.email.toUpperCase() });
+    const response = await team.inviteMember({ email: team.supervisor.email.toUpperCase() });
 
     expect(response).toMatchObject(matchRefusal(409, 'member_exists'));
   });
@@ -38,7 +38,7 @@ describe('an invitation', () => {
   test("is refused with another organization's facility", async () => {
     const { facilityId } = await server.createTeam();
 
-    expect(await team.invite({ facilityIds: [facilityId] })).toMatchObject(
+    expect(await team.inviteMember({ facilityIds: [facilityId] })).toMatchObject(
       matchRefusal(422, 'validation_failed', 'facilityIds'),
     );
   });
@@ -114,7 +114,7 @@ describe('a member', () => {
 
   test('keeps an open shift in another organization when deactivated', async () => {
     const { supervisor: freelancer, facilityId } = await server.createTeam();
-    await team.invite({ email: freelancer.email });
+    await team.inviteMember({ email: freelancer.email });
     await freelancer.putRecord(buildShift(facilityId));
 
     await team.updateMember(freelancer, { active: false });

@@ -101,7 +101,7 @@ describe('an SMTP outage', () => {
   });
 
   test('leaves the code that was already delivered valid', async () => {
-    const { email } = (await team.invite()).body;
+    const { email } = (await team.inviteMember()).body;
     const code = await server.requestCode(email);
 
     await client.post('/auth/code', { email });

@@ -70,7 +70,7 @@ async function signReceipt({ transaction = {}, intermediate = {}, signer = {} } 
     .sign(leaf.privateKey);
 }
 
-function verify(receipt: string, rootCertificates = [root.certificate.toString('pem')]) {
+function verifyReceipt(receipt: string, rootCertificates = [root.certificate.toString('pem')]) {
   return createReceiptVerifier({
     rootCertificates,
     bundleId: TRANSACTION.bundleId,
@@ -81,7 +81,7 @@ function verify(receipt: string, rootCertificates = [root.certificate.toString('
 const INVALID = { code: 'receipt_invalid' };
 
 test('reads the purchase from a receipt that chains to a configured root', async () => {
-  expect(await verify(await signReceipt())).toEqual({
+  expect(await verifyReceipt(await signReceipt())).toEqual({
     originalTransactionId: '2000001',
     expiresAt: new Date('2026-07-01'),
     isRevoked: false,
@@ -91,7 +91,7 @@ test('reads the purchase from a receipt that chains to a configured root', async
 test('reports a revocation', async () => {
   const receipt = await signReceipt({ transaction: { revocationDate: TRANSACTION.signedDate } });
 
-  expect((await verify(receipt)).isRevoked).toBe(true);
+  expect((await verifyReceipt(receipt)).isRevoked).toBe(true);
 });
 
 test.each([
@@ -110,7 +110,7 @@ test.each([
     { signer: { issuer: await issueCertificate('Intermediate', { isCa: true }) } },
   ],
 ])('refuses %s', async (_description, options) => {
-  await expect(verify(await signReceipt(options))).rejects.toMatchObject(INVALID);
+  await expect(verifyReceipt(await signReceipt(options))).rejects.toMatchObject(INVALID);
 });
 
 test('refuses an altered payload', async () => {
@@ -119,13 +119,13 @@ test('refuses an altered payload', async () => {
     await signReceipt({ transaction: { expiresDate: Date.parse('2099') } })
   ).split('.');
 
-  await expect(verify(`${header}.${payload}.${signature}`)).rejects.toMatchObject(INVALID);
+  await expect(verifyReceipt(`${header}.${payload}.${signature}`)).rejects.toMatchObject(INVALID);
 });
 
 test('refuses text that is no JWS', async () => {
-  await expect(verify('fake-receipt:1:9999999999999')).rejects.toMatchObject(INVALID);
+  await expect(verifyReceipt('fake-receipt:1:9999999999999')).rejects.toMatchObject(INVALID);
 });
 
 test('refuses every receipt when no root is configured', async () => {
-  await expect(verify(await signReceipt(), [])).rejects.toMatchObject(INVALID);
+  await expect(verifyReceipt(await signReceipt(), [])).rejects.toMatchObject(INVALID);
 });

@@ -18,7 +18,7 @@ function createBackup(): Buffer {
   return execFileSync(findPostgresProgram('pg_dump'), ['--format=custom', server.databaseUrl]);
 }
 
-/** Follows the documented procedure, and returns the supervisor's client for the new server. */
+/** Restores the database as documented, and returns the supervisor's client for the new server. */
 async function restoreBackup(backup: Buffer): Promise<ApiClient> {
   const { url, drop } = await createTemporaryDatabase((databaseUrl) => {
     const args = ['--no-owner', '--single-transaction', `--dbname=${databaseUrl}`];

@@ -7,9 +7,9 @@ const getWrongCode = (code: string) => (code === '000000' ? '000001' : '000000')
 
 describe('sign-in', () => {
   const server = useTestServer();
-  const verify = (email: string, code: string) =>
+  const verifyCode = (email: string, code: string) =>
     server.anonymous.post('/auth/verify', { email, code });
-  const register = (email: string, code: string) =>
+  const registerAccount = (email: string, code: string) =>
     server.anonymous.post('/auth/register', {
       email,
       code,
@@ -35,21 +35,21 @@ describe('sign-in', () => {
     const email = buildEmail();
     const code = await server.requestCode(email);
 
-    expect(await verify(email, code)).toMatchObject(matchRefusal(404, 'account_not_found'));
-    expect((await register(email, code)).status).toBe(200);
+    expect(await verifyCode(email, code)).toMatchObject(matchRefusal(404, 'account_not_found'));
+    expect((await registerAccount(email, code)).status).toBe(200);
   });
 
   test('registration is refused for an existing account', async () => {
     const { email, code } = await requestCodeForAccount();
 
-    expect(await register(email, code)).toMatchObject(matchRefusal(409, 'account_exists'));
+    expect(await registerAccount(email, code)).toMatchObject(matchRefusal(409, 'account_exists'));
   });
 
   test('a wrong code does not reveal that no account exists', async () => {
     const email = buildEmail();
     const code = await server.requestCode(email);
 
-    expect(await verify(email, getWrongCode(code))).toMatchObject(
+    expect(await verifyCode(email, getWrongCode(code))).toMatchObject(
       matchRefusal(401, 'invalid_code'),
     );
   });
@@ -57,7 +57,7 @@ describe('sign-in', () => {
   test('a code works once, also for parallel requests', async () => {
     const { email, code } = await requestCodeForAccount();
 
-    const responses = await Promise.all([1, 2, 3].map(() => verify(email, code)));
+    const responses = await Promise.all([1, 2, 3].map(() => verifyCode(email, code)));
 
     expect(responses.map(({ status }) => status).sort()).toEqual([200, 401, 401]);
   });
@@ -68,10 +68,10 @@ describe('sign-in', () => {
   ])('after %i wrong attempts the right code gets %i', async (attemptCount, expectedStatus) => {
     const { email, code } = await requestCodeForAccount();
     await Promise.all(
-      Array.from({ length: attemptCount }, () => verify(email, getWrongCode(code))),
+      Array.from({ length: attemptCount }, () => verifyCode(email, getWrongCode(code))),
     );
 
-    expect((await verify(email, code)).status).toBe(expectedStatus);
+    expect((await verifyCode(email, code)).status).toBe(expectedStatus);
   });
 
   test('a code expires after 10 minutes', async () => {
@@ -81,20 +81,20 @@ describe('sign-in', () => {
       [email],
     );
 
-    expect(await verify(email, code)).toMatchObject(matchRefusal(401, 'invalid_code'));
+    expect(await verifyCode(email, code)).toMatchObject(matchRefusal(401, 'invalid_code'));
   });
 
   test('the newest code works after a resend, a mistyped code and another resend', async () => {
     const { email } = await requestCodeForAccount();
-    await verify(email, getWrongCode(await server.requestCode(email)));
+    await verifyCode(email, getWrongCode(await server.requestCode(email)));
 
-    expect((await verify(email, await server.requestCode(email))).status).toBe(200);
+    expect((await verifyCode(email, await server.requestCode(email))).status).toBe(200);
   });
 
   test('an address and a code are accepted with stray case and spaces', async () => {
     const { email, code } = await requestCodeForAccount();
 
-    const response = await verify(
+    const response = await verifyCode(
       ` ${email.toUpperCase()} `,
       `${code.slice(0, 3)} ${code.slice(3)}`,
     );

@@ -21,7 +21,7 @@ beforeEach(async () => {
 const getSubscription = async () => (await team.supervisor.get('/subscription')).body;
 const buildReceipt = (daysLeft: number) =>
   `fake-receipt:${team.orgId}:${Date.now() + daysLeft * DAY_MS}`;
-const redeem = (receipt: string, user = team.supervisor) =>
+const redeemReceipt = (receipt: string, user = team.supervisor) =>
   user.post('/subscription/receipt', { receipt });
 
 test('a new organization has a 14-day trial', async () => {
@@ -32,7 +32,7 @@ test('a new organization has a 14-day trial', async () => {
 });
 
 test('orgId is required for a user with two memberships', async () => {
-  await (await server.createTeam()).invite({ email: team.supervisor.email });
+  await (await server.createTeam()).inviteMember({ email: team.supervisor.email });
 
   expect(await team.supervisor.get('/subscription')).toMatchObject(
     matchRefusal(422, 'validation_failed', 'orgId'),
@@ -47,7 +47,7 @@ test('a record dated after the trial is accepted while the trial runs', async ()
 
 describe('after a lapse', () => {
   test('the plan is lapsed', async () => {
-    await team.lapse();
+    await team.lapsePlan();
 
     expect((await getSubscription()).plan).toBe('lapsed');
   });
@@ -55,7 +55,7 @@ describe('after a lapse', () => {
   test.each([buildLogNote, buildShift, buildChatMessage])(
     'a new record is refused (%#)',
     async (build) => {
-      await team.lapse();
+      await team.lapsePlan();
 
       expect(await team.supervisor.putRecord(build(team.facilityId))).toMatchObject(
         matchRefusal(403, 'subscription_inactive', 'Subscription inactive'),
@@ -64,7 +64,7 @@ describe('after a lapse', () => {
   );
 
   test('a shift that began earlier is accepted with its later clock-out', async () => {
-    await team.lapse();
+    await team.lapsePlan();
     const shift = buildShift(team.facilityId, { startAt: getInstant(-2 * DAY_MS) });
 
     expect((await team.supervisor.putRecord(buildClockOut(shift))).status).toBe(200);
@@ -74,7 +74,7 @@ describe('after a lapse', () => {
     const note = buildLogNote(team.facilityId);
     await team.supervisor.putRecord(note);
 
-    await team.lapse();
+    await team.lapsePlan();
 
     expect((await team.supervisor.putRecord(note)).status).toBe(200);
   });
@@ -85,13 +85,13 @@ describe('after a lapse', () => {
       buildChatMessage(team.facilityId),
     ]);
 
-    await team.lapse();
+    await team.lapsePlan();
 
     expect(await team.supervisor.listRecords(team.facilityId)).toHaveLength(2);
   });
 
   test('a photo is accepted', async () => {
-    await team.lapse();
+    await team.lapsePlan();
 
     expect((await team.supervisor.uploadPhoto(team.facilityId, await buildPhoto())).status).toBe(
       200,
@@ -99,11 +99,11 @@ describe('after a lapse', () => {
   });
 
   test('renewal lets the refused record in', async () => {
-    await team.lapse();
+    await team.lapsePlan();
     const note = buildLogNote(team.facilityId);
     await team.supervisor.putRecord(note);
 
-    await redeem(buildReceipt(30));
+    await redeemReceipt(buildReceipt(30));
 
     expect((await team.supervisor.putRecord(note)).status).toBe(200);
   });
@@ -111,13 +111,13 @@ describe('after a lapse', () => {
 
 describe('a receipt', () => {
   test('activates the plan', async () => {
-    expect((await redeem(buildReceipt(30))).body.plan).toBe('active');
+    expect((await redeemReceipt(buildReceipt(30))).body.plan).toBe('active');
   });
 
   test('for an earlier period does not shorten the paid one', async () => {
-    const { body } = await redeem(buildReceipt(60));
+    const { body } = await redeemReceipt(buildReceipt(60));
 
-    expect((await redeem(buildReceipt(30))).body).toEqual(body);
+    expect((await redeemReceipt(buildReceipt(30))).body).toEqual(body);
   });
 
   test.each([
@@ -125,13 +125,15 @@ describe('a receipt', () => {
     ['receipt_expired', () => buildReceipt(-1)],
     ['receipt_revoked', () => `${buildReceipt(30)}:revoked`],
   ])('is refused as %s', async (code, getReceipt) => {
-    expect(await redeem(getReceipt())).toMatchObject(matchRefusal(422, code));
+    expect(await redeemReceipt(getReceipt())).toMatchObject(matchRefusal(422, code));
   });
 
   test('that another organization used is refused', async () => {
-    await redeem(buildReceipt(30), (await server.createTeam()).supervisor);
+    await redeemReceipt(buildReceipt(30), (await server.createTeam()).supervisor);
 
-    expect(await redeem(buildReceipt(60))).toMatchObject(matchRefusal(409, 'receipt_already_used'));
+    expect(await redeemReceipt(buildReceipt(60))).toMatchObject(
+      matchRefusal(409, 'receipt_already_used'),
+    );
   });
 });
 

@@ -52,7 +52,8 @@ export class ChatConnection implements Subscriber {
 
     socket.on('message', (data: Buffer) => {
       idleTimer.refresh();
-      if (frames.size < MAX_QUEUED_FRAME_COUNT) frames.enqueue(() => this.answer(data.toString()));
+      if (frames.size < MAX_QUEUED_FRAME_COUNT)
+        frames.enqueue(() => this.answerFrame(data.toString()));
       else socket.close(CLOSE_TRY_AGAIN_LATER, 'rate_limited');
     });
     socket.once('close', () => {
@@ -77,7 +78,7 @@ export class ChatConnection implements Subscriber {
     }
   }
 
-  private async answer(text: string): Promise<void> {
+  private async answerFrame(text: string): Promise<void> {
     let json: unknown;
     try {
       json = parseJson(text);

@@ -22,7 +22,7 @@ interface Channel {
   queue: SerialQueue;
 }
 
-function broadcast(channel: Channel, frame: ServerFrame): void {
+function broadcastFrame(channel: Channel, frame: ServerFrame): void {
   for (const subscriber of channel.subscribers) subscriber.send(frame);
 }
 
@@ -56,13 +56,13 @@ export class ChatHub implements NotificationHandler {
       return;
     }
     const channel = this.channels.get(notification.facilityId);
-    channel?.queue.enqueue(() => this.deliver(channel, notification));
+    channel?.queue.enqueue(() => this.deliverRecords(channel, notification));
   }
 
   handleReconnect(): void {
     this.verifySubscribers(() => true);
     for (const channel of this.channels.values()) {
-      channel.queue.enqueue(() => broadcast(channel, { type: 'records-changed' }));
+      channel.queue.enqueue(() => broadcastFrame(channel, { type: 'records-changed' }));
     }
   }
 
@@ -72,7 +72,7 @@ export class ChatHub implements NotificationHandler {
       queue: new SerialQueue((error) => {
         this.logger.error({ error }, 'Chat delivery failed');
         // The feed holds whatever could not be delivered.
-        broadcast(channel, { type: 'records-changed' });
+        broadcastFrame(channel, { type: 'records-changed' });
       }),
     };
     this.channels.set(facilityId, channel);
@@ -87,11 +87,14 @@ export class ChatHub implements NotificationHandler {
     }
   }
 
-  private async deliver(channel: Channel, { chatMessageIds, hasOtherKinds }: RecordsNotification) {
-    if (hasOtherKinds) broadcast(channel, { type: 'records-changed' });
+  private async deliverRecords(
+    channel: Channel,
+    { chatMessageIds, hasOtherKinds }: RecordsNotification,
+  ) {
+    if (hasOtherKinds) broadcastFrame(channel, { type: 'records-changed' });
     if (chatMessageIds.length === 0) return;
     for (const message of await listChatMessages(this.database, chatMessageIds)) {
-      broadcast(channel, { type: 'message', ...message });
+      broadcastFrame(channel, { type: 'message', ...message });
     }
   }
 }

@@ -39,7 +39,7 @@ export async function listenForNotifications(
   let reconnectTimer: NodeJS.Timeout | undefined;
   let isStopped = false;
 
-  async function connect() {
+  async function connectListener() {
     client = new pg.Client(getConnectionOptions(databaseUrl));
     client.on('error', (error) => logger.warn({ error }, 'LISTEN connection lost'));
     client.on('notification', ({ payload = '' }) => {
@@ -50,9 +50,9 @@ export async function listenForNotifications(
     client.once('end', scheduleReconnect);
   }
 
-  async function reconnect() {
+  async function reconnectListener() {
     try {
-      await connect();
+      await connectListener();
       logger.info('LISTEN connection restored');
       handler.handleReconnect();
     } catch (error) {
@@ -63,10 +63,10 @@ export async function listenForNotifications(
   }
 
   function scheduleReconnect() {
-    if (!isStopped) reconnectTimer = setTimeout(() => void reconnect(), RECONNECT_DELAY_MS);
+    if (!isStopped) reconnectTimer = setTimeout(() => void reconnectListener(), RECONNECT_DELAY_MS);
   }
 
-  await connect();
+  await connectListener();
   return async () => {
     isStopped = true;
     clearTimeout(reconnectTimer);

@@ -1,5 +1,6 @@
 import type { App, Dependencies } from '../dependencies.js';
-import { deleteAccount, getMe, listDeletionEffects, setDisplayName } from '../services/account.js';
+import { getMe, setDisplayName } from '../services/account.js';
+import { deleteAccount, listDeletionEffects } from '../services/accountDeletion.js';
 import { startOwnOrganization } from '../services/organizations.js';
 import { endSession, loadCaller } from '../services/sessions.js';
 import * as routes from './definitions/account.js';

@@ -17,7 +17,7 @@ export function addMemberRoutes(app: App, { database, mailer, rateLimiter }: Dep
     const supervisor = authorizeOrganization(caller, c.req.valid('param').orgId, SUPERVISOR_ROLES);
     const invitation = c.req.valid('json');
     const member = await inviteMember(database, supervisor, invitation, async () => {
-      await rateLimiter.consume('invitationsPerUser', caller.userId);
+      await rateLimiter.countRequest('invitationsPerUser', caller.userId);
       const mail = await renderInvitationMail(getLanguage(c), {
         ...invitation,
         inviterName: supervisor.displayName,

@@ -44,12 +44,12 @@ export function addRecordRoutes(app: App, { database }: Dependencies): void {
       const { kind, id } = batchKeySchema.parse(body);
       return { kind, id, body };
     });
-    const outcomes = await writeRecords(database, c.get('caller'), submissions, clockOffsetMs);
-    const results = outcomes.map((outcome, index) => {
+    const writeResults = await writeRecords(database, c.get('caller'), submissions, clockOffsetMs);
+    const results = writeResults.map((writeResult, index) => {
       const id = submissions[index]?.id ?? '';
-      return outcome instanceof ApiError
-        ? { id, error: outcome.toJSON() }
-        : { id, record: outcome };
+      return writeResult instanceof ApiError
+        ? { id, error: writeResult.toJSON() }
+        : { id, record: writeResult };
     });
     return c.json({ results }, 200);
   });

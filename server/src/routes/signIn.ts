@@ -13,14 +13,14 @@ export function addSignInRoutes(app: App, dependencies: Dependencies): void {
 
   app.openapi(routes.requestCode, async (c) => {
     const { email } = c.req.valid('json');
-    await rateLimiter.consume('codesPerClient', getClientAddress(c));
-    await rateLimiter.consume('codesPerAddress', email);
+    await rateLimiter.countRequest('codesPerClient', getClientAddress(c));
+    await rateLimiter.countRequest('codesPerAddress', email);
     await issueCode(database, email, async (code) => {
       try {
         await mailer.send(email, await renderCodeMail(getLanguage(c), code));
       } catch (error) {
         // Retries during an SMTP outage must not lock the address out after it.
-        await rateLimiter.refund('codesPerAddress', email);
+        await rateLimiter.uncountRequest('codesPerAddress', email);
         throw error;
       }
     });
@@ -28,12 +28,12 @@ export function addSignInRoutes(app: App, dependencies: Dependencies): void {
   });
 
   app.openapi(routes.verifyCode, async (c) => {
-    await rateLimiter.consume('verificationsPerClient', getClientAddress(c));
+    await rateLimiter.countRequest('verificationsPerClient', getClientAddress(c));
     return c.json({ token: await signIn(database, c.req.valid('json')) }, 200);
   });
 
   app.openapi(routes.register, async (c) => {
-    await rateLimiter.consume('verificationsPerClient', getClientAddress(c));
+    await rateLimiter.countRequest('verificationsPerClient', getClientAddress(c));
     return c.json({ token: await registerAccount(database, c.req.valid('json')) }, 200);
   });
 }

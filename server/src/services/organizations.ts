@@ -7,11 +7,11 @@ import type { Caller } from './sessions.js';
 
 const TRIAL_DURATION_MS = 14 * 24 * 60 * 60 * 1000;
 
-/** Creates an organization on trial, with `founder` as its supervisor. */
+/** Creates an organization on trial, with `supervisor` as its supervisor. */
 export async function createOrganization(
   transaction: Queryable,
   name: string,
-  founder: { userId: string; displayName: string },
+  supervisor: { userId: string; displayName: string },
 ): Promise<Membership> {
   const { id: orgId } = await transaction
     .insert(organizations)
@@ -19,8 +19,8 @@ export async function createOrganization(
     .returning()
     .then(getOnlyRow);
   const access = { orgId, role: 'supervisor' as const, active: true, facilityIds: [] };
-  await transaction.insert(members).values({ ...access, ...founder });
-  return { ...access, organizationName: name, displayName: founder.displayName };
+  await transaction.insert(members).values({ ...access, ...supervisor });
+  return { ...access, organizationName: name, displayName: supervisor.displayName };
 }
 
 /** Starts the caller's own organization. Throws `organization_exists` for an active supervisor. */

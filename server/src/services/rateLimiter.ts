@@ -5,7 +5,7 @@ import { computeHash } from './hash.js';
 
 const WINDOW_SECONDS = 60 * 60;
 
-/** Allowed requests per hour. A client is an IP address, which a whole guard room may share. */
+/** Allowed requests per hour. A client is an IP address, which several users may share. */
 export const DEFAULT_RATE_LIMITS = {
   codesPerAddress: 10,
   codesPerClient: 100,
@@ -17,9 +17,9 @@ export type RateLimits = typeof DEFAULT_RATE_LIMITS;
 
 export interface RateLimiter {
   /** Counts one request by `key`. Throws `rate_limited` past the limit. */
-  consume(limitName: keyof RateLimits, key: string): Promise<void>;
+  countRequest(limitName: keyof RateLimits, key: string): Promise<void>;
   /** Takes back one counted request by `key`. */
-  refund(limitName: keyof RateLimits, key: string): Promise<void>;
+  uncountRequest(limitName: keyof RateLimits, key: string): Promise<void>;
 }
 
 /** Counts in PostgreSQL, so that every process enforces the same totals. */
@@ -42,7 +42,7 @@ export function createRateLimiter(database: Database, limits: RateLimits): RateL
   };
 
   return {
-    async consume(limitName, key) {
+    async countRequest(limitName, key) {
       try {
         // The hash fits the 255-character column, and keeps addresses out of the table.
         await counters[limitName].consume(computeHash(key));
@@ -50,7 +50,7 @@ export function createRateLimiter(database: Database, limits: RateLimits): RateL
         throw error instanceof RateLimiterRes ? new ApiError('rate_limited') : error;
       }
     },
-    async refund(limitName, key) {
+    async uncountRequest(limitName, key) {
       await counters[limitName].reward(computeHash(key));
     },
   };

@@ -13,7 +13,8 @@ const runFile = promisify(execFile);
 /** PostgreSQL refuses to run as root. */
 function runAsClusterOwner(name: string, args: string[]) {
   const program = findPostgresProgram(name);
-  const options = { cwd: tmpdir() };
+  // The inherited locale may not be installed, which stops initdb.
+  const options = { cwd: tmpdir(), env: { ...process.env, LC_ALL: 'C' } };
   return process.getuid?.() === 0
     ? runFile('runuser', ['-u', 'postgres', '--', program, ...args], options)
     : runFile(program, args, options);
@@ -30,7 +31,14 @@ async function findFreePort(): Promise<number> {
 /** Starts a PostgreSQL cluster of its own on a free loopback port, which a test may crash. */
 export async function startPostgresCluster() {
   const directory = join(tmpdir(), `dutybook-cluster-${randomUUID()}`);
-  await runAsClusterOwner('initdb', [directory, '-U', 'postgres', '--auth=trust', '--no-sync']);
+  await runAsClusterOwner('initdb', [
+    directory,
+    '-U',
+    'postgres',
+    '--auth=trust',
+    '--encoding=UTF8',
+    '--no-sync',
+  ]);
   const port = await findFreePort();
   const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories=`;
   const controlCluster = (...args: string[]) =>

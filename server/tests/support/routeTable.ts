@@ -34,7 +34,7 @@ export async function createRouteFixture(server: TestServer) {
   };
 }
 
-function allow(audience: Audience, buildRequest: RouteCase['buildRequest']): RouteCase {
+function defineRouteCase(audience: Audience, buildRequest: RouteCase['buildRequest']): RouteCase {
   return { audience, buildRequest };
 }
 
@@ -42,96 +42,106 @@ const name = 'New name';
 const buildCredentials = () => ({ email: buildEmail(), code: '000000' });
 
 export const ROUTE_TABLE: Record<string, RouteCase> = {
-  'GET /health': allow('public', () => ['/health']),
-  'GET /docs': allow('public', () => ['/docs']),
-  'GET /docs/swagger-ui.css': allow('public', () => ['/docs/swagger-ui.css']),
-  'GET /docs/swagger-ui-bundle.js': allow('public', () => ['/docs/swagger-ui-bundle.js']),
-  'GET /openapi.json': allow('public', () => ['/openapi.json']),
-  'POST /auth/code': allow('public', () => ['/auth/code', { email: buildEmail() }]),
-  'POST /auth/verify': allow('public', () => ['/auth/verify', buildCredentials()]),
-  'POST /auth/register': allow('public', () => [
+  'GET /health': defineRouteCase('public', () => ['/health']),
+  'GET /docs': defineRouteCase('public', () => ['/docs']),
+  'GET /docs/swagger-ui.css': defineRouteCase('public', () => ['/docs/swagger-ui.css']),
+  'GET /docs/swagger-ui-bundle.js': defineRouteCase('public', () => ['/docs/swagger-ui-bundle.js']),
+  'GET /openapi.json': defineRouteCase('public', () => ['/openapi.json']),
+  'POST /auth/code': defineRouteCase('public', () => ['/auth/code', { email: buildEmail() }]),
+  'POST /auth/verify': defineRouteCase('public', () => ['/auth/verify', buildCredentials()]),
+  'POST /auth/register': defineRouteCase('public', () => [
     '/auth/register',
     { ...buildCredentials(), displayName: name, organizationName: name },
   ]),
 
-  'POST /auth/sign-out': allow('signedIn', () => ['/auth/sign-out']),
-  'GET /me': allow('signedIn', () => ['/me']),
-  'PATCH /me': allow('signedIn', () => ['/me', { displayName: name }]),
-  'GET /me/deletion': allow('signedIn', () => ['/me/deletion']),
-  'DELETE /me': allow('signedIn', ({ orgId, guard }) => [
+  'POST /auth/sign-out': defineRouteCase('signedIn', () => ['/auth/sign-out']),
+  'GET /me': defineRouteCase('signedIn', () => ['/me']),
+  'PATCH /me': defineRouteCase('signedIn', () => ['/me', { displayName: name }]),
+  'GET /me/deletion': defineRouteCase('signedIn', () => ['/me/deletion']),
+  'DELETE /me': defineRouteCase('signedIn', ({ orgId, guard }) => [
     '/me',
     { successors: [{ orgId, userId: guard.userId }] },
   ]),
-  'POST /organizations': allow('signedIn', () => ['/organizations', { name }]),
-  'GET /facilities': allow('signedIn', () => ['/facilities']),
+  'POST /organizations': defineRouteCase('signedIn', () => ['/organizations', { name }]),
+  'GET /facilities': defineRouteCase('signedIn', () => ['/facilities']),
 
-  'GET /facilities/:id/records': allow('readers', ({ facilityPath }) => [
+  'GET /facilities/:id/records': defineRouteCase('readers', ({ facilityPath }) => [
     `${facilityPath}/records`,
   ]),
-  'GET /facilities/:id/history': allow('readers', ({ facilityPath }) => [
+  'GET /facilities/:id/history': defineRouteCase('readers', ({ facilityPath }) => [
     `${facilityPath}/history`,
   ]),
-  'GET /facilities/:id/checkpoint-names': allow('readers', ({ facilityPath }) => [
+  'GET /facilities/:id/checkpoint-names': defineRouteCase('readers', ({ facilityPath }) => [
     `${facilityPath}/checkpoint-names`,
   ]),
-  'GET /records/:kind/:id/revisions': allow('readers', ({ note }) => [
+  'GET /records/:kind/:id/revisions': defineRouteCase('readers', ({ note }) => [
     `/records/log-note/${note.id}/revisions`,
   ]),
-  'GET /media/:photoKey': allow('readers', ({ photoKey }) => [`/media/${photoKey}`]),
+  'GET /media/:photoKey': defineRouteCase('readers', ({ photoKey }) => [`/media/${photoKey}`]),
 
-  'GET /subscription': allow('employees', ({ orgId }) => [`/subscription?orgId=${orgId}`]),
+  'GET /subscription': defineRouteCase('employees', ({ orgId }) => [
+    `/subscription?orgId=${orgId}`,
+  ]),
 
-  'GET /ws/chat': allow('staff', ({ facilityId }) => [`/ws/chat?facility=${facilityId}`]),
-  'GET /facilities/:id/checkpoints': allow('staff', ({ facilityPath }) => [
+  'GET /ws/chat': defineRouteCase('staff', ({ facilityId }) => [`/ws/chat?facility=${facilityId}`]),
+  'GET /facilities/:id/checkpoints': defineRouteCase('staff', ({ facilityPath }) => [
     `${facilityPath}/checkpoints`,
   ]),
-  'PUT /records/:kind/:id': allow('staff', ({ facilityId }) => [
+  'PUT /records/:kind/:id': defineRouteCase('staff', ({ facilityId }) => [
     `/records/log-note/${randomUUID()}`,
     buildLogNote(facilityId),
   ]),
-  'POST /records/batch': allow('staff', ({ facilityId }) => [
+  'POST /records/batch': defineRouteCase('staff', ({ facilityId }) => [
     '/records/batch',
     { records: [buildLogNote(facilityId)] },
   ]),
-  'POST /media': allow('staff', ({ facilityId, photo }) => [
+  'POST /media': defineRouteCase('staff', ({ facilityId, photo }) => [
     `/media?facility=${facilityId}`,
     buildPhotoForm(photo),
   ]),
 
-  'POST /facilities': allow('supervisors', ({ orgId }) => ['/facilities', { orgId, name }]),
-  'PATCH /facilities/:id': allow('supervisors', ({ facilityPath }) => [
+  'POST /facilities': defineRouteCase('supervisors', ({ orgId }) => [
+    '/facilities',
+    { orgId, name },
+  ]),
+  'PATCH /facilities/:id': defineRouteCase('supervisors', ({ facilityPath }) => [
     facilityPath,
     { name, instructions: name },
   ]),
-  'POST /facilities/:id/checkpoints': allow('supervisors', ({ facilityPath }) => [
+  'POST /facilities/:id/checkpoints': defineRouteCase('supervisors', ({ facilityPath }) => [
     `${facilityPath}/checkpoints`,
     { name },
   ]),
-  'POST /facilities/:id/checkpoints/batch': allow('supervisors', ({ facilityPath }) => [
+  'POST /facilities/:id/checkpoints/batch': defineRouteCase('supervisors', ({ facilityPath }) => [
     `${facilityPath}/checkpoints/batch`,
     { names: [name] },
   ]),
-  'PUT /facilities/:id/checkpoints/order': allow('supervisors', ({ facilityPath, checkpoint }) => [
-    `${facilityPath}/checkpoints/order`,
-    { checkpointIds: [checkpoint.id] },
-  ]),
-  'PATCH /checkpoints/:id': allow('supervisors', ({ checkpoint }) => [
+  'PUT /facilities/:id/checkpoints/order': defineRouteCase(
+    'supervisors',
+    ({ facilityPath, checkpoint }) => [
+      `${facilityPath}/checkpoints/order`,
+      { checkpointIds: [checkpoint.id] },
+    ],
+  ),
+  'PATCH /checkpoints/:id': defineRouteCase('supervisors', ({ checkpoint }) => [
     `/checkpoints/${checkpoint.id}`,
     { name, order: 1, active: true },
   ]),
-  'GET /organizations/:orgId/members': allow('supervisors', ({ membersPath }) => [membersPath]),
-  'POST /organizations/:orgId/members': allow('supervisors', ({ membersPath }) => [
+  'GET /organizations/:orgId/members': defineRouteCase('supervisors', ({ membersPath }) => [
+    membersPath,
+  ]),
+  'POST /organizations/:orgId/members': defineRouteCase('supervisors', ({ membersPath }) => [
     membersPath,
     { email: buildEmail(), displayName: name, role: 'guard', facilityIds: [] },
   ]),
-  'PATCH /organizations/:orgId/members/:userId': allow(
+  'PATCH /organizations/:orgId/members/:userId': defineRouteCase(
     'supervisors',
     ({ membersPath, guard, facilityId }) => [
       `${membersPath}/${guard.userId}`,
       { displayName: name, facilityIds: [facilityId] },
     ],
   ),
-  'POST /subscription/receipt': allow('supervisors', ({ orgId }) => [
+  'POST /subscription/receipt': defineRouteCase('supervisors', ({ orgId }) => [
     '/subscription/receipt',
     { orgId, receipt: `fake-receipt:${orgId}:${Date.now() + DAY_MS}` },
   ]),

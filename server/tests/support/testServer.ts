@@ -10,7 +10,7 @@ export type User = ApiClient & { userId: string; email: string };
 
 export type Team = Awaited<ReturnType<TestServer['createTeam']>>;
 
-/** A server on its own database, with helpers that set up accounts through the API. */
+/** A server on its own database, with methods that set up accounts through the API. */
 export class TestServer {
   instance!: Awaited<ReturnType<typeof startTemporaryServer>>;
   databaseUrl!: string;
@@ -37,7 +37,7 @@ export class TestServer {
     return this.getLatestMail(email).code!;
   }
 
-  private async authenticate(path: string, email: string, details = {}): Promise<User> {
+  private async submitCode(path: string, email: string, details = {}): Promise<User> {
     const code = await this.requestCode(email);
     const { body } = await this.anonymous.post(path, { email, code, ...details });
     const client = new ApiClient(this.instance.apiUrl, body.token);
@@ -45,19 +45,19 @@ export class TestServer {
   }
 
   signIn(email: string) {
-    return this.authenticate('/auth/verify', email);
+    return this.submitCode('/auth/verify', email);
   }
 
   /** Registers a supervisor with one facility. */
   async createTeam(organizationName = 'Quay Security') {
     const details = { displayName: 'Control room', organizationName };
-    const supervisor = await this.authenticate('/auth/register', buildEmail(), details);
+    const supervisor = await this.submitCode('/auth/register', buildEmail(), details);
     const orgId: string = (await supervisor.get('/me')).body.memberships[0].orgId;
     const addFacility = async (name = 'Depot'): Promise<string> =>
       (await supervisor.post('/facilities', { orgId, name })).body.id;
     const facilityId = await addFacility('Towers');
     const membersPath = `/organizations/${orgId}/members`;
-    const invite = (overrides = {}, headers = {}) => {
+    const inviteMember = (overrides = {}, headers = {}) => {
       const defaults = { email: buildEmail(), displayName: 'North gate', role: 'guard' };
       const invitation = { ...defaults, facilityIds: [facilityId], ...overrides };
       return supervisor.post(membersPath, invitation, headers);
@@ -69,14 +69,14 @@ export class TestServer {
       facilityId,
       membersPath,
       addFacility,
-      invite,
-      addMember: async (overrides = {}) => this.signIn((await invite(overrides)).body.email),
+      inviteMember,
+      addMember: async (overrides = {}) => this.signIn((await inviteMember(overrides)).body.email),
       updateMember: ({ userId }: User, changes: object) =>
         supervisor.patch(`${membersPath}/${userId}`, changes),
       addCheckpoint: async (name = 'Lobby') =>
         (await supervisor.post(`/facilities/${facilityId}/checkpoints`, { name })).body,
       /** Ends the trial one day ago. */
-      lapse: () =>
+      lapsePlan: () =>
         this.query('UPDATE organizations SET trial_ends_at = $2 WHERE id = $1', [
           orgId,
           getInstant(-DAY_MS),

@@ -31,7 +31,7 @@ export function isOpenShift(version: Version): boolean {
  * Whether `arriving` replaces `current`. Voided and closed are final and outrank any revision
  * number. On a tie the later arrival wins.
  */
-export function supersedes(arriving: Version, current: Version): boolean {
+export function isNewerVersion(arriving: Version, current: Version): boolean {
   if (arriving.isVoided !== current.isVoided) return arriving.isVoided;
   if (isClosedShift(arriving) !== isClosedShift(current)) return isClosedShift(arriving);
   return arriving.revision >= current.revision;

@@ -1,6 +1,6 @@
 import { ApiError } from '../../errors.js';
 import type { StoredRecord } from '../../schemas/storedRecords.js';
-import { getEventTime, hasClockSkew, isImmutable, isOpenShift, supersedes } from './rules.js';
+import { getEventTime, hasClockSkew, isImmutable, isOpenShift, isNewerVersion } from './rules.js';
 import type { Submission } from './submission.js';
 import type { RecordHistory, WriteContext } from './writeContext.js';
 
@@ -38,7 +38,7 @@ export class WritePlan {
    * Returns the history of the submitted record, which later calls keep up to date.
    * Throws an `ApiError`, leaving the plan unchanged, when `submission` is refused.
    */
-  apply(submission: Submission): RecordHistory {
+  applySubmission(submission: Submission): RecordHistory {
     const stored = this.histories.get(submission.id);
     if (stored) {
       this.checkRevision(submission, stored.current);
@@ -51,7 +51,7 @@ export class WritePlan {
 
     const record = this.buildRecord(submission, stored?.current);
     const history = stored ?? { current: record, contentHashes: [] };
-    if (supersedes(record, history.current)) history.current = record;
+    if (isNewerVersion(record, history.current)) history.current = record;
     history.contentHashes.push(submission.contentHash);
     this.histories.set(record.id, history);
     this.acceptedVersions.push({ record, submission, arrivalNumber: history.contentHashes.length });

@@ -30,11 +30,11 @@ async function attemptWrite(
   const submissions = items.filter((item): item is Submission => !(item instanceof ApiError));
   const context = await loadWriteContext(database, arrival.userId, submissions);
   const plan = new WritePlan(context, arrival);
-  const outcomes = items.map((item) =>
-    item instanceof ApiError ? item : catchRefusal(() => plan.apply(item)),
+  const results = items.map((item) =>
+    item instanceof ApiError ? item : catchRefusal(() => plan.applySubmission(item)),
   );
   await commitVersions(database, arrival, plan.listNewVersions());
-  return outcomes.map((outcome) => (outcome instanceof ApiError ? outcome : outcome.current));
+  return results.map((result) => (result instanceof ApiError ? result : result.current));
 }
 
 /**

@@ -6,7 +6,7 @@ import { computeHash } from '../services/hash.js';
 import { loadCaller } from '../services/sessions.js';
 
 /** Sets `caller` from the bearer token, or throws `unauthorized`. */
-export function authenticate(database: Database) {
+export function authenticateCaller(database: Database) {
   return createMiddleware<AppEnv>(async (c, next) => {
     // A browser cannot set headers on a WebSocket, so there the token is a subprotocol.
     const token =
