@@ -3,7 +3,7 @@ import { toIsoTime } from '../../src/domain/time';
 import type { Environment } from '../../src/services/userServices';
 import { restoreSession, saveSignIn } from '../../src/store/authentication';
 import { setConsentAcceptedAt, setSelectedFacilityId } from '../../src/store/slices/account';
-import { pullEverything } from '../../src/store/thunks/sync';
+import { pullAccountAndRecords } from '../../src/store/thunks/sync';
 
 interface SessionOptions {
   apiUrl: string;
@@ -33,6 +33,6 @@ export async function installSession(device: Device, options: SessionOptions): P
   if (hasConsented) {
     dispatch(setConsentAcceptedAt(toIsoTime(device.clock.getTimeMs())));
   }
-  await dispatch(pullEverything());
+  await dispatch(pullAccountAndRecords());
   await session.closeSession();
 }

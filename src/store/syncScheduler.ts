@@ -7,7 +7,7 @@ import { selectFacility, selectMembership } from './selectors/account';
 import { updateConnection } from './slices/connection';
 import type { AppStore, RootState } from './store';
 import { loadStoredRecords } from './thunks/history';
-import { pullEverything, pullRecords } from './thunks/sync';
+import { pullAccountAndRecords, pullRecords } from './thunks/sync';
 
 const POLL_INTERVAL_MS = MINUTE_MS;
 
@@ -28,7 +28,7 @@ export function createSyncScheduler(store: AppStore, services: UserServices) {
 
   const requestFullPull = coalesceRuns(async () => {
     try {
-      await store.dispatch(pullEverything());
+      await store.dispatch(pullAccountAndRecords());
       void uploader.uploadDueItems();
     } catch (error) {
       reportError(error);
@@ -50,7 +50,7 @@ export function createSyncScheduler(store: AppStore, services: UserServices) {
     }
   }
 
-  function syncAtOnce(): void {
+  function syncImmediately(): void {
     loadRecentRecords();
     void uploader.uploadAllItems();
     void requestFullPull();
@@ -76,14 +76,14 @@ export function createSyncScheduler(store: AppStore, services: UserServices) {
   function handleConnectivityChange(isOnline: boolean): void {
     store.dispatch(updateConnection({ isOnline }));
     if (isOnline) {
-      syncAtOnce();
+      syncImmediately();
     }
   }
 
   function handleForegroundChange(isForeground: boolean): void {
     store.dispatch(updateConnection({ isForeground }));
     if (isForeground) {
-      syncAtOnce();
+      syncImmediately();
     }
   }
 

@@ -37,7 +37,7 @@ export function sendWithoutPhoto({ payload, photoLocalPath }: OutboxItem): AppTh
   };
 }
 
-/** Removes a rejected item for good. An item in any other state stays. */
+/** Removes a rejected item permanently. An item in any other state stays. */
 export function discardItem({ position }: OutboxItem): AppThunk {
   return (_dispatch, _getState, { outbox }) =>
     outbox.removeItems(

@@ -1,6 +1,6 @@
 import { v7 as createRecordId } from 'uuid';
 
-import { getPhotoKey, type OutboxItem } from '../../domain/outbox';
+import { getPhotoKey } from '../../domain/outbox';
 import { isNewerVersion, isStoredRecord } from '../../domain/records';
 import { toIsoTime } from '../../domain/time';
 import type { DutyRecord, Loc, RecordKind, RecordOfKind } from '../../domain/types';
@@ -15,6 +15,7 @@ import {
 } from '../selectors/account';
 import { selectLatestVersion, selectOpenShift } from '../selectors/records';
 import type { AppThunk } from '../store';
+import { enqueueRecord } from './enqueueRecord';
 
 /** Fields that `createRecord` fills in, or that the location fix and the photo upload do later. */
 type AutomaticField =
@@ -55,69 +56,6 @@ function getDefaultFields(kind: RecordKind, shiftId: string | null): object {
     case 'chat-message':
       return {};
   }
-}
-
-function getLocationField(record: DutyRecord): 'loc' | 'startLoc' | 'endLoc' {
-  if (record.kind !== 'shift') {
-    return 'loc';
-  }
-  return record.endAt === null ? 'startLoc' : 'endLoc';
-}
-
-function startUpload(): AppThunk<void> {
-  return (_dispatch, getState, { uploader }) => {
-    if (getState().connection.isOnline) {
-      void uploader.uploadNewItems();
-    }
-  };
-}
-
-/** Adds the fix to `item`, and to revisions saved meanwhile, which wait behind it. */
-function attachLocation(item: OutboxItem, location: Promise<Loc | null>): AppThunk {
-  return async (dispatch, _getState, { outbox }) => {
-    try {
-      const loc = await location;
-      const field = getLocationField(item.payload);
-      await outbox.runEdit(() => {
-        const revisions = outbox
-          .getItems()
-          .filter(
-            ({ payload, position }) => payload.id === item.payload.id && position >= item.position,
-          );
-        return outbox.updateItems(loc ? revisions : [], (revision) => ({
-          ...revision,
-          payload: { ...revision.payload, [field]: loc },
-        }));
-      });
-    } finally {
-      await outbox.updateProgress([item], (current) => ({ ...current, isAwaitingLocation: false }));
-      dispatch(startUpload());
-    }
-  };
-}
-
-/** Resolves with the result of `location` if it has one by now, and with undefined otherwise. */
-function peekLocation(location: Promise<Loc | null> | undefined): Promise<Loc | null | undefined> {
-  // A settled promise wins the race. A rejection is left for `attachLocation` to report.
-  return Promise.race([location, undefined]).catch(() => undefined);
-}
-
-function enqueueRecord(
-  record: DutyRecord,
-  photoLocalPath: string | null,
-  location: Promise<Loc | null> | undefined,
-): AppThunk {
-  return async (dispatch, _getState, { outbox }) => {
-    const knownLoc = await peekLocation(location);
-    const payload = knownLoc ? { ...record, [getLocationField(record)]: knownLoc } : record;
-    const isAwaitingLocation = location !== undefined && knownLoc === undefined;
-    const item = await outbox.addItem({ payload, photoLocalPath, isAwaitingLocation });
-    if (isAwaitingLocation) {
-      dispatch(attachLocation(item, location)).catch(reportError);
-    } else {
-      dispatch(startUpload());
-    }
-  };
 }
 
 /**

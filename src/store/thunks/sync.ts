@@ -7,7 +7,7 @@ import { redeemSavedReceipts } from './purchases';
 
 /**
  * Lists the selected facility first, then the others that the user guards, so that switching needs
- * no signal. A supervisor can have hundreds, which download when selected.
+ * no signal. A supervisor can have hundreds, whose records download when selected.
  */
 function listSyncedFacilityIds(state: RootState): string[] {
   const { selectedFacilityId, memberships } = state.account;
@@ -18,6 +18,14 @@ function listSyncedFacilityIds(state: RootState): string[] {
     selectedFacilityId ? [selectedFacilityId, ...guardedIds] : guardedIds,
   );
   return [...facilityIds].filter((facilityId) => selectMembershipAt(state, facilityId)?.active);
+}
+
+function listFacilityIdsWithoutCheckpoints(state: RootState): string[] {
+  return state.account.facilities
+    .map(({ id }) => id)
+    .filter(
+      (id) => !(id in state.checkpoints.byFacilityId) && selectMembershipAt(state, id)?.active,
+    );
 }
 
 /** Downloads the facility's changes, and its recent period on a new phone. Rejects when offline. */
@@ -34,7 +42,7 @@ export function pullRecords(facilityId: string): AppThunk {
 }
 
 /** Downloads the account, and the checkpoints and records of its facilities. Rejects when offline. */
-export function pullEverything(): AppThunk {
+export function pullAccountAndRecords(): AppThunk {
   return async (dispatch, getState) => {
     await dispatch(refreshAccount());
     await dispatch(redeemSavedReceipts());
@@ -44,6 +52,10 @@ export function pullEverything(): AppThunk {
         dispatch(pullRecords(facilityId)),
       ]);
     }
+    // Once each, so that scanning needs no signal even at a facility that was never selected.
+    for (const facilityId of listFacilityIdsWithoutCheckpoints(getState())) {
+      await dispatch(refreshCheckpoints(facilityId));
+    }
   };
 }
 
@@ -51,6 +63,6 @@ export function pullEverything(): AppThunk {
 export function syncNow(): AppThunk {
   return async (dispatch, _getState, { uploader }) => {
     void uploader.uploadAllItems();
-    await dispatch(pullEverything());
+    await dispatch(pullAccountAndRecords());
   };
 }
