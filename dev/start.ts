@@ -29,9 +29,9 @@ async function findMissingPrerequisite(): Promise<string | null> {
 }
 
 async function startDevProcesses() {
-  const problem = await findMissingPrerequisite();
-  if (problem) {
-    console.error(problem);
+  const errorMessage = await findMissingPrerequisite();
+  if (errorMessage) {
+    console.error(errorMessage);
     process.exit(1);
   }
 

@@ -63,17 +63,18 @@ export function createFakeHttp({ appProcess, settings }: FakeContext) {
     let isFinished = false;
     let removeListeners = () => {};
     const interruption = new Promise<never>((_resolve, reject) => {
-      const cancel = () => reject(new CanceledError(undefined, config));
-      const disconnect = () => reject(createNetworkError(config));
-      const timeOut = () => reject(new AxiosError('timeout', AxiosError.ECONNABORTED, config));
-      const timer = config.timeout ? setTimeout(timeOut, config.timeout) : undefined;
-      config.signal?.addEventListener?.('abort', cancel);
+      const rejectAsCanceled = () => reject(new CanceledError(undefined, config));
+      const rejectAsOffline = () => reject(createNetworkError(config));
+      const rejectAsTimeout = () =>
+        reject(new AxiosError('timeout', AxiosError.ECONNABORTED, config));
+      const timer = config.timeout ? setTimeout(rejectAsTimeout, config.timeout) : undefined;
+      config.signal?.addEventListener?.('abort', rejectAsCanceled);
       removeListeners = () => {
         clearTimeout(timer);
-        config.signal?.removeEventListener?.('abort', cancel);
-        pendingDisconnects.delete(disconnect);
+        config.signal?.removeEventListener?.('abort', rejectAsCanceled);
+        pendingDisconnects.delete(rejectAsOffline);
       };
-      pendingDisconnects.add(disconnect);
+      pendingDisconnects.add(rejectAsOffline);
     });
     try {
       return await Promise.race([
@@ -90,7 +91,7 @@ export function createFakeHttp({ appProcess, settings }: FakeContext) {
 
   return {
     httpAdapter,
-    failPendingRequests: () => pendingDisconnects.forEach((disconnect) => disconnect()),
+    failPendingRequests: () => pendingDisconnects.forEach((rejectAsOffline) => rejectAsOffline()),
     /** The line of every request that the app has attempted since this launch. */
     requestLines,
     /** Returns the function that removes `interceptor`. Interceptors run in the order added. */

@@ -19,13 +19,13 @@ export function createFakeNetwork(context: FakeContext, WebSocketClass?: WebSock
   const openSockets = new Set<Socket>();
   const closeSockets = () => openSockets.forEach((socket) => socket.close());
 
-  function disconnect() {
+  function dropConnections() {
     failPendingRequests();
     closeSockets();
   }
 
-  const unsubscribe = subscribeToKey(settings, 'isOnline', disconnect);
-  void appProcess.killed.then(disconnect).then(unsubscribe);
+  const unsubscribe = subscribeToKey(settings, 'isOnline', dropConnections);
+  void appProcess.killed.then(dropConnections).then(unsubscribe);
 
   const network: Omit<Network, 'httpAdapter'> = {
     subscribeToConnectivity(listener) {

@@ -17,7 +17,7 @@ type ActionOfType<Type extends Action['type']> = Extract<Action, { type: Type }>
 
 /** What the user enters, and the call that saves it. */
 interface Form extends Pick<SaveAttempt, 'kind' | 'fields' | 'photo' | 'baseRevision'> {
-  save(): Promise<DutyRecord | null>;
+  saveRecord(): Promise<DutyRecord | null>;
 }
 
 /** Performs what users do, and notes in `attempts` each save that did not report a failure. */
@@ -62,13 +62,13 @@ export function createActionRunner(site: Site) {
     const fields = buildFields(kind, toIsoTime(clock.getTimeMs()));
     const photo =
       action.hasPhoto && (kind === 'access' || kind === 'log-note') ? createJpeg() : null;
-    async function save() {
+    async function saveRecord() {
       const draftPhotoPath =
         photo && (await session.services.photos.saveDraftPhoto(files.createTemporaryPhoto(photo)));
       const location = kind === 'chat-message' ? undefined : requestLocation(action.location);
       return session.store.dispatch(createRecord(kind, fields, { draftPhotoPath, location }));
     }
-    return { kind, fields, photo, baseRevision: 0, save };
+    return { kind, fields, photo, baseRevision: 0, saveRecord };
   }
 
   function fillShiftForm({ store }: UserSession, action: ActionOfType<'clockInOrOut'>): Form {
@@ -80,7 +80,7 @@ export function createActionRunner(site: Site) {
       fields: { handoverNote },
       photo: null,
       baseRevision: openShift?.revision ?? 0,
-      save: () =>
+      saveRecord: () =>
         openShift
           ? store.dispatch(clockOut(handoverNote, location))
           : store.dispatch(clockIn(location)),
@@ -105,15 +105,18 @@ export function createActionRunner(site: Site) {
       correctionReason: createText(),
       ...(action.type === 'void' ? { isVoided: true } : { [correctedField]: createText() }),
     };
-    const save = () => store.dispatch(reviseRecord(record, fields));
-    return { kind: record.kind, fields, photo: null, baseRevision: record.revision, save };
+    const saveRecord = () => store.dispatch(reviseRecord(record, fields));
+    return { kind: record.kind, fields, photo: null, baseRevision: record.revision, saveRecord };
   }
 
-  async function submitForm({ userId }: UserSession, { save, ...content }: Form): Promise<void> {
+  async function submitForm(
+    { userId }: UserSession,
+    { saveRecord, ...content }: Form,
+  ): Promise<void> {
     const attempt: SaveAttempt = { ...content, userId, saved: null };
     attempts.push(attempt);
     try {
-      attempt.saved = await save();
+      attempt.saved = await saveRecord();
     } finally {
       // After a kill this never runs, and the attempt stays unconfirmed.
       if (!attempt.saved) attempts.splice(attempts.indexOf(attempt), 1);

@@ -47,7 +47,7 @@ function printProgress(summary: Summary, failure: string | null): void {
   if (summary.scheduleCount % PROGRESS_INTERVAL === 0) console.log(formatSummary(summary));
 }
 
-async function main(): Promise<void> {
+async function runCommand(): Promise<void> {
   const { schedules, seed, families } = readArguments();
   // Parallel requests share one AbortSignal, and Node reports a leak from its eleventh listener on.
   setMaxListeners(100);
@@ -67,7 +67,7 @@ async function main(): Promise<void> {
   process.exitCode = summary.failures.length === 0 ? 0 : 1;
 }
 
-main().catch((error) => {
+runCommand().catch((error) => {
   console.error(error.message);
   process.exitCode = 1;
 });

@@ -10,7 +10,7 @@ export interface SaveAttempt {
   photo: Uint8Array | null;
   /** The revision that the user was looking at; 0 for a new record. */
   baseRevision: number;
-  /** What the save resolved with. Null: the app was killed first, so either outcome is right. */
+  /** What the save resolved with. Null: the app was killed first, so either finalState is right. */
   saved: { id: string; revision: number } | null;
 }
 
@@ -20,7 +20,7 @@ export interface PendingItem {
   payload: { id: string; kind: string; userId: string; revision: number; createdAt: string };
 }
 
-export interface Outcome {
+export interface FinalState {
   attempts: SaveAttempt[];
   server: ServerState;
   /** What is left in the outboxes of all users on all phones. */
@@ -41,10 +41,10 @@ function buildViolation(type: Violation['type'], message: string, subject: unkno
 }
 
 function hasFields(subject: object, fields: object): boolean {
-  const serialize = (value: unknown) =>
+  const serializeValue = (value: unknown) =>
     JSON.stringify(value instanceof Object ? Object.entries(value).sort() : value);
   return Object.entries(fields).every(
-    ([name, value]) => serialize(Reflect.get(subject, name)) === serialize(value),
+    ([name, value]) => serializeValue(Reflect.get(subject, name)) === serializeValue(value),
   );
 }
 
@@ -54,7 +54,7 @@ function isVersionOf({ kind, fields, saved }: SaveAttempt, version: object): boo
 }
 
 /** Each saved revision is stored once or is pending, and nothing else is stored. */
-function checkRevisions({ attempts, server, pendingItems }: Outcome): Violation[] {
+function checkRevisions({ attempts, server, pendingItems }: FinalState): Violation[] {
   const violations: Violation[] = [];
   const unexplained = new Set(server.records.flatMap(({ history }) => history));
   const savedFirst = [...attempts].sort(
@@ -97,14 +97,14 @@ function findExpectedCurrent({ history }: ServerRecord): ServerVersion | undefin
     .at(-1);
 }
 
-function checkCurrentVersions({ server }: Outcome): Violation[] {
+function checkCurrentVersions({ server }: FinalState): Violation[] {
   return server.records
     .filter((record) => !hasFields(record.current, findExpectedCurrent(record) ?? { id: null }))
     .map((record) => buildViolation('incorrect', 'Wrong current version', record));
 }
 
 /** Every version of a record has the photo that the user took, byte for byte. */
-function checkPhotos({ attempts, server }: Outcome): Violation[] {
+function checkPhotos({ attempts, server }: FinalState): Violation[] {
   return attempts.flatMap(({ saved, photo }) => {
     const record = server.records.find(({ current }) => current.id === saved?.id);
     if (!photo || !record) return [];
@@ -114,8 +114,11 @@ function checkPhotos({ attempts, server }: Outcome): Violation[] {
   });
 }
 
-function isRightlyRejected({ state, lastError, payload }: PendingItem, outcome: Outcome): boolean {
-  const { plan, server } = outcome;
+function isExpectedRejection(
+  { state, lastError, payload }: PendingItem,
+  finalState: FinalState,
+): boolean {
+  const { plan, server } = finalState;
   if (state !== 'rejected') return false;
   if (lastError === 'subscription_inactive') {
     return plan.isLapsed && Date.parse(payload.createdAt) > plan.firstLapseAtMs;
@@ -127,14 +130,14 @@ function isRightlyRejected({ state, lastError, payload }: PendingItem, outcome: 
   return lastError === 'shift_already_open' && hasOtherShift && hasFields(payload, { endAt: null });
 }
 
-function checkPendingItems(outcome: Outcome): Violation[] {
-  return outcome.pendingItems
-    .filter((item) => !isRightlyRejected(item, outcome))
+function checkPendingItems(finalState: FinalState): Violation[] {
+  return finalState.pendingItems
+    .filter((item) => !isExpectedRejection(item, finalState))
     .map((item) => buildViolation('stalled', 'Pending without a legitimate reason', item));
 }
 
 /** Apart from its own rejected items, each phone lists exactly the server's current versions. */
-function checkPhoneViews({ phoneViews, server }: Outcome): Violation[] {
+function checkPhoneViews({ phoneViews, server }: FinalState): Violation[] {
   return phoneViews.flatMap(({ records, unsyncedIds }, phoneIndex) => {
     const isSynced = ({ id }: { id: string }) => !unsyncedIds.includes(id);
     const listed = records.filter(isSynced);
@@ -147,12 +150,12 @@ function checkPhoneViews({ phoneViews, server }: Outcome): Violation[] {
   });
 }
 
-export function findViolations(outcome: Outcome): Violation[] {
+export function findViolations(finalState: FinalState): Violation[] {
   return [
     checkRevisions,
     checkCurrentVersions,
     checkPhotos,
     checkPendingItems,
     checkPhoneViews,
-  ].flatMap((check) => check(outcome));
+  ].flatMap((check) => check(finalState));
 }

@@ -113,7 +113,7 @@ export async function runSchedule(site: Site, schedule: Schedule) {
     ]);
 
     const { attempts } = actions;
-    const outcome = {
+    const finalState = {
       attempts,
       server,
       phoneViews,
@@ -123,9 +123,9 @@ export async function runSchedule(site: Site, schedule: Schedule) {
     return {
       recordCount: server.records.length,
       savedRevisionCount: attempts.filter(({ saved }) => saved).length,
-      rejectedRevisionCount: outcome.pendingItems.length,
+      rejectedRevisionCount: finalState.pendingItems.length,
       faultCount,
-      violations: findViolations(outcome),
+      violations: findViolations(finalState),
     };
   } finally {
     phones.forEach((phone) => phone.killApp());

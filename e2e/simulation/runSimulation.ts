@@ -42,12 +42,12 @@ function describeFailure(
   seed: number,
   families: readonly FaultFamily[],
   schedule: Schedule,
-  problems: string[],
+  failures: string[],
 ): string {
   return [
     `Seed ${seed} failed. Repeat it with:`,
     `  npm run simulate -- --schedules 1 --seed ${seed} --families ${families.join(',')}`,
-    ...problems,
+    ...failures,
     `Phones: ${JSON.stringify(schedule.phones)}`,
     ...schedule.steps.map((step, stepIndex) => `Step ${stepIndex}: ${JSON.stringify(step)}`),
   ].join('\n');
@@ -61,7 +61,7 @@ export async function runSimulation(options: SimulationOptions): Promise<Summary
   let startedCount = 0;
 
   /** Adds the schedule's counts to the summary, and resolves with what went wrong. */
-  async function findProblems(site: Site, schedule: Schedule): Promise<string[]> {
+  async function findFailures(site: Site, schedule: Schedule): Promise<string[]> {
     const { violations, ...counts } = await runSchedule(site, schedule);
     summary.recordCount += counts.recordCount;
     summary.savedRevisionCount += counts.savedRevisionCount;
@@ -77,9 +77,9 @@ export async function runSimulation(options: SimulationOptions): Promise<Summary
     while (startedCount < scheduleCount) {
       const seed = options.seed + startedCount++;
       const schedule = generateSchedule(seed, families);
-      const problems = await findProblems(site, schedule).catch((error) => [`${error.stack}`]);
+      const failures = await findFailures(site, schedule).catch((error) => [`${error.stack}`]);
       const failure =
-        problems.length > 0 ? describeFailure(seed, families, schedule, problems) : null;
+        failures.length > 0 ? describeFailure(seed, families, schedule, failures) : null;
       if (failure) summary.failures.push(failure);
       summary.scheduleCount += 1;
       onScheduleEnd?.(summary, failure);

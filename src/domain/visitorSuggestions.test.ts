@@ -10,7 +10,7 @@ describe('suggestEntries', () => {
   it.each([
     ['abc 1', { plate: 'ABC-123' }],
     ['123', { plate: 'ABC-123' }],
-    ['muller', { name: 'Anna Müller' }],
+    ['muller', { name: 'Courier Müller' }],
     ['李', { name: '李' }],
     ['cour', { plate: 'ABC123', name: 'Courier' }],
   ])('finds "%s" in %j', (query, fields) => {

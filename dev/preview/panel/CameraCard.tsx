@@ -49,9 +49,9 @@ export function CameraCard({ device }: { device: FakeDevice }) {
     showFile(event.clipboardData?.files[0]),
   );
   useEffect(() => {
-    const listener = (event: ClipboardEvent) => handlePaste(event);
-    document.addEventListener('paste', listener);
-    return () => document.removeEventListener('paste', listener);
+    const handlePasteEvent = (event: ClipboardEvent) => handlePaste(event);
+    document.addEventListener('paste', handlePasteEvent);
+    return () => document.removeEventListener('paste', handlePasteEvent);
   }, []);
 
   return (

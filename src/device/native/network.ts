@@ -33,9 +33,9 @@ function openSocket(url: string, protocols: string[], listeners: SocketListeners
 
   webSocket.onmessage = ({ data }) => listeners.onMessage(String(data));
   // A failed handshake raises an error event and then this one.
-  webSocket.onclose = close;
+  webSocket.onclose = closeSocket;
 
-  function close(): void {
+  function closeSocket(): void {
     if (isClosed) {
       return;
     }
@@ -48,7 +48,7 @@ function openSocket(url: string, protocols: string[], listeners: SocketListeners
     setTimeout(() => listeners.onClose(), 0);
   }
 
-  return { send: (data) => webSocket.send(data), close };
+  return { send: (data) => webSocket.send(data), close: closeSocket };
 }
 
 /** Creates the network adapter. Reachability means that the server at `apiUrl` answers. */

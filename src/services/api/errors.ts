@@ -32,7 +32,7 @@ export function isRequestError(error: unknown): error is ApiError | ConnectionEr
   return error instanceof ApiError || error instanceof ConnectionError;
 }
 
-/** Tells whether the server refused the request for good, so that a plain retry cannot succeed. */
+/** Tells whether the server refused the request permanently, so that a plain retry cannot succeed. */
 export function isRefusal(error: unknown): error is ApiError {
   return error instanceof ApiError && (error.status === 403 || error.status === 422);
 }

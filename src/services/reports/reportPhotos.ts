@@ -15,7 +15,7 @@ export type ReportPhoto =
 
 type PhotoServices = Pick<UserServices, 'device' | 'photos'>;
 
-/** A photo that cannot be downloaded or decoded never costs the report. */
+/** A photo that cannot be downloaded or decoded does not fail the report. */
 async function loadPhoto(
   { device, photos }: PhotoServices,
   record: ActivityRecord,

@@ -116,7 +116,7 @@ export async function openHistoryStore({ store, userId, signal, onChange }: Hist
     getOpenShift: () => openShift,
 
     /**
-     * Stores `reportedShift` as the open shift, unless the report was overtaken: the open shift is
+     * Stores `reportedShift` as the open shift, unless the report was stale: the open shift is
      * no longer `expectedShift`, or the phone holds a later version of the reported one.
      */
     replaceOpenShift: (expectedShift: StoredShift | null, reportedShift: StoredShift | null) =>

@@ -11,7 +11,7 @@ const PHOTO_UPLOAD_CONCURRENCY = 5;
 export type PhotoResult = { photoKey: string } | { errorCode: string } | { failure: unknown };
 
 /**
- * Resolves with a result for each of `items`: uploaded, refused for good, or failed for now. Once
+ * Resolves with a result for each of `items`: uploaded, refused permanently, or failed for now. Once
  * `shouldStop` returns true no further upload starts, and the remaining items get no result.
  */
 export type UploadPhotos = (

@@ -7,7 +7,7 @@ export const MAX_BATCH_SIZE = 100;
 
 export type UploadResult = { record: StoredRecord } | { errorCode: string };
 
-/** Resolves with one result for each of `records`. Rejects when their fate is unknown. */
+/** Resolves with one result for each of `records`. Rejects when their result is unknown. */
 export type SendRecords = (records: readonly DutyRecord[]) => Promise<UploadResult[]>;
 
 /** Only the stored record itself proves that the server has it; any other 2xx body does not. */

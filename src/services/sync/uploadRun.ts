@@ -20,7 +20,7 @@ export interface UploadRunOptions {
   signal: AbortSignal;
 }
 
-/** Tells whether `error` would hit any other item too, so that trying the next one is pointless. */
+/** Tells whether `error` applies to every item, so that the next one would fail too. */
 function affectsEveryItem(error: unknown): boolean {
   return !isRequestError(error) || [null, 401, 429].includes(error.status);
 }
