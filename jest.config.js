@@ -23,5 +23,7 @@ module.exports = {
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/e2e/support/jest/setup.js'],
   globalSetup: '<rootDir>/e2e/support/jest/globalSetup.ts',
   globalTeardown: '<rootDir>/e2e/support/jest/globalTeardown.ts',
+  // Whole-app tests add up, so a worker is replaced before it runs out of heap.
+  workerIdleMemoryLimit: '1GB',
   testTimeout: 120_000,
 };

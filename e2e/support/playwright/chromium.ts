@@ -2,12 +2,16 @@ import { existsSync } from 'node:fs';
 import path from 'node:path';
 
 const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const MACOS_PATHS = [
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+];
 
-/** Returns CHROMIUM_PATH or the first Chromium on PATH. Undefined selects Playwright's own. */
+/** Returns CHROMIUM_PATH or the first Chromium installed. Undefined selects Playwright's own. */
 export function findChromium(): string | undefined {
   const directories = process.env.PATH?.split(path.delimiter) ?? [];
   const candidates = EXECUTABLE_NAMES.flatMap((name) =>
     directories.map((directory) => path.join(directory, name)),
   );
-  return process.env.CHROMIUM_PATH ?? candidates.find(existsSync);
+  return process.env.CHROMIUM_PATH ?? [...candidates, ...MACOS_PATHS].find(existsSync);
 }
