@@ -4,12 +4,9 @@ import type { FakeContext } from './context';
 import type { Position } from './settings';
 
 export function createFakeLocator({ appProcess, settings }: FakeContext, clock: Clock) {
-  let fixRequestCount = 0;
-
   const locator: Locator = {
     getFix: () =>
       appProcess.runOperation(async () => {
-        fixRequestCount += 1;
         const { permissions, position, fixDelayMs } = settings.get();
         if (permissions.location !== 'granted') return null;
         if (fixDelayMs > 0) {
@@ -25,8 +22,5 @@ export function createFakeLocator({ appProcess, settings }: FakeContext, clock: 
     ...locator,
     /** With null, a fix fails. */
     setPosition: (position: Position | null) => settings.update({ position }),
-    /** From `LOCATION_TIMEOUT_MS` on, a fix times out. */
-    setFixDelayMs: (fixDelayMs: number) => settings.update({ fixDelayMs }),
-    getFixRequestCount: () => fixRequestCount,
   };
 }

@@ -63,6 +63,5 @@ export function createFakeNetwork(context: FakeContext, WebSocketClass?: WebSock
     /** Going offline also fails the requests in flight and closes the sockets. */
     setOnline: (isOnline: boolean) => settings.update({ isOnline }),
     closeSockets,
-    getOpenSocketCount: () => openSockets.size,
   };
 }

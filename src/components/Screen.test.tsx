@@ -12,7 +12,7 @@ function ToastThenForm({ tone }) {
     <>
       <Button label="Show toast" onPress={() => showToast({ message: 'Result', tone })} />
       <Button label="Open form" onPress={() => setIsFormOpen(true)} />
-      {isFormOpen && <Screen title="Form" ground="surface" onClose={jest.fn()} />}
+      {isFormOpen && <Screen title="Form" backdrop="surface" onClose={jest.fn()} />}
     </>
   );
 }

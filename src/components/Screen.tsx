@@ -16,7 +16,7 @@ interface ScreenProps extends Pick<HeaderProps, 'title' | 'onBack' | 'onClose' |
   /** Pinned at the bottom, above the keyboard. */
   footer?: ReactNode;
   /** 'background' is grey, for cards and lists; 'surface' is white, for forms. */
-  ground?: 'background' | 'surface';
+  backdrop?: 'background' | 'surface';
   /** 'scroll' pads and spaces its children. 'plain' does neither, for a list that scrolls itself. */
   body?: 'scroll' | 'plain';
   contentStyle?: StyleProp<ViewStyle>;
@@ -28,7 +28,7 @@ export function Screen({
   headerContent,
   banner,
   footer,
-  ground = 'background',
+  backdrop = 'background',
   body = 'scroll',
   contentStyle,
   children,
@@ -44,7 +44,7 @@ export function Screen({
 
   // The confirmation of the previous save would cover the fields of the form that opens next.
   const { hideNonErrorToast } = useToast();
-  const isClosableForm = ground === 'surface' && headerProps.onClose !== undefined;
+  const isClosableForm = backdrop === 'surface' && headerProps.onClose !== undefined;
   useEffect(() => {
     if (isClosableForm) hideNonErrorToast();
   }, [hideNonErrorToast, isClosableForm]);
@@ -52,7 +52,7 @@ export function Screen({
   return (
     <View
       onAccessibilityEscape={headerProps.onBack ?? headerProps.onClose}
-      style={[styles.fill, styles[ground]]}
+      style={[styles.fill, styles[backdrop]]}
     >
       {hasHeader ? (
         <Header {...headerProps}>{headerContent}</Header>

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
 import { Button } from './Button';
 import { renderWithProviders } from './testing/renderWithProviders';
 import { useToast } from './ToastProvider';
@@ -24,6 +25,14 @@ test('shows a toast without re-rendering its caller', () => {
 
   expect(screen.getByRole('alert')).toHaveTextContent('Entry saved');
   expect(onRender).toHaveBeenCalledTimes(1);
+});
+
+test('announces a toast to the screen reader', () => {
+  const announce = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
+
+  showSavedToast();
+
+  expect(announce).toHaveBeenCalledWith('Entry saved', { queue: true });
 });
 
 test('removes a toast after its timeout', () => {

@@ -1,7 +1,7 @@
 import { buildEntry, buildExit } from '../../e2e/support/accessRecords';
 import {
   findChanges,
-  findTimeProblems,
+  findTimeErrors,
   getCorrectedAccessFields,
   getRecordTimes,
 } from './corrections';
@@ -11,7 +11,7 @@ import type { Shift } from './types';
 const NOW_MS = 20 * HOUR_MS;
 const shift = { kind: 'shift', startAt: toIsoTime(8 * HOUR_MS), endAt: null } as Shift;
 
-describe('findTimeProblems', () => {
+describe('findTimeErrors', () => {
   it.each([
     [7, { endAtMs: 'endBeforeStart' }],
     [8, {}],
@@ -19,13 +19,13 @@ describe('findTimeProblems', () => {
   ])('checks an end at hour %d of a shift from 8, at 20', (endHour, expected) => {
     const times = { eventAtMs: 8 * HOUR_MS, endAtMs: endHour * HOUR_MS };
 
-    expect(findTimeProblems(shift, times, NOW_MS)).toEqual(expected);
+    expect(findTimeErrors(shift, times, NOW_MS)).toEqual(expected);
   });
 
   it('accepts an unchanged time from a clock that runs ahead', () => {
     const entry = buildEntry(NOW_MS + HOUR_MS);
 
-    expect(findTimeProblems(entry, getRecordTimes(entry), NOW_MS)).toEqual({});
+    expect(findTimeErrors(entry, getRecordTimes(entry), NOW_MS)).toEqual({});
   });
 });
 

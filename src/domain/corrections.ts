@@ -13,7 +13,7 @@ export interface RecordTimes {
   endAtMs: number | null;
 }
 
-export type TimeProblems = Partial<Record<keyof RecordTimes, 'inFuture' | 'endBeforeStart'>>;
+export type TimeErrors = Partial<Record<keyof RecordTimes, 'inFuture' | 'endBeforeStart'>>;
 
 export function isCorrectable(record: DutyRecord): record is CorrectableRecord {
   return record.kind === 'access' || record.kind === 'log-note' || record.kind === 'shift';
@@ -26,23 +26,23 @@ export function getRecordTimes(record: CorrectableRecord): RecordTimes {
 }
 
 /** An unchanged time may lie after `nowMs`, because it came from another phone's clock. */
-export function findTimeProblems(
+export function findTimeErrors(
   record: CorrectableRecord,
   times: RecordTimes,
   nowMs: number,
-): TimeProblems {
+): TimeErrors {
   const recordTimes = getRecordTimes(record);
-  const problems: TimeProblems = {};
+  const timeErrors: TimeErrors = {};
   for (const name of ['eventAtMs', 'endAtMs'] as const) {
     const timeMs = times[name];
     if (timeMs !== null && timeMs !== recordTimes[name] && timeMs > nowMs) {
-      problems[name] = 'inFuture';
+      timeErrors[name] = 'inFuture';
     }
   }
   if (times.endAtMs !== null && times.endAtMs < times.eventAtMs) {
-    problems.endAtMs = 'endBeforeStart';
+    timeErrors.endAtMs = 'endBeforeStart';
   }
-  return problems;
+  return timeErrors;
 }
 
 /** An exit keeps the link to its entry only while it is still that visitor's exit. */

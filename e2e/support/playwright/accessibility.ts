@@ -9,6 +9,9 @@ declare global {
 
 /** These rules concern a browser's Tab key, which the phone app does not have. */
 const BROWSER_ONLY_RULES = ['aria-hidden-focus', 'scrollable-region-focusable'];
+const CONTROL_SELECTOR =
+  'button, input, textarea, [role=button], [role=checkbox], [role=link], [role=radio], [role=tab]';
+const MIN_TARGET_SIZE_PX = 48;
 
 /** Returns one line for each element with a serious or critical axe-core violation. */
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
@@ -32,4 +35,21 @@ export async function findAccessibilityViolations(page: Page): Promise<string[]>
         }),
       );
   }, BROWSER_ONLY_RULES);
+}
+
+/** Returns one line for each displayed control that is narrower or shorter than 48 points. */
+export function findSmallTargets(page: Page): Promise<string[]> {
+  return page.locator(CONTROL_SELECTOR).evaluateAll(
+    (controls: HTMLElement[], minSizePx) =>
+      controls
+        .filter(({ offsetWidth, offsetHeight }) => {
+          const size = Math.min(offsetWidth, offsetHeight);
+          return size > 0 && size < minSizePx;
+        })
+        .map(
+          ({ ariaLabel, textContent, offsetWidth, offsetHeight }) =>
+            `target "${ariaLabel ?? textContent}" is ${offsetWidth} × ${offsetHeight}`,
+        ),
+    MIN_TARGET_SIZE_PX,
+  );
 }

@@ -1,7 +1,7 @@
 import { expect, type Page, type ViewportSize } from '@playwright/test';
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { findAccessibilityViolations } from './accessibility';
+import { findAccessibilityViolations, findSmallTargets } from './accessibility';
 import { REGULAR_VIEWPORT, SMALL_VIEWPORT, type Phone } from './phone';
 
 const OUTPUT_DIRECTORY = 'screenshots';
@@ -52,7 +52,7 @@ async function writeContactSheet(page: Page, name: string, figures: string[]) {
 /**
  * Writes the current screen in each variant to `screenshots/variants/`, and all of them side by
  * side to `screenshots/<name>.png`. Fails the test on a page error, and at its end on a serious or
- * critical accessibility violation. Leaves the phone's theme and size as they were.
+ * critical accessibility violation or a small target. Leaves the phone's theme and size as they were.
  */
 export async function captureScreen({ page, assertNoPageErrors }: Phone, name: string) {
   const variantDirectory = path.join(OUTPUT_DIRECTORY, 'variants');
@@ -74,6 +74,7 @@ export async function captureScreen({ page, assertNoPageErrors }: Phone, name: s
     );
     if (variant.isAudited) {
       (await findAccessibilityViolations(page)).forEach((line) => violations.add(line));
+      (await findSmallTargets(page)).forEach((line) => violations.add(line));
     }
   }
   await applyAppearance(page, { colorScheme: isDark ? 'dark' : 'light', viewport, fontScale: 1 });

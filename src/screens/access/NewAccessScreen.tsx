@@ -54,7 +54,7 @@ export function NewAccessScreen({ navigation, route }: ScreenProps<'NewAccess'>)
     <Screen
       title={t('title')}
       onClose={navigation.goBack}
-      ground="surface"
+      backdrop="surface"
       banner={access.isDraftRestored && <DraftBanner onClear={access.clearForm} />}
       footer={
         <>

@@ -43,7 +43,7 @@ export function CreateOrganizationScreen({ navigation }: ScreenProps<'CreateOrga
   return (
     <Screen
       title={t('organization.title')}
-      ground="surface"
+      backdrop="surface"
       onBack={navigation.goBack}
       banner={<ConnectionBanner />}
       footer={

@@ -8,7 +8,7 @@ import { AccountLinks } from '../account/AccountLinks';
 export function ClientNoticeScreen() {
   const { t } = useTranslation('auth');
   return (
-    <Screen ground="surface">
+    <Screen backdrop="surface">
       <Logo />
       <EmptyState illustration="webPanel" title={t('client.title')} message={t('client.message')} />
       <AccountLinks />

@@ -48,7 +48,7 @@ export function CodeScreen({ navigation, route }: ScreenProps<'Code'>) {
   return (
     <Screen
       title={t('code.title')}
-      ground="surface"
+      backdrop="surface"
       onBack={navigation.goBack}
       footer={
         // The sixth digit submits, so until then the space is left to the keyboard.

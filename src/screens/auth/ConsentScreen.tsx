@@ -28,7 +28,7 @@ export function ConsentScreen({ navigation }: ScreenProps<'Consent'>) {
 
   return (
     <Screen
-      ground="surface"
+      backdrop="surface"
       contentStyle={styles.content}
       footer={
         <>

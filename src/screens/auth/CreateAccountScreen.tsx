@@ -49,7 +49,7 @@ export function CreateAccountScreen({ navigation, route }: ScreenProps<'CreateAc
   return (
     <Screen
       title={t('createAccount.title')}
-      ground="surface"
+      backdrop="surface"
       onBack={navigation.goBack}
       footer={
         <SubmitFooter

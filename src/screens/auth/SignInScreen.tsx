@@ -31,7 +31,7 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   return (
     <Screen
       title={t('signIn.title')}
-      ground="surface"
+      backdrop="surface"
       onBack={navigation.goBack}
       footer={
         <SubmitFooter

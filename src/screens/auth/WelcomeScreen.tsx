@@ -17,7 +17,7 @@ export function WelcomeScreen({ navigation }: ScreenProps<'Welcome'>) {
   const styles = useStyles();
   const { fontScale } = useWindowDimensions();
   return (
-    <Screen ground="surface" contentStyle={styles.content}>
+    <Screen backdrop="surface" contentStyle={styles.content}>
       <Logo />
       <View style={styles.illustration}>
         {fontScale <= MAX_ILLUSTRATED_FONT_SCALE && <WelcomeIllustration />}

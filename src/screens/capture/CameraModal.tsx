@@ -5,7 +5,7 @@ import { FullScreenModal } from '../../components/FullScreenModal';
 import { Header } from '../../components/Header';
 import type { PermissionStatus } from '../../device/permissions';
 import { ThemeProvider } from '../../styles/ThemeProvider';
-import { CameraProblem } from './CameraProblem';
+import { CameraError } from './CameraError';
 import { PhotoCamera } from './PhotoCamera';
 
 interface CameraModalProps {
@@ -32,7 +32,7 @@ export function CameraModal({ permissionStatus, onUsePhoto, onClose }: CameraMod
         ) : (
           <>
             <Header title={t('camera.title')} onClose={onClose} isTransparent />
-            <CameraProblem
+            <CameraError
               cause={isGranted ? 'failed' : deniedCause}
               onRetry={() => setHasFailed(false)}
               onClose={onClose}

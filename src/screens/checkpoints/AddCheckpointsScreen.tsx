@@ -72,7 +72,7 @@ export function AddCheckpointsScreen({ navigation }: ScreenProps<'AddCheckpoints
     <Screen
       title={t('add.title')}
       onClose={navigation.goBack}
-      ground="surface"
+      backdrop="surface"
       banner={<ConnectionBanner offlineMessage={t('offline')} />}
       footer={
         <SubmitFooter

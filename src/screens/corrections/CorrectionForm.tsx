@@ -30,7 +30,7 @@ export function CorrectionForm<Corrected extends CorrectableRecord>({
   return (
     <Screen
       title={t(`title.${kind}`)}
-      ground="surface"
+      backdrop="surface"
       onClose={navigation.goBack}
       banner={isDraftRestored && <DraftBanner onClear={resetCorrection} />}
       footer={

@@ -6,7 +6,7 @@ import { Badge } from '../../components/Badge';
 import { Button } from '../../components/Button';
 import { DashedButton } from '../../components/DashedButton';
 import { DateTimeField } from '../../components/pickers/DateTimeField';
-import { findTimeProblems, type CorrectableRecord } from '../../domain/corrections';
+import { findTimeErrors, type CorrectableRecord } from '../../domain/corrections';
 import { suggestShiftEndMs } from '../../domain/shiftHours';
 import { SECOND_MS } from '../../domain/time';
 import { useNow } from '../../hooks/useNow';
@@ -33,7 +33,7 @@ export function CorrectionTimes({ record, control }: CorrectionTimesProps) {
     control,
     name: 'endAtMs',
   }).field;
-  const problems = findTimeProblems(record, { eventAtMs, endAtMs }, nowMs);
+  const timeErrors = findTimeErrors(record, { eventAtMs, endAtMs }, nowMs);
   const wasOpen = record.kind === 'shift' && record.endAt === null;
 
   return (
@@ -43,7 +43,7 @@ export function CorrectionTimes({ record, control }: CorrectionTimesProps) {
         valueMs={eventAtMs}
         maxMs={nowMs}
         onChange={setEventAtMs}
-        error={problems.eventAtMs && t(`problem.${problems.eventAtMs}`)}
+        error={timeErrors.eventAtMs && t(`error.${timeErrors.eventAtMs}`)}
       />
       {wasOpen && endAtMs === null && (
         <DashedButton
@@ -59,10 +59,10 @@ export function CorrectionTimes({ record, control }: CorrectionTimesProps) {
             valueMs={endAtMs}
             maxMs={nowMs}
             onChange={setEndAtMs}
-            error={problems.endAtMs && t(`problem.${problems.endAtMs}`)}
+            error={timeErrors.endAtMs && t(`error.${timeErrors.endAtMs}`)}
           />
           <View style={styles.durationRow}>
-            {!problems.endAtMs && (
+            {!timeErrors.endAtMs && (
               <Badge
                 icon="timer-outline"
                 label={t('duration', { duration: formatDuration(endAtMs - eventAtMs) })}

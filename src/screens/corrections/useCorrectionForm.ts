@@ -5,7 +5,7 @@ import { z } from 'zod';
 
 import {
   findChanges,
-  findTimeProblems,
+  findTimeErrors,
   getRecordTimes,
   type CorrectableRecord,
 } from '../../domain/corrections';
@@ -44,7 +44,7 @@ export function useCorrectionForm<Corrected extends CorrectableRecord>(
   const { clock } = useDevice();
   const dispatch = useAppDispatch();
   const { saveForm, isSaving, errorMessage } = useFormSave();
-  const [problem, setProblem] = useState<string | undefined>();
+  const [formError, setFormError] = useState<string | undefined>();
   const { form, isDraftRestored, resetForm, clearDraft } = useDraftForm(
     getDraftName(record, 'times'),
     zodResolver(correctionSchema),
@@ -52,15 +52,15 @@ export function useCorrectionForm<Corrected extends CorrectableRecord>(
   );
 
   async function saveCorrection(): Promise<void> {
-    setProblem(undefined);
+    setFormError(undefined);
     const fields = kindForm ? await kindForm.readFields() : {};
     const values = fields && (await readValidValues(form));
-    if (!values || Object.keys(findTimeProblems(record, values, clock.getTimeMs())).length > 0) {
+    if (!values || Object.keys(findTimeErrors(record, values, clock.getTimeMs())).length > 0) {
       return;
     }
     const changes = findChanges(record, fields, values);
     if (Object.keys(changes).length === 0) {
-      setProblem(t('problem.unchanged'));
+      setFormError(t('error.unchanged'));
       return;
     }
     await saveForm(async () => {
@@ -82,6 +82,6 @@ export function useCorrectionForm<Corrected extends CorrectableRecord>(
     resetCorrection,
     saveCorrection,
     isSaving,
-    errorMessage: problem ?? errorMessage,
+    errorMessage: formError ?? errorMessage,
   };
 }

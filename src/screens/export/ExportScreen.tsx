@@ -50,7 +50,7 @@ export function ExportScreen({ navigation, route }: ScreenProps<'Export'>) {
     <Screen
       title={t('title')}
       onBack={navigation.goBack}
-      ground="surface"
+      backdrop="surface"
       banner={<OfflineBanner message={t('offline')} />}
       footer={
         <ExportFooter

@@ -23,7 +23,7 @@ export function EditFacilityForm({ facility }: { facility: Facility }) {
   return (
     <Screen
       title={t('facility.editTitle')}
-      ground="surface"
+      backdrop="surface"
       onBack={navigation.goBack}
       banner={<ConnectionBanner />}
       footer={

@@ -57,7 +57,7 @@ export function NewFacilityForm() {
   return (
     <Screen
       title={t('facility.newTitle')}
-      ground="surface"
+      backdrop="surface"
       onClose={navigation.goBack}
       banner={<ConnectionBanner />}
       footer={

@@ -13,7 +13,7 @@ export function PrivacyScreen({ navigation }: ScreenProps<'Privacy'>) {
   return (
     <Screen
       title={t('links.Privacy')}
-      ground="surface"
+      backdrop="surface"
       onBack={navigation.goBack}
       contentStyle={styles.content}
     >

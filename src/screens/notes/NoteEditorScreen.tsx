@@ -20,7 +20,7 @@ export function NoteEditorScreen({ navigation }: ScreenProps<'NoteEditor'>) {
   return (
     <Screen
       title={t('title')}
-      ground="surface"
+      backdrop="surface"
       onClose={navigation.goBack}
       banner={isDraftRestored && <DraftBanner onClear={clearForm} />}
       footer={

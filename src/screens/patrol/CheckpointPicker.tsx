@@ -12,11 +12,11 @@ import { reportError } from '../../services/reportError';
 import { RoundSummary } from './RoundSummary';
 import { RouteList } from './RouteList';
 import { ScanResultHeading } from './ScanResultHeading';
-import type { CameraAccessProblem } from './useCameraAccess';
+import type { CameraAccessError } from './useCameraAccess';
 import type { ScanAttemptResult } from './useScanRecorder';
 
 interface CheckpointPickerProps {
-  problem: CameraAccessProblem;
+  error: CameraAccessError;
   result: ScanAttemptResult | null;
   onSelect(checkpoint: Checkpoint): void;
   onRetryCamera(): void;
@@ -25,7 +25,7 @@ interface CheckpointPickerProps {
 
 /** Replaces the scanner when the camera cannot be used. */
 export function CheckpointPicker({
-  problem,
+  error,
   result,
   onSelect,
   onRetryCamera,
@@ -33,7 +33,7 @@ export function CheckpointPicker({
 }: CheckpointPickerProps) {
   const { t } = useTranslation(['patrol', 'common']);
   const { permissions } = useDevice();
-  const actionByProblem = {
+  const actionByError = {
     requestable: { label: t('manual.allowCamera'), onPress: onRetryCamera },
     blocked: {
       label: t('common:actions.openSettings'),
@@ -51,8 +51,8 @@ export function CheckpointPicker({
       banner={
         <Banner
           icon="camera-off-outline"
-          message={t(`manual.problem.${problem}`)}
-          action={actionByProblem[problem]}
+          message={t(`manual.error.${error}`)}
+          action={actionByError[error]}
         />
       }
       footer={

@@ -23,10 +23,10 @@ export function ScanScreen({ navigation }: ScreenProps<'Scan'>) {
   const hasCheckpoints = useActiveCheckpoints().length > 0;
   const isSupervisor = useAppSelector(selectIsSupervisor);
 
-  if (camera.problem) {
+  if (camera.error) {
     return (
       <CheckpointPicker
-        problem={camera.problem}
+        error={camera.error}
         result={result}
         onSelect={recordManually}
         onRetryCamera={camera.retryCamera}

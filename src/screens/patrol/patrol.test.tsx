@@ -225,20 +225,25 @@ describe('the patrol screen', () => {
     await pressButton('Checkpoints 1 of 2');
 
     expect(await screen.findByText('Next: Roof door')).toBeOnTheScreen();
-    expect(screen.getByText(/^Scanned \d\d:\d\d$/)).toBeOnTheScreen();
+    expect(screen.getByText(/^Scanned .*\d\d:\d\d$/)).toBeOnTheScreen();
   });
 
-  it('shows a colleague’s scan at once, without counting it in the user’s round', async () => {
+  async function scanAsColleague() {
     const { team, lobby } = await launchWithCheckpoints();
     const guard = await addMember(team, 'guard');
     await pressButton('Checkpoints 0 of 2');
     const occurredAt = new Date(Date.now() - MINUTE_MS).toISOString();
-
     await putRecord(guard, 'patrol-scan', { checkpointId: lobby.id, occurredAt });
+    return screen.findByRole('group', { name: /^Last scan/ });
+  }
 
-    expect(await screen.findByRole('group', { name: /^Last scan/ })).toHaveTextContent(
-      /North gate/,
-    );
+  it('shows a colleague’s scan at once', async () => {
+    expect(await scanAsColleague()).toHaveTextContent(/North gate/);
+  });
+
+  it('does not count a colleague’s scan in the user’s round', async () => {
+    await scanAsColleague();
+
     expect(screen.getByText('Next: Lobby')).toBeOnTheScreen();
   });
 

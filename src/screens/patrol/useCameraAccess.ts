@@ -4,7 +4,7 @@ import { usePermission } from '../../hooks/usePermission';
 import { useAppStore } from '../../hooks/useStore';
 import { reportError } from '../../services/reportError';
 
-export type CameraAccessProblem = 'requestable' | 'blocked' | 'unavailable' | 'failed';
+export type CameraAccessError = 'requestable' | 'blocked' | 'unavailable' | 'failed';
 
 /**
  * Tells whether the scanner can run. It shows the primer when the screen opens, unless the user has
@@ -26,7 +26,7 @@ export function useCameraAccess() {
     }
   }, [isAsking, requestPermission]);
 
-  function getProblem(): CameraAccessProblem | null {
+  function getError(): CameraAccessError | null {
     if (status === 'granted') {
       return hasFailed ? 'failed' : null;
     }
@@ -40,7 +40,7 @@ export function useCameraAccess() {
 
   return {
     isGranted: status === 'granted',
-    problem: getProblem(),
+    error: getError(),
     retryCamera,
     reportCameraFailure: () => setHasFailed(true),
   };

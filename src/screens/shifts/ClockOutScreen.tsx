@@ -91,7 +91,7 @@ function HandoverForm({ shift, onSaveStart, onClose }: HandoverFormProps) {
     <Screen
       title={t('handover.title')}
       onClose={onClose}
-      ground="surface"
+      backdrop="surface"
       footer={
         <SubmitFooter
           icon="clock-out"

@@ -62,7 +62,7 @@ export function HoursStatementScreen({ navigation }: ScreenProps<'HoursStatement
     <Screen
       title={t('statement.title')}
       onBack={navigation.goBack}
-      ground="surface"
+      backdrop="surface"
       banner={<QueryBanner query={query} incompleteMessage={t('history.incomplete')} />}
       footer={
         <SubmitFooter

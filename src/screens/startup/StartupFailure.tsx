@@ -11,7 +11,7 @@ interface StartupFailureProps {
 export function StartupFailure({ cause, onRetry }: StartupFailureProps) {
   const { t } = useTranslation('startup');
   return (
-    <Screen ground="surface">
+    <Screen backdrop="surface">
       <ErrorState title={t(`${cause}.title`)} message={t(`${cause}.message`)} onRetry={onRetry} />
     </Screen>
   );

@@ -18,7 +18,7 @@ export function InviteMemberScreen({ navigation }: ScreenProps<'InviteMember'>) 
     <Screen
       title={t('invite.title')}
       onBack={navigation.goBack}
-      ground="surface"
+      backdrop="surface"
       banner={<ConnectionBanner />}
       footer={
         <SubmitFooter

@@ -21,7 +21,7 @@ export function MemberEditorScreen({ navigation, route }: ScreenProps<'MemberEdi
     <Screen
       title={t('editor.title')}
       onBack={navigation.goBack}
-      ground="surface"
+      backdrop="surface"
       banner={<ConnectionBanner />}
       footer={
         <SubmitFooter

@@ -6,14 +6,14 @@ import { EmptyState } from '../../components/EmptyState';
 import { useDevice } from '../../hooks/useEnvironment';
 import { reportError } from '../../services/reportError';
 
-interface CameraProblemProps {
+interface CameraErrorProps {
   cause: 'blocked' | 'unavailable' | 'failed';
   onRetry: () => void;
   onClose: () => void;
 }
 
 /** Says why no photo can be taken, and what the user can do about it. */
-export function CameraProblem({ cause, onRetry, onClose }: CameraProblemProps) {
+export function CameraError({ cause, onRetry, onClose }: CameraErrorProps) {
   const { t } = useTranslation(['capture', 'common']);
   const { permissions } = useDevice();
   const actionByCause = {
@@ -28,11 +28,11 @@ export function CameraProblem({ cause, onRetry, onClose }: CameraProblemProps) {
     <ScrollView contentContainerStyle={styles.content}>
       <EmptyState
         illustration="camera"
-        title={t(`problem.${cause}.title`)}
-        message={t(`problem.${cause}.message`)}
+        title={t(`error.${cause}.title`)}
+        message={t(`error.${cause}.message`)}
         action={actionByCause[cause]}
       >
-        <Button label={t('problem.skip')} variant="secondary" onPress={onClose} />
+        <Button label={t('error.skip')} variant="secondary" onPress={onClose} />
       </EmptyState>
     </ScrollView>
   );
