@@ -17,7 +17,7 @@ import { createThemedStyles } from '../../styles/createThemedStyles';
 import { useComposer } from './useComposer';
 
 const LINE_HEIGHT = 22;
-const VERTICAL_PADDING = 12;
+const VERTICAL_PADDING = 13;
 const MAX_INPUT_HEIGHT = 5 * LINE_HEIGHT + 2 * VERTICAL_PADDING;
 const MAX_LONG_PLACEHOLDER_SCALE = 1.15;
 const MIN_COUNTER_LENGTH = 1_800;
