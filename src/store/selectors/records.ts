@@ -1,5 +1,4 @@
 import { createSelector, lruMemoize } from '@reduxjs/toolkit';
-import { shallowEqual } from 'react-redux';
 
 import { isOpenShift, overlayUnsentRecords } from '../../domain/records';
 import type { DutyRecord, RecordKind, RecordOfKind, Shift } from '../../domain/types';
@@ -10,6 +9,11 @@ import { selectOutboxItems } from './outbox';
 
 const NO_RECORDS: readonly DutyRecord[] = [];
 
+/** `shallowEqual` would first build a string key for each index, at every save. */
+function hasSameRecords(first: readonly DutyRecord[], second: readonly DutyRecord[]): boolean {
+  return first.length === second.length && first.every((record, index) => record === second[index]);
+}
+
 function createRecordsSelector(kind: RecordKind) {
   // The result keeps its identity while items only change state, so an upload re-renders no list.
   const selectUnsentRecords = createSelector(
@@ -18,7 +22,7 @@ function createRecordsSelector(kind: RecordKind) {
       items
         .map((item) => item.payload)
         .filter((record) => record.kind === kind && record.facilityId === facilityId),
-    { memoize: lruMemoize, memoizeOptions: { maxSize: 4, resultEqualityCheck: shallowEqual } },
+    { memoize: lruMemoize, memoizeOptions: { maxSize: 4, resultEqualityCheck: hasSameRecords } },
   );
   const selectStoredRecords = (state: RootState, facilityId: string) =>
     state.history.collections[getCollectionKey({ facilityId, kind })]?.records ?? NO_RECORDS;
