@@ -3,6 +3,7 @@ import { useRef } from 'react';
 
 import { useAction } from './useAction';
 import { useSavedFeedback } from './useSavedFeedback';
+import { usePersistor } from './useStore';
 
 /**
  * Saves a form once, closes it and confirms the save. After a failure the form stays as it is.
@@ -11,6 +12,7 @@ import { useSavedFeedback } from './useSavedFeedback';
  */
 export function useFormSave(onClose?: () => void) {
   const navigation = useNavigation();
+  const persistor = usePersistor();
   const confirmSaved = useSavedFeedback();
   const { runAction, isBusy, errorMessage } = useAction();
   // The screen stays tappable while it slides away.
@@ -29,6 +31,8 @@ export function useFormSave(onClose?: () => void) {
       if (!isSavedRef.current) {
         await writeForm();
         isSavedRef.current = true;
+        // Stores the removal of the draft: one that outlived a kill would invite a second save.
+        await persistor.flush();
         closeForm();
         confirmSaved(savedMessage);
       }

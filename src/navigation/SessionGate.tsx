@@ -3,6 +3,7 @@ import { Provider } from 'react-redux';
 
 import { ServicesContext, useEnvironment } from '../hooks/useEnvironment';
 import { SessionActionsContext, useSessionState } from '../hooks/useSession';
+import { PersistorContext } from '../hooks/useStore';
 import { PrimerProvider } from '../screens/capture/PrimerProvider';
 import { CrashBoundary } from '../screens/startup/CrashBoundary';
 import { StartupFailure } from '../screens/startup/StartupFailure';
@@ -38,9 +39,11 @@ export function SessionGate() {
         {session ? (
           <Provider key={session.id} store={session.store}>
             <ServicesContext value={session.services}>
-              <PrimerProvider>
-                <SignedInNavigator />
-              </PrimerProvider>
+              <PersistorContext value={session.persistor}>
+                <PrimerProvider>
+                  <SignedInNavigator />
+                </PrimerProvider>
+              </PersistorContext>
             </ServicesContext>
           </Provider>
         ) : (

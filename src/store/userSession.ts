@@ -78,5 +78,5 @@ export async function openUserSession(environment: Environment, userId: string) 
     persistor.pause();
   }
 
-  return { id: nanoid(), userId, store, services, startSync, closeSession };
+  return { id: nanoid(), userId, store, persistor, services, startSync, closeSession };
 }

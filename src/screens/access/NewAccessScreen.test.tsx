@@ -190,6 +190,20 @@ describe('drafts', () => {
     expect(await screen.findByLabelText('Plate')).toHaveDisplayValue('KLM48');
   });
 
+  it('does not restore a saved form when the app is killed as it confirms the save', async () => {
+    const { app } = await openEntryForm({ isOnline: false });
+    await fillField('Plate', 'KLM4821');
+    await waitForStoredDraft(app.device, app.member.userId, 'KLM4821');
+    app.device.system.vibrateBriefly = app.device.appProcess.kill;
+    await pressButton('Save entry');
+    await app.device.appProcess.killed;
+
+    await app.restartApp();
+    await pressButton('New entry');
+
+    expect(await screen.findByLabelText('Plate')).toHaveDisplayValue('');
+  });
+
   it('restores the text and the photo after the app is killed', async () => {
     const { app } = await openEntryForm({ isOnline: false });
     await fillField('Plate', 'KLM48');
