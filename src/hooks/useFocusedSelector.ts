@@ -4,7 +4,7 @@ import type { EqualityFn } from 'react-redux';
 import type { RootState } from '../store/store';
 import { useAppSelector } from './useStore';
 
-const isAlwaysEqual = () => true;
+export const isAlwaysEqual = () => true;
 
 /** Like `useAppSelector`, but keeps its last value while the screen is hidden. */
 export function useFocusedSelector<Value>(

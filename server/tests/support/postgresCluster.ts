@@ -43,12 +43,12 @@ export async function startPostgresCluster() {
   const settings = `-p ${port} -c listen_addresses=127.0.0.1 -c unix_socket_directories=`;
   const controlCluster = (...args: string[]) =>
     runAsClusterOwner('pg_ctl', ['-D', directory, '-l', join(directory, 'log'), ...args]);
-  const start = () => controlCluster('start', '-o', settings);
-  await start();
+  const startCluster = () => controlCluster('start', '-o', settings);
+  await startCluster();
 
   return {
     databaseUrl: `postgres://postgres@127.0.0.1:${port}/dutybook`,
-    start,
+    start: startCluster,
     /** `immediate` skips the checkpoint, so the next start is a crash recovery. */
     stop: (mode: 'fast' | 'immediate') => controlCluster('stop', '-m', mode),
     async remove() {

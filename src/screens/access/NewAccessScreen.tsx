@@ -29,9 +29,9 @@ export function NewAccessScreen({ navigation, route }: ScreenProps<'NewAccess'>)
   const checkCanRecord = useRecordingGuard();
   const access = useAccessForm(route.params.direction);
   const { form, values, query, draftPhotoPath } = access;
-  const entriesOnSite = useOnSiteNow();
   const { locationState, getLocation } = useFormLocation();
   const { saveForm, isSaving, errorMessage } = useFormSave();
+  const entriesOnSite = useOnSiteNow({ isPaused: isSaving });
 
   async function writeAccess(fields: ValidAccessFields): Promise<void> {
     const entryId =
@@ -88,6 +88,7 @@ export function NewAccessScreen({ navigation, route }: ScreenProps<'NewAccess'>)
                 subject={values.subject}
                 query={query}
                 entriesOnSite={entriesOnSite}
+                isSaving={isSaving}
                 onPick={access.pickSuggestion}
               />
             )

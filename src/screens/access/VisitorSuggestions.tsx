@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../components/Banner';
@@ -11,7 +11,8 @@ import {
   suggestEntries,
 } from '../../domain/visitorSuggestions';
 import { useNow } from '../../hooks/useNow';
-import { useRecords } from '../../hooks/useRecords';
+import { useFocusedRecords } from '../../hooks/useRecords';
+import { useValueAfterPaint } from '../../hooks/useValueAfterPaint';
 import { SuggestionRow } from './SuggestionRow';
 
 const NO_RECORDS: readonly AccessRecord[] = [];
@@ -19,6 +20,7 @@ const NO_RECORDS: readonly AccessRecord[] = [];
 interface VisitorSuggestionsProps extends Pick<AccessRecord, 'direction' | 'subject'> {
   query: string;
   entriesOnSite: readonly AccessRecord[];
+  isSaving: boolean;
   onPick: (entry: AccessRecord) => void;
 }
 
@@ -27,10 +29,10 @@ interface VisitorSuggestionsProps extends Pick<AccessRecord, 'direction' | 'subj
  * says so when none of them matches, since a mistyped exit leaves its visitor on the list.
  */
 export function VisitorSuggestions(props: VisitorSuggestionsProps) {
-  const { direction, subject, query, entriesOnSite, onPick } = props;
+  const { direction, subject, query, entriesOnSite, isSaving, onPick } = props;
   const { t } = useTranslation('access');
   // Deferred, so the visitors are listed after the form's first paint and before the first key.
-  const records = useDeferredValue(useRecords('access'), NO_RECORDS);
+  const records = useValueAfterPaint(useFocusedRecords('access', isSaving), NO_RECORDS);
   const latestEntries = useMemo(() => listLatestEntries(records), [records]);
   const nowMs = useNow(MINUTE_MS);
   const earlierEntries = query.trim() === '' ? NO_RECORDS : latestEntries;
