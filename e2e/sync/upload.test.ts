@@ -1,6 +1,5 @@
 import {
   createHold,
-  dropRequest,
   dropResponse,
   respondAsCaptivePortal,
   respondWith,
