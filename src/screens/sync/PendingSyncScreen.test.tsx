@@ -48,8 +48,10 @@ it('shows the reason "Photo uploading"', async () => {
 });
 
 it('names a full disk as the reason when an acknowledgement cannot be stored', async () => {
-  const hold = createHold('response');
+  // The request is held, so that the feed cannot store the record before the disk is full.
+  const hold = createHold('request');
   const { device } = await openPendingEntry(hold.interceptor);
+  await hold.reached;
 
   fillDisk(device);
   hold.release();
