@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, test } from 'vitest';
-import { createDatabase, runTransaction } from '../src/db/database.js';
+import { createDatabase, runTransaction, type Database } from '../src/db/database.js';
+import { isDatabaseUnavailable } from '../src/db/errors.js';
 import { createLogger } from '../src/logger.js';
 import { createMailer } from '../src/mail/mailer.js';
 import type { ServerOptions } from '../src/server.js';
@@ -9,6 +10,8 @@ import { buildChatMessage, buildEmail, buildLogNote } from './support/builders.j
 import { openChat } from './support/chatSocket.js';
 import { startTcpProxy } from './support/tcpProxy.js';
 import { matchRefusal, startTestServer, useTestServer, type Team } from './support/testServer.js';
+
+const QUERY_TIMEOUT_MS = 100;
 
 const server = useTestServer();
 let team: Team;
@@ -81,6 +84,35 @@ describe('a PostgreSQL outage', () => {
     proxy.restore();
 
     expect(await chat.closed).toBe(1008);
+  });
+});
+
+describe('a PostgreSQL connection that stops answering', () => {
+  let database: Database;
+
+  beforeEach(async () => {
+    proxy = await startTcpProxy(server.databaseUrl);
+    const url = new URL(proxy.url);
+    url.searchParams.set('query_timeout', String(QUERY_TIMEOUT_MS));
+    database = createDatabase(url.href, createLogger('silent'));
+    (await database.$client.connect()).release();
+    proxy.stallConnections();
+  });
+
+  test('fails its query as an outage', async () => {
+    await expect(database.execute('SELECT 1')).rejects.toSatisfy(isDatabaseUnavailable);
+  });
+
+  test('leaves the pool after a query', async () => {
+    await Promise.allSettled([database.execute('SELECT 1')]);
+
+    expect(database.$client.totalCount).toBe(0);
+  });
+
+  test('leaves the pool after a transaction', async () => {
+    await Promise.allSettled([runTransaction(database, async () => {})]);
+
+    expect(database.$client.totalCount).toBe(0);
   });
 });
 

@@ -1,8 +1,11 @@
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 import type { Logger } from 'pino';
+import { isDatabaseUnavailable } from './errors.js';
 
 const CONNECTION_TIMEOUT_MS = 10_000;
+/** Without it, a query to a host that stopped answering holds its connection until TCP gives up. */
+const QUERY_TIMEOUT_MS = 60_000;
 const COLUMN_CASING = 'snake_case';
 
 /** The database or a transaction on it. */
@@ -21,7 +24,10 @@ export function getConnectionOptions(databaseUrl: string): pg.ClientConfig {
 
 /** Creates a pool that replaces lost connections on demand. End it with `$client.end()`. */
 export function createDatabase(databaseUrl: string, logger: Logger): Database {
-  const pool = new pg.Pool(getConnectionOptions(databaseUrl));
+  const pool = new pg.Pool({
+    ...getConnectionOptions(databaseUrl),
+    query_timeout: QUERY_TIMEOUT_MS,
+  });
   // An `error` event with no listener ends the process. The pool emits it for an idle connection,
   // and the client itself while it is checked out.
   const logLostConnection = (error: Error) => logger.warn({ error }, 'Database connection lost');
@@ -40,9 +46,14 @@ export async function runTransaction<Result>(
 ): Promise<Result> {
   const client = await database.$client.connect();
   try {
-    return await drizzle({ client, casing: COLUMN_CASING }).transaction(action);
-  } finally {
+    const result = await drizzle({ client, casing: COLUMN_CASING }).transaction(action);
     client.release();
+    return result;
+  } catch (error) {
+    // After a timeout the transaction may still be open, so the connection must not be reused.
+    const shouldDestroy = isDatabaseUnavailable(error);
+    client.release(shouldDestroy);
+    throw error;
   }
 }
 

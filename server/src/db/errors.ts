@@ -6,7 +6,8 @@ const DEADLOCK_DETECTED = '40P01';
 const UNAVAILABLE_SQLSTATE = /^(08|53|57)/;
 const NETWORK_ERROR_CODE = /^(ECONN|EPIPE|ETIMEDOUT|EHOSTUNREACH|ENETUNREACH|ENOTFOUND|EAI_AGAIN)/;
 /** `pg` raises these with no code. */
-const LOST_CONNECTION_MESSAGE = /^(Connection terminated|timeout exceeded|Client .* not queryable)/;
+const LOST_CONNECTION_MESSAGE =
+  /^(Connection terminated|timeout exceeded|Query read timeout|Client .* not queryable)/;
 
 /** Whether a concurrent write caused `error`, so that reading and writing again can succeed. */
 export function isWriteConflict(error: unknown): boolean {

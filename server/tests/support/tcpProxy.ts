@@ -31,6 +31,10 @@ export async function startTcpProxy(targetUrl: string, defaultPort = 5432) {
       isAvailable = false;
       for (const socket of sockets) socket.destroy();
     },
+    /** Stops forwarding on the open connections without closing them, as a vanished host does. */
+    stallConnections() {
+      for (const socket of sockets) socket.unpipe().resume();
+    },
     restore() {
       isAvailable = true;
     },
