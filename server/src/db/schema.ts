@@ -170,6 +170,9 @@ export const records = pgTable(
     index('records_history').on(table.facilityId, table.eventAt, table.id),
     index('records_history_by_kind').on(table.facilityId, table.kind, table.eventAt, table.id),
     index('records_history_by_user').on(table.facilityId, table.userId, table.eventAt, table.id),
+    index('records_shifts_by_user')
+      .on(table.userId, table.eventAt, table.id)
+      .where(sql`kind = 'shift'`),
     uniqueIndex('records_one_open_shift')
       .on(table.userId)
       .where(sql`is_open_shift`),

@@ -1,5 +1,5 @@
 import type { App, Dependencies } from '../dependencies.js';
-import { getMe, setDisplayName } from '../services/account.js';
+import { getMe, readFormerShifts, setDisplayName } from '../services/account.js';
 import { deleteAccount, listDeletionEffects } from '../services/accountDeletion.js';
 import { startOwnOrganization } from '../services/organizations.js';
 import { endSession, loadCaller } from '../services/sessions.js';
@@ -19,6 +19,10 @@ export function addAccountRoutes(app: App, { database, mediaDirectory }: Depende
     await setDisplayName(database, userId, c.req.valid('json').displayName);
     return c.json(await getMe(database, await loadCaller(database, tokenHash)), 200);
   });
+
+  app.openapi(routes.getFormerShifts, async (c) =>
+    c.json(await readFormerShifts(database, c.get('caller'), c.req.valid('query')), 200),
+  );
 
   app.openapi(routes.previewDeletion, async (c) =>
     c.json({ organizations: await listDeletionEffects(database, c.get('caller').userId) }, 200),

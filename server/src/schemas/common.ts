@@ -1,12 +1,13 @@
 import { z } from '@hono/zod-openapi';
 import { ERROR_DEFINITIONS, type ErrorCode } from '../errors.js';
-import { MAX_NAME_LENGTH } from '../limits.js';
+import { MAX_NAME_LENGTH, MAX_PAGE_SIZE } from '../limits.js';
 
 const MIN_INSTANT = '1900-01-01T00:00:00.000Z';
 const MAX_INSTANT = '9999-01-01T00:00:00.000Z';
 /** The end of an instant that is in the `toISOString()` form already, as the app's are. */
 const UTC_INSTANT_PATTERN = /\.\d{3}Z$/;
 const MAX_EMAIL_LENGTH = 254;
+const DEFAULT_PAGE_SIZE = 200;
 
 export const idSchema = z.guid().toLowerCase().openapi({ format: 'uuid' });
 
@@ -54,6 +55,11 @@ export const emailSchema = z
   .refine((value) => /@.+\./.test(value), 'must be an e-mail address with a full domain');
 
 export const idParamsSchema = z.object({ id: idSchema });
+
+export const pageQuerySchema = z.object({
+  limit: z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE),
+  page: z.string().optional().describe('`nextPage` of the previous response.'),
+});
 
 export const apiErrorSchema = z
   .object({ code: z.enum(Object.keys(ERROR_DEFINITIONS) as ErrorCode[]), message: z.string() })

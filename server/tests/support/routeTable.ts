@@ -57,6 +57,7 @@ export const ROUTE_TABLE: Record<string, RouteCase> = {
   'POST /auth/sign-out': defineRouteCase('signedIn', () => ['/auth/sign-out']),
   'GET /me': defineRouteCase('signedIn', () => ['/me']),
   'PATCH /me': defineRouteCase('signedIn', () => ['/me', { displayName: name }]),
+  'GET /me/former-shifts': defineRouteCase('signedIn', () => ['/me/former-shifts']),
   'GET /me/deletion': defineRouteCase('signedIn', () => ['/me/deletion']),
   'DELETE /me': defineRouteCase('signedIn', ({ orgId, guard }) => [
     '/me',

@@ -1,5 +1,6 @@
 import { createRoute, z } from '@hono/zod-openapi';
-import { idSchema, nameSchema } from '../../schemas/common.js';
+import { idSchema, nameSchema, pageQuerySchema } from '../../schemas/common.js';
+import { shiftSchema } from '../../schemas/storedRecords.js';
 import { deletionEffectSchema, meSchema, membershipSchema } from '../../schemas/teams.js';
 import { describeJsonBody, describeJsonResponses, emptyResponses } from './content.js';
 
@@ -20,6 +21,21 @@ export const updateMe = createRoute({
   summary: 'Change the display name in every organization',
   request: { body: describeJsonBody(z.object({ displayName: nameSchema })) },
   responses: describeJsonResponses(meSchema),
+});
+
+export const getFormerShifts = createRoute({
+  method: 'get',
+  path: '/me/former-shifts',
+  tags,
+  summary: "Read the user's own shifts at facilities they can no longer read, newest first",
+  request: { query: pageQuerySchema },
+  responses: describeJsonResponses(
+    z.object({
+      records: z.array(shiftSchema),
+      facilities: z.array(z.object({ id: idSchema, name: nameSchema })),
+      nextPage: z.string().nullable(),
+    }),
+  ),
 });
 
 export const previewDeletion = createRoute({

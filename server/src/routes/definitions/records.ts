@@ -1,10 +1,11 @@
 import { createRoute, z } from '@hono/zod-openapi';
-import { MAX_BATCH_RECORD_COUNT, MAX_PAGE_SIZE } from '../../limits.js';
+import { MAX_BATCH_RECORD_COUNT } from '../../limits.js';
 import {
   apiErrorSchema,
   idParamsSchema,
   idSchema,
   instantInputSchema,
+  pageQuerySchema,
 } from '../../schemas/common.js';
 import { recordKeySchema } from '../../schemas/recordInputs.js';
 import {
@@ -14,10 +15,7 @@ import {
 } from '../../schemas/storedRecords.js';
 import { describeJsonBody, describeJsonResponses } from './content.js';
 
-const DEFAULT_PAGE_SIZE = 200;
-
 const tags = ['Records'];
-const limitSchema = z.coerce.number().int().min(1).max(MAX_PAGE_SIZE).default(DEFAULT_PAGE_SIZE);
 
 const DEVICE_TIME_DESCRIPTION =
   'Send the device clock as an ISO 8601 `X-Device-Time` header to have `clockOffsetMs` stored.';
@@ -87,7 +85,7 @@ export const getFeed = createRoute({
         .string()
         .regex(/^\d{1,15}$/, 'must be a cursor from an earlier response')
         .optional(),
-      limit: limitSchema,
+      limit: pageQuerySchema.shape.limit,
     }),
   },
   responses: describeJsonResponses(
@@ -110,8 +108,7 @@ export const getHistory = createRoute({
         to: instantInputSchema.optional().describe('Exclusive.'),
         kind: recordKindSchema.optional(),
         userId: idSchema.optional(),
-        limit: limitSchema,
-        page: z.string().optional().describe('`nextPage` of the previous response.'),
+        ...pageQuerySchema.shape,
       })
       .refine(({ from, to }) => !from || !to || from <= to, {
         path: ['to'],

@@ -1,4 +1,4 @@
-import { and, desc, eq, gt, gte, inArray, lt, ne, sql } from 'drizzle-orm';
+import { and, desc, eq, gt, gte, inArray, lt, ne, notInArray, sql, type SQL } from 'drizzle-orm';
 import { z } from 'zod';
 import type { Database } from '../../db/database.js';
 import { buildStoredRecordSql } from '../../db/expressions.js';
@@ -15,13 +15,16 @@ import type {
 import type { Role } from '../../schemas/teams.js';
 import { getEventTime } from './rules.js';
 
-interface HistoryQuery {
+export interface PageQuery {
+  page?: string;
+  limit: number;
+}
+
+interface HistoryQuery extends PageQuery {
   from?: string;
   to?: string;
   kind?: RecordKind;
   userId?: string;
-  page?: string;
-  limit: number;
 }
 
 const CURRENT_VERSION_SQL = sql.raw(buildStoredRecordSql('records'));
@@ -37,7 +40,7 @@ function matchReadable(facilityId: string, role: Role) {
 }
 
 /** Splits `rows`, which were queried with `limit + 1`, into a page and whether more follow. */
-function toPage(rows: { record: StoredRecord }[], limit: number) {
+function toPage<Record>(rows: { record: Record }[], limit: number) {
   return {
     records: rows.slice(0, limit).map(({ record }) => record),
     hasMore: rows.length > limit,
@@ -57,6 +60,21 @@ function matchPage(page: string) {
   }
   const [eventAt, id] = position.data;
   return sql`(${records.eventAt}, ${records.id}) < (${eventAt}::timestamptz, ${id}::uuid)`;
+}
+
+/** Reads one page of the records that match `condition`, by event time, newest first. */
+async function readNewestFirst<Record extends StoredRecord>(
+  database: Database,
+  condition: SQL | undefined,
+  { page, limit }: PageQuery,
+) {
+  const rows = await selectRecords<Record>(database)
+    .where(and(condition, page ? matchPage(page) : undefined))
+    .orderBy(desc(records.eventAt), desc(records.id))
+    .limit(limit + 1);
+  const { records: pageRecords, hasMore } = toPage(rows, limit);
+  const lastRecord = pageRecords.at(-1);
+  return { records: pageRecords, nextPage: hasMore && lastRecord ? encodePage(lastRecord) : null };
 }
 
 /** Reads the records that changed after the cursor `since`, oldest change first. */
@@ -79,33 +97,39 @@ export async function readHistory(
   database: Database,
   facilityId: string,
   role: Role,
-  { from, to, kind, userId, page, limit }: HistoryQuery,
+  { from, to, kind, userId, ...pageQuery }: HistoryQuery,
 ) {
   // Read first: a change that the page misses is then after this cursor.
   const [counter] = await database
     .select()
     .from(feedCounters)
     .where(eq(feedCounters.facilityId, facilityId));
-  const rows = await selectRecords(database)
-    .where(
-      and(
-        matchReadable(facilityId, role),
-        from ? gte(records.eventAt, new Date(from)) : undefined,
-        to ? lt(records.eventAt, new Date(to)) : undefined,
-        kind ? eq(records.kind, kind) : undefined,
-        userId ? eq(records.userId, userId) : undefined,
-        page ? matchPage(page) : undefined,
-      ),
-    )
-    .orderBy(desc(records.eventAt), desc(records.id))
-    .limit(limit + 1);
-  const { records: pageRecords, hasMore } = toPage(rows, limit);
-  const lastRecord = pageRecords.at(-1);
+  const condition = and(
+    matchReadable(facilityId, role),
+    from ? gte(records.eventAt, new Date(from)) : undefined,
+    to ? lt(records.eventAt, new Date(to)) : undefined,
+    kind ? eq(records.kind, kind) : undefined,
+    userId ? eq(records.userId, userId) : undefined,
+  );
   return {
-    records: pageRecords,
-    nextPage: hasMore && lastRecord ? encodePage(lastRecord) : null,
+    ...(await readNewestFirst(database, condition, pageQuery)),
     cursor: String(counter?.lastSequenceNumber ?? 0),
   };
+}
+
+/** Reads one page of the shifts of `userId` outside `excludedFacilityIds`, newest first. */
+export function readUserShifts(
+  database: Database,
+  userId: string,
+  excludedFacilityIds: string[],
+  pageQuery: PageQuery,
+) {
+  const condition = and(
+    eq(records.userId, userId),
+    eq(records.kind, 'shift'),
+    notInArray(records.facilityId, excludedFacilityIds),
+  );
+  return readNewestFirst<Shift>(database, condition, pageQuery);
 }
 
 /** Lists a record's versions by revision number, then by arrival. Empty for an unknown record. */

@@ -1,0 +1,1 @@
+CREATE INDEX "records_shifts_by_user" ON "records" USING btree ("user_id","event_at","id") WHERE kind = 'shift';
