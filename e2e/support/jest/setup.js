@@ -10,5 +10,9 @@ console.warn = (message, ...details) => {
   printWarning(message, ...details);
 };
 
+// The preset's version calls `jest.now()`, which sets a failing exit code once the test file has
+// ended. RTK Query requests a frame from timers that outlive the last test.
+globalThis.requestAnimationFrame = (callback) => setTimeout(() => callback(Date.now()), 0);
+
 // Parallel requests share one AbortSignal, and Node reports a leak from its eleventh listener on.
 require('node:events').setMaxListeners(100);
