@@ -11,7 +11,8 @@ const LAUNCHER_URL_VARIABLE = 'TEST_SERVER_LAUNCHER_URL';
  */
 export async function startServerLauncher(options?: { isSeeded: boolean }) {
   let testServer: Promise<TestServer> | undefined;
-  const launcher = createServer((_request, response) => {
+  // No idle timeout: a busy worker could reuse a connection without noticing that it was closed.
+  const launcher = createServer({ keepAliveTimeout: 0 }, (_request, response) => {
     testServer ??= startTestServer(options);
     testServer.then(
       ({ addresses }) => response.end(JSON.stringify(addresses)),

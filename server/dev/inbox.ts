@@ -58,6 +58,8 @@ export async function startInbox(httpPort: number, onMessage?: (message: InboxMe
     fetch: app.fetch,
     port: httpPort,
     hostname: LOOPBACK_ADDRESS,
+    // No idle timeout: a busy client could reuse a connection without noticing that it was closed.
+    serverOptions: { keepAliveTimeout: 0 },
   }) as Server;
   await once(httpServer, 'listening');
 
