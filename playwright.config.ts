@@ -1,4 +1,5 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 import { findChromium } from './e2e/support/playwright/chromium';
 
 // Playwright empties its output directory, so parallel runs need one each. Workers inherit it.
@@ -10,7 +11,8 @@ export default defineConfig({
   outputDir: process.env.TEST_OUTPUT_DIRECTORY,
   preserveOutput: 'failures-only',
   forbidOnly: Boolean(process.env.CI),
-  workers: process.env.CI ? '50%' : 1,
+  // Playwright's own '50%' counts the host's cores, also in a container that may use only a few.
+  workers: process.env.CI ? Math.ceil(availableParallelism() / 2) : 1,
   reporter: 'list',
   timeout: 300_000,
   expect: { timeout: 20_000 },
