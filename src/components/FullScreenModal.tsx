@@ -23,7 +23,12 @@ export function FullScreenModal({ label, onClose, children }: FullScreenModalPro
     <QueuedModal aria-label={label} onShow={() => Keyboard.dismiss()} onRequestClose={onClose}>
       {/* The scanner underneath may have set a light status bar. */}
       <ThemedStatusBar />
-      <View onAccessibilityEscape={onClose} style={[styles.page, { paddingBottom }]}>
+      <View
+        // The children of a flattened view are mounted beside it, so their gesture would miss it.
+        collapsable={false}
+        onAccessibilityEscape={onClose}
+        style={[styles.page, { paddingBottom }]}
+      >
         {children}
       </View>
     </QueuedModal>

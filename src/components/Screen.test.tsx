@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
 import { Button } from './Button';
 import { Screen } from './Screen';
+import { findEscapeHandlerView } from './testing/findEscapeHandlerView';
 import { renderWithProviders } from './testing/renderWithProviders';
 import { useToast } from './ToastProvider';
 
@@ -42,4 +43,10 @@ test("goes back on VoiceOver's escape gesture", () => {
   fireEvent(screen.getByText('Details'), 'accessibilityEscape');
 
   expect(onBack).toHaveBeenCalledTimes(1);
+});
+
+test('keeps the view that handles the escape gesture from being flattened', () => {
+  renderWithProviders(<Screen title="Details" onBack={jest.fn()} />);
+
+  expect(findEscapeHandlerView()).toHaveProp('collapsable', false);
 });

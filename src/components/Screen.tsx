@@ -51,6 +51,8 @@ export function Screen({
 
   return (
     <View
+      // The children of a flattened view are mounted beside it, so their gesture would miss it.
+      collapsable={false}
       onAccessibilityEscape={headerProps.onBack ?? headerProps.onClose}
       style={[styles.fill, styles[backdrop]]}
     >

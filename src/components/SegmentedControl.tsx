@@ -26,7 +26,7 @@ export function SegmentedControl<Value extends string>({
   const styles = useStyles();
   const isDense = useWindowDimensions().width / options.length < MIN_OPTION_WIDTH;
   return (
-    <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
+    <View role="radiogroup" aria-label={label} collapsable={false} style={[styles.track, style]}>
       {options.map((option) => {
         const isChecked = option.value === value;
         return (
