@@ -7,7 +7,7 @@ import { Text } from './Text';
 import { useFieldStyles } from './useFieldStyles';
 
 export const CODE_LENGTH = 6;
-const COMPLETE_CODE_AT_END = /(\d{3})[\s-]?(\d{3})\D*$/;
+const COMPLETE_CODE = /\b\d{3}[\s-]?\d{3}\b/;
 
 interface CodeFieldProps {
   /** Read by screen readers. */
@@ -23,8 +23,8 @@ interface CodeFieldProps {
 
 /** Extracts the code from `text`. A whole code pasted after `previousDigits` replaces them. */
 function parseCode(text: string, previousDigits: string): string {
-  const isPaste = text.length - previousDigits.length >= CODE_LENGTH;
-  const pastedCode = isPaste ? COMPLETE_CODE_AT_END.exec(text)?.[0] : undefined;
+  const insertedText = text.startsWith(previousDigits) ? text.slice(previousDigits.length) : text;
+  const pastedCode = COMPLETE_CODE.exec(insertedText)?.[0];
   return (pastedCode ?? text).replace(/\D/g, '').slice(0, CODE_LENGTH);
 }
 
