@@ -18,6 +18,10 @@ function openPicker(Field, props = {}) {
   return onChange;
 }
 
+function openRangePicker(props = {}) {
+  return openPicker(DateRangeField, { range: { fromMs: NOW_MS, toMs: NOW_MS + 1 }, ...props });
+}
+
 function typeTime(hourText: string, minuteText: string) {
   fireEvent.changeText(screen.getByLabelText('Hour'), hourText);
   fireEvent.changeText(screen.getByLabelText('Minute'), minuteText);
@@ -57,7 +61,7 @@ test.each([
   [['4', '4'], '04', '04'],
   [['9', '11'], '09', '11'],
 ])('tapping days %j selects whole days from %s to %s', (days, firstDay, lastDay) => {
-  const onChange = openPicker(DateRangeField, { range: { fromMs: NOW_MS, toMs: NOW_MS + 1 } });
+  const onChange = openRangePicker();
 
   pressButtons(...days.map((day) => new RegExp(`day ${day} March`)), 'Done');
 
@@ -66,12 +70,6 @@ test.each([
     toMs: parseLocalMs(`2026-03-${lastDay}T23:59:59.999`) + 1,
   });
 });
-
-function openRangePicker(props = {}) {
-  return openPicker(DateRangeField, { range: { fromMs: NOW_MS, toMs: NOW_MS + 1 }, ...props });
-}
-
-const getButton = (name: string) => screen.getByRole('button', { name });
 
 test('selects a range that spans two months', () => {
   const onChange = openRangePicker();
@@ -111,7 +109,7 @@ test('enables only the days from minMs to maxMs', () => {
 test('offers no month after that of maxMs', () => {
   openRangePicker();
 
-  expect(getButton('Next month')).toBeDisabled();
+  expect(screen.getByRole('button', { name: 'Next month' })).toBeDisabled();
 });
 
 test('stops a step of one year at the month of minMs', () => {

@@ -34,6 +34,42 @@ test('keeps an unedited instant in the hour that repeats when clocks go back', (
   expect(resolution).toEqual({ status: 'valid', valueMs });
 });
 
+describe('after the clocks go back, in the repeated hour', () => {
+  const maxMs = Date.parse('2026-10-25T02:30:15+01:00');
+  const buildRepeatedHourDraft = (minuteText: string) => ({
+    ...createTimeDraft(maxMs, true),
+    minuteText,
+  });
+
+  test('resolves an earlier minute to its second occurrence', () => {
+    const resolution = resolveTimeDraft(buildRepeatedHourDraft('20'), { maxMs }, true);
+
+    expect(resolution).toEqual({ status: 'valid', valueMs: Date.parse('2026-10-25T02:20+01:00') });
+  });
+
+  test('resolves a minute after maxMs to its first occurrence', () => {
+    const resolution = resolveTimeDraft(buildRepeatedHourDraft('50'), { maxMs }, true);
+
+    expect(resolution).toEqual({ status: 'valid', valueMs: Date.parse('2026-10-25T02:50+02:00') });
+  });
+
+  test('refuses a minute whose first occurrence is before minMs', () => {
+    const minMs = Date.parse('2026-10-25T02:10:30+01:00');
+
+    const resolution = resolveTimeDraft(buildRepeatedHourDraft('50'), { minMs, maxMs }, true);
+
+    expect(resolution).toEqual({ status: 'tooLate', limitMs: maxMs });
+  });
+});
+
+test('keeps the typed time of day across a clock change', () => {
+  const draft = { ...buildDraft('01', '30'), anchorMs: Date.parse('2026-10-25T06:00+01:00') };
+
+  const resolution = resolveTimeDraft(draft, {}, false);
+
+  expect(resolution).toEqual({ status: 'valid', valueMs: Date.parse('2026-10-25T01:30+02:00') });
+});
+
 test.each([
   ['12', 'am', '00:05'],
   ['12', 'pm', '12:05'],

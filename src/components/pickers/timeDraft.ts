@@ -1,4 +1,5 @@
-import { addDays, set, startOfMinute } from 'date-fns';
+import { addDays, addMinutes, set } from 'date-fns';
+import { millisecondsInMinute, minutesInHour } from 'date-fns/constants';
 
 /** Inclusive limits in epoch milliseconds. */
 export interface TimeBounds {
@@ -20,6 +21,11 @@ export interface TimeDraft {
   dayPeriod: 'am' | 'pm' | null;
 }
 
+interface TimeOfDay {
+  hours: number;
+  minutes: number;
+}
+
 export type TimeResolution =
   | { status: 'valid'; valueMs: number }
   | { status: 'invalidTime' }
@@ -38,7 +44,7 @@ export function createTimeDraft(valueMs: number, uses24HourClock: boolean): Time
 }
 
 /** An hour of 0 or above 12 is unambiguous, so it overrides `dayPeriod`. */
-function parseTimeOfDay({ hourText, minuteText, dayPeriod }: TimeDraft) {
+function parseTimeOfDay({ hourText, minuteText, dayPeriod }: TimeDraft): TimeOfDay | null {
   if (!/^([01]?\d|2[0-3])$/.test(hourText) || !/^[0-5]?\d$/.test(minuteText)) return null;
   const hour = Number(hourText);
   const usesDayPeriod = dayPeriod !== null && hour >= 1 && hour <= 12;
@@ -46,13 +52,33 @@ function parseTimeOfDay({ hourText, minuteText, dayPeriod }: TimeDraft) {
   return { hours, minutes: Number(minuteText) };
 }
 
+/** `startOfMinute` would move an instant in a repeated hour to that hour's first occurrence. */
+function floorToMinute(valueMs: number): number {
+  return Math.floor(valueMs / millisecondsInMinute) * millisecondsInMinute;
+}
+
 /** The minute in which `minMs` falls is allowed, and resolves to `minMs`. */
 function checkBounds(valueMs: number, { minMs, maxMs }: TimeBounds): TimeResolution {
-  if (minMs !== undefined && valueMs < startOfMinute(minMs).getTime()) {
+  if (minMs !== undefined && valueMs < floorToMinute(minMs)) {
     return { status: 'tooEarly', limitMs: minMs };
   }
   if (maxMs !== undefined && valueMs > maxMs) return { status: 'tooLate', limitMs: maxMs };
   return { status: 'valid', valueMs: Math.max(valueMs, minMs ?? valueMs) };
+}
+
+/** The instant of `timeOfDay` on `day`; its first occurrence in an hour that repeats. */
+function getInstantOnDay(day: Date, timeOfDay: TimeOfDay): number {
+  return floorToMinute(set(day, timeOfDay).getTime());
+}
+
+/** Like `getInstantOnDay`, but in an hour that repeats it keeps the UTC offset of `anchor`. */
+function getInstantNearAnchor(anchor: Date, timeOfDay: TimeOfDay): number {
+  const minuteCount =
+    (timeOfDay.hours - anchor.getHours()) * minutesInHour + timeOfDay.minutes - anchor.getMinutes();
+  if (minuteCount === 0) return anchor.getTime();
+  const instant = addMinutes(anchor, minuteCount);
+  const crossesClockChange = instant.getTimezoneOffset() !== anchor.getTimezoneOffset();
+  return crossesClockChange ? getInstantOnDay(anchor, timeOfDay) : floorToMinute(instant.getTime());
 }
 
 /**
@@ -68,12 +94,10 @@ export function resolveTimeDraft(
   if (!timeOfDay) return { status: 'invalidTime' };
 
   const anchor = new Date(draft.anchorMs);
-  const isAnchorTime =
-    anchor.getHours() === timeOfDay.hours && anchor.getMinutes() === timeOfDay.minutes;
-  const resolveOnDay = (dayOffset: number) =>
-    checkBounds(startOfMinute(set(addDays(anchor, dayOffset), timeOfDay)).getTime(), bounds);
-
-  const resolution = isAnchorTime ? checkBounds(draft.anchorMs, bounds) : resolveOnDay(0);
-  if (resolution.status === 'valid' || !canChangeDay) return resolution;
-  return [-1, 1].map(resolveOnDay).find(({ status }) => status === 'valid') ?? resolution;
+  const resolution = checkBounds(getInstantNearAnchor(anchor, timeOfDay), bounds);
+  const dayOffsets = canChangeDay ? [0, -1, 1] : [0];
+  const alternatives = dayOffsets.map((dayOffset) =>
+    checkBounds(getInstantOnDay(addDays(anchor, dayOffset), timeOfDay), bounds),
+  );
+  return [resolution, ...alternatives].find(({ status }) => status === 'valid') ?? resolution;
 }
