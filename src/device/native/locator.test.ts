@@ -13,6 +13,7 @@ jest.mock('@react-native-community/geolocation', () => ({
 
 const NOW = '2026-10-24T19:00:00.000Z';
 const HOUR_MS = 3_600_000;
+const ERROR_CODES = { PERMISSION_DENIED: 1, POSITION_UNAVAILABLE: 2, TIMEOUT: 3 };
 
 function buildPosition({ accuracy = 5, ageMs = 0 } = {}) {
   return {
@@ -21,10 +22,12 @@ function buildPosition({ accuracy = 5, ageMs = 0 } = {}) {
   };
 }
 
+const buildError = (name) => ({ ...ERROR_CODES, code: ERROR_CODES[name] });
+
 const emitPrecise = (position) => Geolocation.watchPosition.mock.lastCall[0](position);
-const failPrecise = () => Geolocation.watchPosition.mock.lastCall[1]({ code: 2 });
+const failPrecise = (name) => Geolocation.watchPosition.mock.lastCall[1](buildError(name));
 const emitApproximate = (position) => Geolocation.getCurrentPosition.mock.lastCall[0](position);
-const failApproximate = () => Geolocation.getCurrentPosition.mock.lastCall[1]({ code: 2 });
+const failApproximate = (name) => Geolocation.getCurrentPosition.mock.lastCall[1](buildError(name));
 
 beforeEach(() => {
   jest.clearAllMocks();
@@ -63,10 +66,11 @@ test('uses the approximate fix when the precise one times out', async () => {
   expect(await fix).toMatchObject({ accuracyM: 900 });
 });
 
-test('uses the approximate fix without waiting when the precise one is refused', async () => {
+test('uses the approximate fix without waiting when Android refuses the precise one', async () => {
+  Platform.OS = 'android';
   const fix = createLocator().getFix();
 
-  failPrecise();
+  failPrecise('POSITION_UNAVAILABLE');
   emitApproximate(buildPosition({ accuracy: 2000 }));
 
   expect(await fix).toMatchObject({ accuracyM: 2000 });
@@ -75,10 +79,24 @@ test('uses the approximate fix without waiting when the precise one is refused',
 test('resolves with null when both requests fail', async () => {
   const fix = createLocator().getFix();
 
-  failPrecise();
-  failApproximate();
+  failPrecise('PERMISSION_DENIED');
+  failApproximate('PERMISSION_DENIED');
 
   expect(await fix).toBeNull();
+});
+
+test.each([
+  ['ios', 'POSITION_UNAVAILABLE'],
+  ['android', 'TIMEOUT'],
+])('on %s, keeps watching after the transient error %s', async (platform, errorName) => {
+  Platform.OS = platform;
+  const fix = createLocator().getFix();
+
+  failPrecise(errorName);
+  failApproximate(errorName);
+  emitPrecise(buildPosition({ accuracy: 12 }));
+
+  expect(await fix).toMatchObject({ accuracyM: 12 });
 });
 
 test('resolves with null when the library never calls back', async () => {

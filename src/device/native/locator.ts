@@ -1,4 +1,7 @@
-import Geolocation, { type GeolocationResponse } from '@react-native-community/geolocation';
+import Geolocation, {
+  type GeolocationError,
+  type GeolocationResponse,
+} from '@react-native-community/geolocation';
 import { Platform } from 'react-native';
 
 import { LOCATION_TIMEOUT_MS, type LocationFix, type Locator } from '../location';
@@ -25,6 +28,11 @@ function parsePosition(position: GeolocationResponse, deadlineMs: number): Locat
   };
 }
 
+/** Whether `error` only means "no position yet", after which the system keeps trying. */
+function isTransientError(error: GeolocationError): boolean {
+  return error.code === (Platform.OS === 'ios' ? error.POSITION_UNAVAILABLE : error.TIMEOUT);
+}
+
 function requestApproximateFix(deadlineMs: number): Promise<LocationFix | null> {
   return new Promise((resolve) => {
     Geolocation.getCurrentPosition(
@@ -49,7 +57,11 @@ async function waitForPreciseFix(
           resolve(fix);
         }
       },
-      () => resolve(null),
+      (error) => {
+        if (!isTransientError(error)) {
+          resolve(null);
+        }
+      },
       { enableHighAccuracy: true, distanceFilter: 0 },
     );
   });
