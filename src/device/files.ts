@@ -27,6 +27,6 @@ export interface Files {
   writeCacheFile(fileName: string, content: string, encoding: 'utf8' | 'base64'): Promise<string>;
   /** Appends UTF-8 `text` to a file made by `writeCacheFile`. */
   appendCacheFile(fileName: string, text: string): Promise<void>;
-  /** Removes every file made by `writeCacheFile` or the PDF renderer. */
+  /** Removes every file made by `writeCacheFile`, the PDF renderer, the camera or the resizer. */
   clearCacheFiles(): Promise<void>;
 }

@@ -169,6 +169,14 @@ describe('cache files', () => {
     expect(uri).toBe('file:///cache/shared/A-B%2019-00.csv');
   });
 
+  test('clears camera captures', async () => {
+    disk.addFile('/cache/temporary/1.jpg', 'capture');
+
+    await files.clearCacheFiles();
+
+    expect(disk.getContentsByPath()).toEqual({});
+  });
+
   test('clears only the files that it wrote', async () => {
     disk.addFile('/cache/http/entry', 'response');
     await files.writeCacheFile('records.csv', 'header', 'utf8');

@@ -20,6 +20,7 @@ import {
   removeIfExists,
   replaceFile,
   SHARED_DIRECTORY,
+  TEMPORARY_DIRECTORY,
 } from './fileSystem';
 
 const CONNECTION_TIMEOUT_MS = 15_000;
@@ -126,5 +127,7 @@ export const files: Files = {
 
   appendCacheFile: (fileName, text) => appendFile(getSharedPath(fileName), text, 'utf8'),
 
-  clearCacheFiles: () => removeIfExists(SHARED_DIRECTORY),
+  async clearCacheFiles() {
+    await Promise.all([removeIfExists(SHARED_DIRECTORY), removeIfExists(TEMPORARY_DIRECTORY)]);
+  },
 };
