@@ -128,7 +128,6 @@ export function createFormatters(options: FormatterOptions): Formatters {
       const time = formatPattern(instant, timePattern);
       return isSameDay(instant, nowMs) ? time : `${formatShortDate(instant, nowMs)}, ${time}`;
     },
-
     formatElapsedTime: (durationMs) => {
       const { hours } = splitDuration(durationMs);
       const days = Math.floor(hours / HOURS_PER_DAY);

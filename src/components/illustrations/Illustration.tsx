@@ -47,7 +47,7 @@ export type IllustrationName = keyof typeof SCENES;
 
 /** A decorative drawing. It centres itself, and shrinks on a short phone. */
 export function Illustration({ name }: { name: IllustrationName }) {
-  const { backdrop, soft } = usePalette();
+  const { backdrop, muted } = usePalette();
   const height = Math.min(CANVAS_HEIGHT, useWindowDimensions().height * MAX_WINDOW_HEIGHT_SHARE);
   const Scene = SCENES[name];
   return (
@@ -59,8 +59,8 @@ export function Illustration({ name }: { name: IllustrationName }) {
       >
         <G fill="none" strokeWidth={2.5} strokeLinecap="round" strokeLinejoin="round">
           <Circle cx={110} cy={85} r={80} fill={backdrop} />
-          <Path d="M17 52h10M22 47v10M198 112h8M202 108v8" stroke={soft} />
-          <Path d="M14 104h0.1M200 62h0.1" stroke={soft} strokeWidth={5} />
+          <Path d="M17 52h10M22 47v10M198 112h8M202 108v8" stroke={muted} />
+          <Path d="M14 104h0.1M200 62h0.1" stroke={muted} strokeWidth={5} />
           <Scene />
         </G>
       </Svg>

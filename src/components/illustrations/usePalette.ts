@@ -6,9 +6,9 @@ export function usePalette() {
   return {
     tones,
     backdrop: tones.accent.background,
-    paper: colors.surface,
-    ink: tones.accent.foreground,
-    soft: colors.tabPill,
+    surface: colors.surface,
+    outline: tones.accent.foreground,
+    muted: colors.tabPill,
     fill: colors.primary,
     onFill: colors.onPrimary,
   };
