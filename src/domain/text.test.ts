@@ -5,6 +5,7 @@ test.each([
   ['  Łukasz   STRAßE ', 'lukasz strasse'],
   ['O’Neill', "o'neill"],
   ['İSTANBUL', 'istanbul'],
+  ['\u202AHar\u00ADbour View\u202C', 'harbour view'],
 ])('folds %s to %s', (text, expected) => {
   expect(foldText(text)).toBe(expected);
 });

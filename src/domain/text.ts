@@ -52,13 +52,14 @@ export function normalizePlate(plate: string): string {
 
 function foldLetters(text: string): string {
   return text
+    .replace(INVISIBLE_CHARACTERS, '')
     .normalize('NFKD')
     .toLowerCase()
     .replace(COMBINING_ACCENTS, '')
     .replace(SPECIAL_LETTERS, (letter) => PLAIN_LETTERS[letter] ?? letter);
 }
 
-/** Returns `text` for comparison only: without case, accents and repeated spaces. */
+/** Returns `text` for comparison only: without case, accents, invisible characters and extra spaces. */
 export function foldText(text: string): string {
   // Thousands of fields are folded after start-up, and most have no accent to remove.
   const folded = PRINTABLE_ASCII.test(text) ? text.toLowerCase() : foldLetters(text);

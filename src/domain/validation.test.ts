@@ -63,6 +63,10 @@ test.each(['North gate <gate@example.com>', 'mailto:gate@example.com', 'gate@exa
   },
 );
 
+test('ignores the direction marks around a pasted e-mail address', () => {
+  expect(emailSchema.parse('\u202agate@example.com\u202c')).toBe('gate@example.com');
+});
+
 test('refuses two pasted addresses', () => {
   expect(emailSchema.safeParse('A <a@example.com>, B <b@example.com>').success).toBe(false);
 });

@@ -42,7 +42,7 @@ export const optionalNoteSchema = createTextSchema('note').transform(convertEmpt
 
 export const emailSchema = z
   .string()
-  .trim()
+  .overwrite(collapseSpaces)
   .toLowerCase()
   .overwrite((text) => text.replace(COPIED_EMAIL, '$1'))
   .min(1, 'emailRequired')
