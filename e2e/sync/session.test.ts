@@ -2,7 +2,7 @@ import { setImmediate as yieldToEventLoop } from 'node:timers/promises';
 
 import { getPendingReason } from '../../src/domain/outbox';
 import { MINUTE_MS, toIsoTime } from '../../src/domain/time';
-import { endSession, eraseSession } from '../../src/store/authentication';
+import { endSession, eraseSession, restoreSession } from '../../src/store/authentication';
 import {
   addMember,
   callApi,
@@ -117,6 +117,15 @@ describe('with a locked keychain', () => {
     await connectAndUpload(phone);
 
     expect(phone.getState().connection.isTokenExpired).toBe(false);
+  });
+
+  test('signs out', async () => {
+    const { phone } = await openLockedPhone();
+    const environment = await getEnvironment(phone);
+
+    await endSession(environment, phone.session);
+
+    expect(await restoreSession(environment)).toBeNull();
   });
 
   test('uploads once it is unlocked', async () => {

@@ -40,11 +40,15 @@ export async function startSession(environment: Environment): Promise<UserSessio
 export async function endSession(environment: Environment, session: UserSession): Promise<void> {
   const { device } = environment;
   const deviceStore = createDeviceStore(device);
-  const token = await deviceStore.readToken(session.userId);
+  // Android can lose the key that decrypts the token, and only a new sign-in then restores sync.
+  const token = await deviceStore.readToken(session.userId).catch(reportError);
   await deviceStore.clearCredentials();
   await session.closeSession();
   device.files.clearCacheFiles().catch(reportError);
-  createStandaloneClient(environment, token).sendJson('post', '/auth/sign-out').catch(reportError);
+  if (token) {
+    const api = createStandaloneClient(environment, token);
+    api.sendJson('post', '/auth/sign-out').catch(reportError);
+  }
 }
 
 /** Signs out and wipes the user's records and photos, once the server has deleted the account. */

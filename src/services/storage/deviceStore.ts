@@ -1,4 +1,5 @@
 import type { Device } from '../../device';
+import { reportError } from '../reportError';
 import { createJsonStore } from './jsonStore';
 
 const STORE_NAME = 'dutybook-device';
@@ -41,7 +42,8 @@ export function createDeviceStore({ storage, keychain }: Pick<Device, 'storage' 
 
     async clearCredentials(): Promise<void> {
       await store.removeValues([ACTIVE_USER_KEY]);
-      await keychain.clearToken();
+      // Without an active user the token is never read, so the sign-out holds even if this fails.
+      await keychain.clearToken().catch(reportError);
     },
 
     async readDisplaySettings(): Promise<DisplaySettings> {
