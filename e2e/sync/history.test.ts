@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
+import { dropRequest } from '../../dev/fakes/interceptors';
 import { DAY_MS, toIsoTime } from '../../src/domain/time';
 import { splitIntoChunks } from '../../src/services/splitIntoChunks';
 import { selectLoadedFromMs, selectRecords } from '../../src/store/selectors/records';
 import { loadOlderRecords, readRecords } from '../../src/store/thunks/history';
+import { pullRecords } from '../../src/store/thunks/sync';
 import { callApi, createTeam, putRecord } from '../support/builders';
 import { waitUntil } from '../support/headlessPhone';
 import { openPhone } from './openPhone';
@@ -105,4 +107,13 @@ test('lists recent records again after the clock was set back from a wrong year'
 
   await waitUntil(() => getNotes(phone, team).length > 0);
   expect(getNotes(phone, team)).toHaveLength(1);
+});
+
+test('does not download a complete history again when the clock was reset to 1970', async () => {
+  const team = await createTeam();
+  await putRecord(team.supervisor, 'log-note');
+  const phone = await openPhone(team.supervisor, { clockOffsetMs: DAY_MS - Date.now() });
+  phone.device.network.addInterceptor(dropRequest, { match: /^GET .*\/history/ });
+
+  await expect(phone.session.store.dispatch(pullRecords(team.facilityId))).resolves.toBeUndefined();
 });

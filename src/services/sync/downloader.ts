@@ -65,8 +65,10 @@ export function createDownloader(api: ApiClient, history: HistoryStore) {
     range: TimeRange,
     { signal, onProgress }: DownloadOptions = {},
   ): Promise<void> {
+    // A clock that was reset to 1970 makes `range.fromMs` negative, and a download ends at 0.
+    const fromMs = Math.max(range.fromMs, 0);
     const downloadedFromMs = (await history.readIndex(collection)).downloadedFromMs ?? Infinity;
-    if (downloadedFromMs <= range.fromMs) {
+    if (downloadedFromMs <= fromMs) {
       return;
     }
     await getFeedCursor(collection.facilityId);
@@ -75,7 +77,7 @@ export function createDownloader(api: ApiClient, history: HistoryStore) {
     let reachedMs = Math.min(range.toMs, downloadedFromMs);
     const to = reachedMs === Infinity ? undefined : toIsoTime(reachedMs);
     let page: string | undefined;
-    while (reachedMs > range.fromMs && !signal?.aborted) {
+    while (reachedMs > fromMs && !signal?.aborted) {
       const { records, nextPage } = checkPage(
         await api.sendJson('get', '/facilities/{id}/history', {
           path: { id: collection.facilityId },
