@@ -62,18 +62,29 @@ test('syncs two offline shifts in order', async () => {
   expect(await getServerRecords(team)).toMatchObject([CLOSED, { endAt: null }]);
 });
 
-test('accepts the clock-out of a shift that was rejected as a second open one', async () => {
-  const { team, phone } = await openOfflinePhone();
-  await putRecord(team.supervisor, 'shift', { startAt: '2026-01-01T08:00:00Z' });
-  await phone.session.store.dispatch(clockIn());
-  await connectAndUpload(phone);
-  const [{ lastError }] = phone.getOutboxItems();
+describe('a second open shift', () => {
+  async function uploadSecondClockIn() {
+    const { team, phone } = await openOfflinePhone();
+    await putRecord(team.supervisor, 'shift', { startAt: '2026-01-01T08:00:00Z' });
+    await phone.session.store.dispatch(clockIn());
+    await connectAndUpload(phone);
+    return { team, phone };
+  }
 
-  await phone.session.store.dispatch(clockOut(null));
-  await phone.waitUntilSynced();
+  test('is rejected', async () => {
+    const { phone } = await uploadSecondClockIn();
 
-  expect(lastError).toBe('shift_already_open');
-  expect(await getServerRecords(team)).toMatchObject([{ endAt: null }, CLOSED]);
+    expect(phone.getOutboxItems()).toMatchObject([{ lastError: 'shift_already_open' }]);
+  });
+
+  test('is accepted with its clock-out', async () => {
+    const { team, phone } = await uploadSecondClockIn();
+
+    await phone.session.store.dispatch(clockOut(null));
+    await phone.waitUntilSynced();
+
+    expect(await getServerRecords(team)).toMatchObject([{ endAt: null }, CLOSED]);
+  });
 });
 
 test('knows a weeks-old open shift after an offline restart', async () => {

@@ -10,12 +10,12 @@ import {
   putRecord,
 } from '../support/builders';
 import { waitUntil } from '../support/headlessPhone';
-import { openPhone } from './openPhone';
+import { openPhone, waitForLaunchPull } from './openPhone';
 
 const MIN_BACKOFF_MS = 5_000;
 
 /** Opens an online phone that has no socket, and whose first backoff never ends by itself. */
-async function openQuietPhone() {
+async function openIdlePhone() {
   const team = await createTeam();
   const startTimer = globalThis.setTimeout;
   jest
@@ -24,13 +24,10 @@ async function openQuietPhone() {
       startTimer(delayMs === MIN_BACKOFF_MS ? () => {} : callback, delayMs),
     );
   const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
-  const openedAtMs = Date.now();
   const phone = await openPhone(team.supervisor, { WebSocket: undefined });
-  const getPulledAtMs = () => phone.getState().syncTimes.pulledAtMs[team.facilityId];
-  const installedAtMs = Math.max(getPulledAtMs(), openedAtMs);
-  await waitUntil(() => getPulledAtMs() > installedAtMs);
-  const [firePoll] = setIntervalSpy.mock.calls.find(([, delayMs]) => delayMs === MINUTE_MS);
-  return { team, phone, firePoll };
+  await waitForLaunchPull(phone);
+  const [pollServer] = setIntervalSpy.mock.calls.find(([, delayMs]) => delayMs === MINUTE_MS);
+  return { team, phone, pollServer };
 }
 
 async function saveFailingEntry(phone, interceptor) {
@@ -42,28 +39,28 @@ async function saveFailingEntry(phone, interceptor) {
 afterEach(() => jest.restoreAllMocks());
 
 test('the 60-second poll sends an item that lost the connection', async () => {
-  const { team, phone, firePoll } = await openQuietPhone();
+  const { team, phone, pollServer } = await openIdlePhone();
   await saveFailingEntry(phone, dropRequest);
 
-  firePoll();
+  pollServer();
   await phone.waitUntilSynced();
 
   expect(await getServerRecords(team)).toHaveLength(1);
 });
 
 test('the 60-second poll downloads the records of another phone', async () => {
-  const { team, phone, firePoll } = await openQuietPhone();
+  const { team, phone, pollServer } = await openIdlePhone();
   const note = await putRecord(team.supervisor, 'log-note');
   const getNotes = () => selectRecords(phone.getState(), team.facilityId, 'log-note');
 
-  firePoll();
+  pollServer();
   await waitUntil(() => getNotes().length > 0);
 
   expect(getNotes()).toEqual([note]);
 });
 
 test('returning to the foreground skips the backoff', async () => {
-  const { team, phone } = await openQuietPhone();
+  const { team, phone } = await openIdlePhone();
   await saveFailingEntry(phone, respondWith(500));
 
   phone.device.system.setForeground(false);

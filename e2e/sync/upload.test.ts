@@ -1,5 +1,6 @@
 import {
   createHold,
+  dropRequest,
   dropResponse,
   respondAsCaptivePortal,
   respondWith,
@@ -68,8 +69,8 @@ test('syncs the other 199 items when item 1 of 200 fails every time', async () =
 
   await connectAndUpload(phone);
 
-  expect(await getServerRecords(team)).toHaveLength(199);
   expect(phone.getOutboxItems()).toMatchObject([{ payload: failingEntry, state: 'queued' }]);
+  expect(await getServerRecords(team)).toHaveLength(199);
 });
 
 test.each([
@@ -79,7 +80,9 @@ test.each([
   ['the server returns 429', respondWith(429, { code: 'rate_limited', message: 'Slow down' })],
   ['a proxy returns 403 with its own page', respondWith(403, '<h1>Blocked</h1>')],
 ])('keeps the item queued when %s', async (_, interceptor) => {
-  const { phone } = await openOfflinePhone();
+  // An opened socket or a finished pull would start another upload during the assertion.
+  const { phone } = await openOfflinePhone({ WebSocket: undefined });
+  phone.device.network.addInterceptor(dropRequest, { match: /^GET/ });
   await phone.saveEntry();
   phone.device.network.addInterceptor(interceptor, { match: RECORD_UPLOAD });
 
