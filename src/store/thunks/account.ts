@@ -1,5 +1,6 @@
 import type { Facility, Membership } from '../../domain/types';
 import { selectCheckpoints } from '../selectors/account';
+import { selectHasLoadedCheckpoints } from '../selectors/checkpoints';
 import { setAccountDetails, type AccountDetails } from '../slices/account';
 import { setCheckpoints } from '../slices/checkpoints';
 import type { AppThunk } from '../store';
@@ -61,15 +62,23 @@ export function refreshAccount(): AppThunk {
 /** Downloads the checkpoints of `facilityId`. Rejects when offline. */
 export function refreshCheckpoints(facilityId: string): AppThunk {
   return async (dispatch, getState, { api }) => {
+    const initialCheckpoints = selectCheckpoints(getState(), facilityId);
     const response = await api.sendJson('get', '/facilities/{id}/checkpoints', {
       path: { id: facilityId },
     });
     const checkpoints = [...response.checkpoints].sort(
       (first, second) => first.order - second.order,
     );
-    const isKnown = facilityId in getState().checkpoints.byFacilityId;
-    if (!isKnown || !hasSameContent(selectCheckpoints(getState(), facilityId), checkpoints)) {
+    const currentCheckpoints = selectCheckpoints(getState(), facilityId);
+    const hasLoaded = selectHasLoadedCheckpoints(getState(), facilityId);
+    if (hasLoaded && hasSameContent(currentCheckpoints, checkpoints)) {
+      return;
+    }
+    if (currentCheckpoints === initialCheckpoints) {
       dispatch(setCheckpoints({ facilityId, checkpoints }));
+    } else {
+      // The list was edited during the request, so the response may be older than the edit.
+      await dispatch(refreshCheckpoints(facilityId));
     }
   };
 }

@@ -1,5 +1,6 @@
 import { RECENT_PERIOD_MS, RECORD_KINDS } from '../../domain/records';
 import { selectMembershipAt } from '../selectors/account';
+import { selectHasLoadedCheckpoints } from '../selectors/checkpoints';
 import { setPulledAt } from '../slices/syncTimes';
 import type { AppThunk, RootState } from '../store';
 import { refreshAccount, refreshCheckpoints } from './account';
@@ -24,7 +25,7 @@ function listFacilityIdsWithoutCheckpoints(state: RootState): string[] {
   return state.account.facilities
     .map(({ id }) => id)
     .filter(
-      (id) => !(id in state.checkpoints.byFacilityId) && selectMembershipAt(state, id)?.active,
+      (id) => !selectHasLoadedCheckpoints(state, id) && selectMembershipAt(state, id)?.active,
     );
 }
 
