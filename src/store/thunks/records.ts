@@ -95,7 +95,15 @@ export function createRecord<Kind extends RecordKind>(
     } as unknown as RecordOfKind<Kind>;
 
     const photoPath = draftPhotoPath ? await photos.copyToRecord(draftPhotoPath, record.id) : null;
-    await dispatch(enqueueRecord(record, photoPath, location));
+    try {
+      await dispatch(enqueueRecord(record, photoPath, location));
+    } catch (error) {
+      // On a nearly full disk, each further attempt would otherwise leave one more copy.
+      if (photoPath) {
+        await device.files.removePath(photoPath).catch(reportError);
+      }
+      throw error;
+    }
     if (draftPhotoPath) {
       device.files.removePath(draftPhotoPath).catch(reportError);
     }
