@@ -1,21 +1,6 @@
-import { DAY_MS } from '../../domain/time';
 import type { DutyRecord, StoredRecord } from '../../domain/types';
 import { sortVersions } from '../../domain/versions';
-import type { HistoryStore } from '../../services/storage/historyStore';
 import type { AppThunk } from '../store';
-
-/** Looks in the page of the record's `createdAt`, because a correction can change its event time. */
-async function readStoredVersions(history: HistoryStore, record: DutyRecord) {
-  const { pages } = await history.readIndex(record);
-  const page = pages[Math.floor(Date.parse(record.createdAt) / DAY_MS)];
-  if (!page) {
-    return [];
-  }
-  const range = { fromMs: page.firstEventDay * DAY_MS, toMs: (page.lastEventDay + 1) * DAY_MS };
-  const pageRecords = await history.readRecords(record, range);
-  const earlierVersions = await history.readEarlierVersions(record.id);
-  return [...earlierVersions, ...pageRecords.filter(({ id }) => id === record.id)];
-}
 
 /** Reads the versions of `record` that are on the phone, unsent ones included, oldest first. */
 export function readVersions(record: DutyRecord): AppThunk<Promise<DutyRecord[]>> {
@@ -25,11 +10,10 @@ export function readVersions(record: DutyRecord): AppThunk<Promise<DutyRecord[]>
       .getItems()
       .map((item) => item.payload)
       .filter(({ id }) => id === record.id);
-    return sortVersions([
-      ...unsentVersions,
-      record,
-      ...(await readStoredVersions(history, record)),
-    ]);
+    const storedVersion = await history.readStoredVersion(record);
+    const earlierVersions = await history.readEarlierVersions(record.id);
+    const storedVersions = storedVersion ? [...earlierVersions, storedVersion] : earlierVersions;
+    return sortVersions([...unsentVersions, record, ...storedVersions]);
   };
 }
 
