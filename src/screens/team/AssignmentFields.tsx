@@ -24,7 +24,7 @@ export function AssignmentFields() {
   function changeRole(nextRole: Role): void {
     roleField.onChange(nextRole);
     // A supervisor has every facility, which would show a client the other clients' records.
-    if (nextRole === 'client' && defaultValues?.role === 'supervisor') {
+    if (nextRole === 'client' && role !== 'client' && defaultValues?.role === 'supervisor') {
       facilitiesField.onChange([]);
     }
   }

@@ -4,6 +4,7 @@ import {
   addFacility,
   chooseOption,
   createEmail,
+  createHold,
   createTeam,
   fillField,
   getInboxMessages,
@@ -71,6 +72,21 @@ it('leaves no draft of a sent invitation', async () => {
   await pressButton('Back');
   await pressButton('Invite member');
 
+  expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue('');
+});
+
+it('leaves no draft of an invitation whose request ends after Back', async () => {
+  const { device } = await openInvitation();
+  const hold = createHold('request');
+  device.network.addInterceptor(hold.interceptor, { match: /^POST .+\/members/ });
+  await submitInvitation(createEmail());
+  await hold.reached;
+  await pressButton('Back');
+
+  hold.release();
+
+  await screen.findByText(/^Invitation sent/);
+  await pressButton('Invite member');
   expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue('');
 });
 

@@ -5,6 +5,7 @@ import {
   addMember,
   chooseOption,
   createEmail,
+  createHold,
   createTeam,
   fillField,
   getMember,
@@ -63,9 +64,9 @@ describe('editing a guard', () => {
     const depot = await addFacility(team, 'Depot');
     const guard = await addMember(team, 'guard');
     await updateMember(team, guard, { active });
-    await launchApp({ team });
+    const { device } = await launchApp({ team });
     await openFromMore('Members', /^North gate/);
-    return { depot, getGuard: () => getMember(team, guard.email) };
+    return { device, depot, getGuard: () => getMember(team, guard.email) };
   }
 
   it('changes the role', async () => {
@@ -115,6 +116,20 @@ describe('editing a guard', () => {
 
     await screen.findByText('North gate deactivated');
     expect(await getGuard()).toMatchObject({ active: false });
+  });
+
+  it('leaves the list open when a slow save ends after Back', async () => {
+    const { device } = await openGuard({ active: false });
+    const hold = createHold('request');
+    device.network.addInterceptor(hold.interceptor, { match: /^PATCH / });
+    await pressButton('Reactivate');
+    await hold.reached;
+    await pressButton('Back');
+
+    hold.release();
+
+    await screen.findByText('North gate reactivated');
+    expect(screen.getByRole('heading', { name: 'Members' })).toBeOnTheScreen();
   });
 
   it('reactivates', async () => {
@@ -168,13 +183,27 @@ describe('editing oneself', () => {
   });
 });
 
-it('preselects no facility for a supervisor who becomes a client', async () => {
-  const team = await createTeam();
-  await addMember(team, 'supervisor', { displayName: 'Night lead' });
-  await launchApp({ team });
-  await openFromMore('Members', /Night lead/);
+describe('making a supervisor a client', () => {
+  async function chooseClientRole() {
+    const team = await createTeam();
+    await addMember(team, 'supervisor', { displayName: 'Night lead' });
+    await launchApp({ team });
+    await openFromMore('Members', /Night lead/);
+    await chooseOption('Client');
+  }
 
-  await chooseOption('Client');
+  it('preselects no facility', async () => {
+    await chooseClientRole();
 
-  expect(await screen.findByRole('checkbox', { name: 'Harbour View Towers' })).not.toBeChecked();
+    expect(await screen.findByRole('checkbox', { name: 'Harbour View Towers' })).not.toBeChecked();
+  });
+
+  it('keeps the chosen facilities when Client is pressed again', async () => {
+    await chooseClientRole();
+    await toggleCheckbox('Harbour View Towers');
+
+    await chooseOption('Client');
+
+    expect(screen.getByRole('checkbox', { name: 'Harbour View Towers' })).toBeChecked();
+  });
 });

@@ -50,6 +50,8 @@ export function useInvitationForm() {
   async function submitForm(): Promise<void> {
     const invitation = await readValidValues(form);
     if (invitation && (await runAction(() => inviteMember({ orgId, invitation }).unwrap()))) {
+      // If the user left during the request, `reset` no longer reaches the subscription above.
+      clearDraft();
       setHasInvited(true);
       dispatch(updatePreferences({ hasInvitedMember: true }));
       confirmSaved(t('invite.sent', { email: invitation.email }));

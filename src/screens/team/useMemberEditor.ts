@@ -57,7 +57,12 @@ export function useMemberEditor(member: Member) {
       isSavedRef.current = true;
       confirmSaved(savedMessage);
       const canManageTeam = !isSelf || (updated.active && updated.role === 'supervisor');
-      navigation.dispatch(canManageTeam ? StackActions.pop() : StackActions.popToTop());
+      if (!canManageTeam) {
+        navigation.dispatch(StackActions.popToTop());
+      } else if (navigation.isFocused()) {
+        // The user may have left during the request.
+        navigation.goBack();
+      }
       if (isSelf) {
         dispatch(refreshAccount()).catch(reportError);
       }
