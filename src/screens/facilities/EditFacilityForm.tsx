@@ -50,7 +50,7 @@ export function EditFacilityForm({ facility }: { facility: Facility }) {
         autoCapitalize="words"
         enterKeyHint="next"
         submitBehavior="submit"
-        onChangeText={(name) => form.trackChange({ name })}
+        onChangeText={(name) => form.trackChange('name', name)}
         onSubmitEditing={() => form.setFocus('instructions')}
       />
       <FormTextField
@@ -61,9 +61,10 @@ export function EditFacilityForm({ facility }: { facility: Facility }) {
         isOptional
         multiline
         characterLimit={MAX_LENGTH.note}
-        onChangeText={(instructions) => form.trackChange({ instructions })}
+        onChangeText={(instructions) => form.trackChange('instructions', instructions)}
       />
-      {!isSelected && (
+      {/* A draft belongs to the selected facility, so a switch would hide unsaved changes. */}
+      {!isSelected && !form.hasChanges && (
         <Button
           variant="tinted"
           icon="swap-horizontal"

@@ -164,6 +164,30 @@ describe('Facility editor', () => {
     expect(await screen.findByLabelText(INSTRUCTIONS_LABEL)).toHaveDisplayValue('Lock the dock');
   });
 
+  it('keeps no draft of an edit that was undone', async () => {
+    await openEditor();
+    await fillField('Facility name', 'Harbour View Tower');
+    await fillField('Facility name', 'Harbour View Towers');
+    await pressButton('Back');
+
+    await pressButton(/Harbour View Towers/);
+
+    await screen.findByLabelText('Facility name');
+    expect(screen.queryByText('These changes are not saved yet.')).not.toBeOnTheScreen();
+  });
+
+  it('offers no switch that would leave unsaved instructions behind', async () => {
+    const team = await createTeam();
+    await addFacility(team, 'Depot');
+    await launchApp({ team });
+    await openFromMore('Facilities', /Depot/);
+    await screen.findByText('Switch to this facility');
+
+    await fillField(INSTRUCTIONS_LABEL, 'Lock the dock');
+
+    expect(screen.queryByText('Switch to this facility')).not.toBeOnTheScreen();
+  });
+
   it('refuses a name of only spaces', async () => {
     await openEditor();
     await fillField('Facility name', '   ');

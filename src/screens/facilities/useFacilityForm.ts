@@ -22,7 +22,7 @@ export function useFacilityForm(facility: Facility) {
   const { initialDraft, saveDraft, clearDraft } = useDraft<Partial<FacilityFormValues>>(
     `facility/${facility.id}`,
   );
-  const [changes, setChanges] = useState(initialDraft);
+  const [changes, setChanges] = useState(initialDraft ?? {});
   const [isDraftRestored, setIsDraftRestored] = useState(initialDraft !== undefined);
   const savedValues = { name: facility.name, instructions: facility.instructions ?? '' };
   const { control, handleSubmit, reset, setError, setFocus } = useForm({
@@ -30,21 +30,29 @@ export function useFacilityForm(facility: Facility) {
     defaultValues: { ...savedValues, ...initialDraft },
   });
 
-  function trackChange(change: Partial<FacilityFormValues>): void {
-    const nextChanges = { ...changes, ...change };
+  /** A field that is back at its saved value is no longer a change. */
+  function trackChange(fieldName: keyof FacilityFormValues, value: string): void {
+    const nextChanges = { ...changes, [fieldName]: value };
+    if (value === savedValues[fieldName]) {
+      delete nextChanges[fieldName];
+    }
     setChanges(nextChanges);
-    saveDraft(nextChanges);
+    if (Object.keys(nextChanges).length > 0) {
+      saveDraft(nextChanges);
+    } else {
+      clearDraft();
+    }
   }
 
   function discardDraft(): void {
     clearDraft();
-    setChanges(undefined);
+    setChanges({});
     setIsDraftRestored(false);
     reset(savedValues);
   }
 
   const submitForm = handleSubmit(async ({ name, instructions }) => {
-    const isRenamed = changes?.name !== undefined;
+    const isRenamed = changes.name !== undefined;
     const { facilities } = store.getState().account;
     if (isRenamed && isFacilityNameTaken(facilities, { ...facility, name })) {
       setError('name', { message: 'account:facility.nameTaken' });
@@ -52,7 +60,7 @@ export function useFacilityForm(facility: Facility) {
     }
     const changedFields = {
       ...(isRenamed && { name }),
-      ...(changes?.instructions !== undefined && { instructions }),
+      ...(changes.instructions !== undefined && { instructions }),
     };
     await saveForm(async () => {
       await store.dispatch(updateFacility(facility.id, changedFields));
@@ -64,6 +72,7 @@ export function useFacilityForm(facility: Facility) {
     control,
     setFocus,
     trackChange,
+    hasChanges: Object.keys(changes).length > 0,
     isDraftRestored,
     discardDraft,
     submitForm,
