@@ -1,9 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   addMember,
   chooseOption,
   createTeam,
+  dropRequest,
   dropResponse,
   fillField,
   getMemberships,
@@ -132,7 +133,7 @@ describe('Deletion', () => {
     await launchApp({
       async prepareDevice(device) {
         await queueNotes(device, 1);
-        device.network.addInterceptor(dropResponse, { match: /^(PUT|POST) \/records/ });
+        device.network.addInterceptor(dropRequest, { match: /^(PUT|POST) \/records/ });
       },
     });
 
@@ -165,7 +166,7 @@ describe('Deletion', () => {
 
   it('promotes the chosen successor', async () => {
     const guard = await launchLastSupervisor();
-    fireEvent.press(screen.getByRole('radio', { name: guard.displayName }));
+    await chooseOption(guard.displayName);
 
     await confirmDeletion();
 
@@ -180,6 +181,23 @@ describe('Deletion', () => {
     await pressButton('Delete account');
 
     expect(await screen.findByText(/^North gate becomes the supervisor/)).toBeOnTheScreen();
+  });
+
+  it('asks for another successor when the chosen one was deactivated meanwhile', async () => {
+    const team = await createTeam();
+    const guard = await addMember(team);
+    await addMember(team, 'guard', { displayName: 'South gate' });
+    await launchApp({ team });
+    await openDeletion();
+    await chooseOption(guard.displayName);
+    await updateMember(team, guard, { active: false });
+    await confirmDeletion();
+    await waitFor(() => expect(screen.queryByText(guard.displayName)).not.toBeOnTheScreen());
+
+    await pressButton('Delete account');
+
+    await screen.findByText('Choose who takes over as supervisor');
+    expect(screen.queryByText('Delete your account?')).not.toBeOnTheScreen();
   });
 
   it('offers the export to a member whose team stays', async () => {

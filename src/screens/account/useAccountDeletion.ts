@@ -25,6 +25,12 @@ export function useAccountDeletion(effects: readonly DeletionEffect[], reloadEff
   const [isSuccessorMissing, setIsSuccessorMissing] = useState(false);
   // Once a request may have reached the server, a 401 on the retry means that it succeeded.
   const mayBeDeletedRef = useRef(false);
+  // A choice counts only while `effects` still offer that member.
+  const successors = effects.flatMap(({ orgId, name: organizationName, successors: candidates }) =>
+    candidates
+      .filter(({ userId }) => userId === successorIdByOrgId[orgId])
+      .map((candidate) => ({ ...candidate, orgId, organizationName })),
+  );
 
   function chooseSuccessor(orgId: string, userId: string): void {
     setSuccessorIdByOrgId({ ...successorIdByOrgId, [orgId]: userId });
@@ -32,12 +38,9 @@ export function useAccountDeletion(effects: readonly DeletionEffect[], reloadEff
   }
 
   async function deleteOnServer(): Promise<void> {
-    const successors = Object.entries(successorIdByOrgId).map(([orgId, userId]) => ({
-      orgId,
-      userId,
-    }));
+    const body = { successors: successors.map(({ orgId, userId }) => ({ orgId, userId })) };
     try {
-      await api.sendJson('delete', '/me', { body: { successors } });
+      await api.sendJson('delete', '/me', { body });
       mayBeDeletedRef.current = true;
     } catch (error) {
       if (mayBeDeletedRef.current && hasErrorCode(error, 'unauthorized')) {
@@ -53,16 +56,16 @@ export function useAccountDeletion(effects: readonly DeletionEffect[], reloadEff
 
   async function requestDeletion(): Promise<void> {
     const lacksSuccessor = effects.some(
-      ({ effect, orgId }) => effect === 'successor_required' && !successorIdByOrgId[orgId],
+      ({ effect, orgId }) =>
+        effect === 'successor_required' &&
+        !successors.some((successor) => successor.orgId === orgId),
     );
     setIsSuccessorMissing(lacksSuccessor);
     if (lacksSuccessor) {
       return;
     }
-    const successorTexts = effects.flatMap(({ orgId, name: organization, successors }) =>
-      successors
-        .filter(({ userId }) => userId === successorIdByOrgId[orgId])
-        .map(({ displayName: name }) => t('deletion.confirmSuccessor', { name, organization })),
+    const successorTexts = successors.map(({ displayName, organizationName }) =>
+      t('deletion.confirmSuccessor', { name: displayName, organization: organizationName }),
     );
     const isConfirmed = await confirmAction({
       title: t('deletion.confirmTitle'),
