@@ -6,6 +6,7 @@ import {
   addMember,
   callApi,
   createTeam,
+  dropRequest,
   fillDisk,
   finishAndOpenRecords,
   launchApp,
@@ -26,13 +27,11 @@ async function launchScanner(options: Parameters<typeof launchWithCheckpoints>[0
   return app;
 }
 
-/** Waits until the sync at launch has ended, so that only a scan can refresh the checkpoints. */
-async function launchIdleScanner() {
-  const app = await launchScanner();
-  await putRecord(app.team.supervisor, 'patrol-scan', { checkpointId: app.lobby.id });
-  await screen.findByText('1 of 2 this round');
-  await waitFor(() => expect(countCheckpointRequests(app.device)).toBeGreaterThan(0));
-  return app;
+/** Fails each sync at its first request, so that only a scan can refresh the checkpoints. */
+function launchScannerWithoutSync() {
+  return launchScanner({
+    prepareDevice: ({ network }) => network.addInterceptor(dropRequest, { match: /^GET \/me$/ }),
+  });
 }
 
 const countCheckpointRequests = (device: FakeDevice) =>
@@ -62,15 +61,17 @@ describe('scanning', () => {
     );
   });
 
-  it('passes over the label that is still in view after Scan next', async () => {
+  it.each([
+    ['at once', 0],
+    ['a minute later', MINUTE_MS],
+  ])('ignores the label that is still in view when Scan next is pressed %s', async (_, delayMs) => {
     const { device, lobby, roofDoor } = await launchScanner({ isOnline: false });
-    setClockHour(device, 10);
     await scanCode(device, lobby.qrContent);
+    device.clock.advanceBy(delayMs);
     await pressButton('Scan next');
-    setClockHour(device, 10);
 
     await device.camera.scanCode(lobby.qrContent);
-    await scanCode(device, roofDoor.qrContent);
+    await device.camera.scanCode(roofDoor.qrContent);
 
     expect(await screen.findByText('Round 1 complete')).toBeOnTheScreen();
   });
@@ -104,7 +105,7 @@ describe('scanning', () => {
   );
 
   it('accepts a checkpoint that was added after the last sync', async () => {
-    const { device, team } = await launchIdleScanner();
+    const { device, team } = await launchScannerWithoutSync();
     const [yard] = await addCheckpoints(team, ['Yard']);
 
     await scanCode(device, yard!.qrContent);
@@ -113,13 +114,12 @@ describe('scanning', () => {
   });
 
   it('refreshes the list once before refusing an unknown code of this facility', async () => {
-    const { device, team } = await launchIdleScanner();
-    const initialRequestCount = countCheckpointRequests(device);
+    const { device, team } = await launchScannerWithoutSync();
 
     await scanCode(device, `cp:${team.facilityId}:0000000000000000`);
 
     expect(screen.getByText(REFUSAL)).toBeOnTheScreen();
-    expect(countCheckpointRequests(device)).toBe(initialRequestCount + 1);
+    expect(countCheckpointRequests(device)).toBe(1);
   });
 
   it('advises connecting when an unknown code of this facility is scanned offline', async () => {

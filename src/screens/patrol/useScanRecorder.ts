@@ -1,5 +1,6 @@
 import { useRef, useState } from 'react';
 
+import { formatQrContent } from '../../domain/checkpointCode';
 import { SECOND_MS } from '../../domain/time';
 import type { Checkpoint } from '../../domain/types';
 import { useDevice } from '../../hooks/useEnvironment';
@@ -11,7 +12,7 @@ import { useAppDispatch } from '../../hooks/useStore';
 import type { AppThunk } from '../../store/store';
 import { recordScan, scanQrCode, type ScanResult } from '../../store/thunks/patrol';
 
-/** After "Scan next", the label that was just recorded is often still in front of the camera. */
+/** After "Scan next", the label that was just scanned is often still in front of the camera. */
 const SAME_CODE_COOLDOWN_MS = 4 * SECOND_MS;
 
 export type ScanAttemptResult = ScanResult | { status: 'failed'; message?: string };
@@ -28,11 +29,11 @@ export function useScanRecorder() {
   const [isBusy, setIsBusy] = useState(false);
   // Refs, because further frames and taps arrive before the state has rendered.
   const phaseRef = useRef<'idle' | 'saving' | 'finished'>('idle');
-  const lastRecordedRef = useRef({ qrContent: '', timeMs: 0 });
+  const cooldownRef = useRef({ qrContent: '', startMs: 0 });
 
   const getLocation = () => requestLocation().then(({ location }) => location);
 
-  async function runScan(scanThunk: AppThunk<Promise<ScanResult>>): Promise<ScanAttemptResult> {
+  async function runScan(scanThunk: AppThunk<Promise<ScanResult>>): Promise<void> {
     phaseRef.current = 'saving';
     setIsBusy(true);
     const nextResult: ScanAttemptResult = checkCanRecord()
@@ -47,19 +48,14 @@ export function useScanRecorder() {
     phaseRef.current = 'finished';
     setIsBusy(false);
     setResult(nextResult);
-    return nextResult;
   }
 
   async function recordQrCode(qrContent: string): Promise<void> {
-    const timeMs = clock.getTimeMs();
     const isCoolingDown =
-      qrContent === lastRecordedRef.current.qrContent &&
-      Math.abs(timeMs - lastRecordedRef.current.timeMs) < SAME_CODE_COOLDOWN_MS;
+      qrContent === cooldownRef.current.qrContent &&
+      Math.abs(clock.getTimeMs() - cooldownRef.current.startMs) < SAME_CODE_COOLDOWN_MS;
     if (phaseRef.current === 'idle' && !isCoolingDown) {
-      const { status } = await runScan(scanQrCode(facilityId, qrContent, getLocation));
-      if (status === 'recorded') {
-        lastRecordedRef.current = { qrContent, timeMs };
-      }
+      await runScan(scanQrCode(facilityId, qrContent, getLocation));
     }
   }
 
@@ -70,6 +66,10 @@ export function useScanRecorder() {
   }
 
   function clearResult(): void {
+    if (result && 'checkpoint' in result) {
+      const qrContent = formatQrContent(result.checkpoint);
+      cooldownRef.current = { qrContent, startMs: clock.getTimeMs() };
+    }
     phaseRef.current = 'idle';
     setResult(null);
   }
