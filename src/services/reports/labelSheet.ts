@@ -3,9 +3,8 @@ import { countCodePoints } from '../../domain/text';
 import type { Checkpoint } from '../../domain/types';
 import { lightTheme } from '../../styles/theme';
 import { createQrPath } from '../qrCode';
-import { splitIntoChunks } from '../splitIntoChunks';
 import { html, renderUserText } from './html';
-import { renderPage } from './page';
+import { renderGrid, renderPage } from './page';
 import type { ReportContext, ReportDocument } from './reportContext';
 
 const COLUMN_COUNT = 3;
@@ -66,13 +65,8 @@ export function renderLabelSheet(
   facilityName: string,
   checkpoints: readonly Checkpoint[],
 ): ReportDocument {
-  const body = splitIntoChunks(checkpoints, COLUMN_COUNT).map((rowCheckpoints) => {
-    const cells = Array.from({ length: COLUMN_COUNT }, (_, index) => {
-      const checkpoint = rowCheckpoints[index];
-      return checkpoint ? renderLabel(context, facilityName, checkpoint) : html`<div></div>`;
-    });
-    return html`<div class="row">${cells}</div>`;
-  });
+  const labels = checkpoints.map((checkpoint) => renderLabel(context, facilityName, checkpoint));
+  const body = renderGrid(labels, COLUMN_COUNT);
   return {
     fileName: context.t('labels.fileName'),
     source: renderPage(context, { title: context.t('labels.title'), style: STYLE, body }),

@@ -1,4 +1,5 @@
 import { lightTheme } from '../../styles/theme';
+import { splitIntoChunks } from '../splitIntoChunks';
 import { html, type Content, type Markup } from './html';
 import type { ReportContext } from './reportContext';
 
@@ -52,6 +53,17 @@ const BASE_STYLE = html`<style>
     font-size: 8pt;
   }
 </style>`;
+
+/** Lays `cells` out in rows of `columnCount`. Empty cells keep the last row's column widths. */
+export function renderGrid(cells: readonly Markup[], columnCount: number): Markup[] {
+  return splitIntoChunks(cells, columnCount).map((rowCells) => {
+    const emptyCells = Array.from(
+      { length: columnCount - rowCells.length },
+      () => html`<div></div>`,
+    );
+    return html`<div class="row">${rowCells}${emptyCells}</div>`;
+  });
+}
 
 /** Wraps `body` in an A4 page. Rows are blocks, because both web views keep those on one page. */
 export function renderPage(

@@ -4,9 +4,9 @@ import type { ActivityRecord } from '../../domain/shiftActivity';
 import type { Checkpoint, DutyRecord } from '../../domain/types';
 import { isCorrected } from '../../domain/versions';
 import { getVisitorLabel } from '../../domain/visitorKeys';
-import { splitIntoChunks } from '../splitIntoChunks';
 import { html, renderUserText, type Content } from './html';
 import { renderSection } from './letterhead';
+import { renderGrid } from './page';
 import type { ReportContext } from './reportContext';
 import type { ReportPhoto } from './reportPhotos';
 
@@ -117,12 +117,6 @@ export function renderPhotos({ t, formatters }: ReportContext, timeline: Timelin
       <p class="muted">${renderUserText(subject)}</p>
     </div>`;
   });
-  const rows = splitIntoChunks(figures, PHOTO_COLUMN_COUNT).map((rowFigures) => {
-    const cells = Array.from(
-      { length: PHOTO_COLUMN_COUNT },
-      (_, index) => rowFigures[index] ?? html`<div></div>`,
-    );
-    return html`<div class="row">${cells}</div>`;
-  });
+  const rows = renderGrid(figures, PHOTO_COLUMN_COUNT);
   return rows.length > 0 && renderSection(t('shift.photos'), rows);
 }
