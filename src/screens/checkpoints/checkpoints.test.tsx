@@ -5,6 +5,7 @@ import {
   addFacility,
   callApi,
   createTeam,
+  dropRequest,
   dropResponse,
   fillField,
   launchApp,
@@ -104,7 +105,10 @@ describe('adding', () => {
   });
 
   it('adds nothing twice when a lost response is retried', async () => {
-    const { device, team } = await launchCheckpoints();
+    const { device, team } = await launchCheckpoints({
+      // A sync would download Garage before the retry, and the form would then have nothing to send.
+      prepareDevice: ({ network }) => network.addInterceptor(dropRequest, { match: /^GET \/me$/ }),
+    });
     device.network.addInterceptor(dropResponse, { match: /checkpoints\/batch/, maxCount: 1 });
     await typeNames('Garage');
     await pressButton('Add checkpoint');

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import {
@@ -10,6 +10,7 @@ import {
   pressButton,
   queueNotes,
 } from '../../../e2e/support/jest';
+import { createDeviceStore } from '../../services/storage/deviceStore';
 
 const SUPERVISOR_ROW_NAME = /^(Facilities|Checkpoints|Members|Invite member)$/;
 
@@ -82,10 +83,11 @@ describe('Appearance', () => {
   });
 
   it('keeps the theme after a restart', async () => {
-    const { restartApp } = await launchApp();
+    const { device, restartApp } = await launchApp();
     await openFromMore('Appearance');
     await chooseOption('Dark');
-    await screen.findByRole('radio', { name: 'Dark', checked: true });
+    const { readDisplaySettings } = createDeviceStore(device);
+    await waitFor(async () => expect(await readDisplaySettings()).toMatchObject({ theme: 'dark' }));
 
     await restartApp();
 

@@ -15,6 +15,7 @@ import {
   openFromMore,
   pressButton,
   queueNotes,
+  waitForStoredDraft,
   type SignedInLaunchOptions,
 } from '../../../e2e/support/jest';
 import { DAY_MS } from '../../domain/time';
@@ -101,15 +102,17 @@ describe('a purchase', () => {
   });
 
   it('keeps a receipt that missed the server across a restart, without the store', async () => {
-    const { device, restartApp } = await openSubscription();
+    const { device, member, restartApp } = await openSubscription();
     device.network.addInterceptor(dropRequest, RECEIPT_REQUEST);
     await pressButton('Subscribe');
     await screen.findByText(/^Your payment is safe/);
+    await waitForStoredDraft(device, member.userId, 'fake-receipt');
     device.billing.setLatestReceipt(null);
 
     let restoreNetwork = () => {};
     await restartApp(({ network }) => {
-      restoreNetwork = network.addInterceptor(dropRequest, RECEIPT_REQUEST);
+      // The sync at launch fails too, so that only the button can send the receipt.
+      restoreNetwork = network.addInterceptor(dropRequest);
     });
     await openFromMore(PLAN_CARD_NAME);
     await screen.findByText(/^Your payment is safe/);
