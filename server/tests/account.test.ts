@@ -140,6 +140,16 @@ describe('account deletion', () => {
     expect((await guard.get('/me')).body.memberships).toMatchObject([{ role: 'supervisor' }]);
   });
 
+  test('tells the successor by e-mail', async () => {
+    const guard = await team.addMember();
+
+    await deleteAccount(team.supervisor, guard);
+
+    await expect
+      .poll(() => server.getLatestMail(guard.email).text)
+      .toContain('Control room deleted their account and named you supervisor of Quay Security.');
+  });
+
   test('needs no successor while another supervisor remains', async () => {
     await team.addMember();
     await team.addMember({ role: 'supervisor' });

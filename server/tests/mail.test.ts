@@ -34,6 +34,23 @@ test.each([
   },
 );
 
+test('the invitation names the assigned facilities', async () => {
+  const team = await server.createTeam();
+  const facilityIds = [team.facilityId, await team.addFacility('Depot')];
+
+  const { body } = await team.inviteMember({ facilityIds });
+
+  expect(server.getLatestMail(body.email).text).toContain('You have access to Towers and Depot.');
+});
+
+test("a supervisor's invitation names no single facility", async () => {
+  const team = await server.createTeam();
+
+  const { body } = await team.inviteMember({ role: 'supervisor' });
+
+  expect(server.getLatestMail(body.email).text).not.toContain('You have access to');
+});
+
 test("a client's invitation points to the web panel", async () => {
   const team = await server.createTeam();
 

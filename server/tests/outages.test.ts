@@ -151,6 +151,12 @@ describe('an SMTP outage', () => {
     expect((await client.post('/auth/code', { email })).status).toBe(204);
   });
 
+  test('does not stop a deletion that names a successor', async () => {
+    const successors = [{ orgId: team.orgId, userId: (await team.addMember()).userId }];
+
+    expect((await client.request('DELETE', '/me', { successors })).status).toBe(204);
+  });
+
   test('leaves an invitation unsaved, so that it can be sent again', async () => {
     const invitation = { email: buildEmail(), displayName: 'Desk', role: 'guard', facilityIds: [] };
     expect(await client.post(team.membersPath, invitation)).toMatchObject(

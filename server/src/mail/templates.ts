@@ -1,7 +1,12 @@
 import { html } from 'hono/html';
 import { CODE_LIFETIME_MINUTES } from '../services/signIn.js';
 import type { Mail } from './mailer.js';
-import { TRANSLATIONS, type InvitationDetails, type Language } from './translations.js';
+import {
+  TRANSLATIONS,
+  type InvitationDetails,
+  type Language,
+  type PromotionDetails,
+} from './translations.js';
 
 const STYLES = {
   page: 'margin:0;padding:24px;background:#F8F9FA;color:#111827;font:16px/1.5 Inter,Arial,sans-serif',
@@ -44,9 +49,22 @@ export function renderInvitationMail(
 ): Promise<Mail> {
   const texts = TRANSLATIONS[language];
   const formatSteps = details.role === 'client' ? texts.formatPanelSteps : texts.formatAppSteps;
+  const facilityList = new Intl.ListFormat(texts.languageTag).format(details.facilityNames);
+  const facilityParagraphs: Paragraph[] = facilityList
+    ? [['body', texts.formatFacilities(facilityList)]]
+    : [];
   return renderMail(language, texts.formatInvitationSubject(details), [
     ['body', texts.formatInvitation(details, texts.roleNames[details.role])],
+    ...facilityParagraphs,
     ['body', formatSteps(details)],
     ['footer', texts.invitationFooter],
+  ]);
+}
+
+export function renderPromotionMail(language: Language, details: PromotionDetails): Promise<Mail> {
+  const texts = TRANSLATIONS[language];
+  return renderMail(language, texts.formatPromotionSubject(details), [
+    ['body', texts.formatPromotion(details)],
+    ['body', texts.promotionSteps],
   ]);
 }

@@ -1,4 +1,6 @@
 import type { App, Dependencies } from '../dependencies.js';
+import { getLanguage } from '../mail/getLanguage.js';
+import { renderPromotionMail } from '../mail/templates.js';
 import { getMe, readFormerShifts, setDisplayName } from '../services/account.js';
 import { deleteAccount, listDeletionEffects } from '../services/accountDeletion.js';
 import { startOwnOrganization } from '../services/organizations.js';
@@ -6,7 +8,9 @@ import { endSession, loadCaller } from '../services/sessions.js';
 import * as routes from './definitions/account.js';
 import { signOut } from './definitions/auth.js';
 
-export function addAccountRoutes(app: App, { database, mediaDirectory }: Dependencies): void {
+export function addAccountRoutes(app: App, dependencies: Dependencies): void {
+  const { database, logger, mailer, mediaDirectory } = dependencies;
+
   app.openapi(signOut, async (c) => {
     await endSession(database, c.get('caller'));
     return c.body(null, 204);
@@ -30,7 +34,13 @@ export function addAccountRoutes(app: App, { database, mediaDirectory }: Depende
 
   app.openapi(routes.deleteMe, async (c) => {
     const { successors = [] } = c.req.valid('json');
-    await deleteAccount(database, mediaDirectory, c.get('caller'), successors);
+    const promotions = await deleteAccount(database, mediaDirectory, c.get('caller'), successors);
+    for (const { email, ...details } of promotions) {
+      // The account is gone, so an SMTP outage must neither fail nor delay the answer.
+      mailer
+        .send(email, await renderPromotionMail(getLanguage(c), details))
+        .catch((error: unknown) => logger.error({ error }, 'Promotion e-mail failed'));
+    }
     return c.body(null, 204);
   });
 

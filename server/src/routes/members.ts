@@ -2,6 +2,7 @@ import type { App, Dependencies } from '../dependencies.js';
 import { getLanguage } from '../mail/getLanguage.js';
 import { renderInvitationMail } from '../mail/templates.js';
 import { authorizeOrganization, SUPERVISOR_ROLES } from '../services/authorization.js';
+import { listFacilities } from '../services/facilities.js';
 import { inviteMember, listMembers, updateMember } from '../services/members.js';
 import * as routes from './definitions/members.js';
 
@@ -18,8 +19,12 @@ export function addMemberRoutes(app: App, { database, mailer, rateLimiter }: Dep
     const invitation = c.req.valid('json');
     const member = await inviteMember(database, supervisor, invitation, async () => {
       await rateLimiter.countRequest('invitationsPerUser', caller.userId);
+      // A supervisor has every facility, so that invitation lists none.
+      const assignedIds = invitation.role === 'supervisor' ? [] : invitation.facilityIds;
+      const facilities = await listFacilities(database, assignedIds);
       const mail = await renderInvitationMail(getLanguage(c), {
         ...invitation,
+        facilityNames: facilities.map(({ name }) => name),
         inviterName: supervisor.displayName,
         organizationName: supervisor.organizationName,
       });

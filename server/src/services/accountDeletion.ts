@@ -5,7 +5,7 @@ import { facilities, members, organizations, users } from '../db/schema.js';
 import { ApiError } from '../errors.js';
 import type { DeletionEffect } from '../schemas/teams.js';
 import { listReadableFacilityIds } from './authorization.js';
-import { isActiveSupervisor, listMembers, matchMember } from './members.js';
+import { findMember, isActiveSupervisor, listMembers, matchMember } from './members.js';
 import { lockOrganizations } from './organizations.js';
 import { removeFacilityPhotos } from './photoFiles.js';
 import { closeOpenShift } from './records/closeOpenShift.js';
@@ -14,6 +14,12 @@ import type { Caller } from './sessions.js';
 interface Successor {
   orgId: string;
   userId: string;
+}
+
+interface Promotion {
+  email: string;
+  predecessorName: string;
+  organizationName: string;
 }
 
 async function getDeletionEffect(
@@ -52,9 +58,10 @@ export async function listDeletionEffects(database: Queryable, userId: string) {
 
 async function promoteSuccessor(
   transaction: Queryable,
+  predecessorId: string,
   team: DeletionEffect,
   successors: Successor[],
-) {
+): Promise<Promotion> {
   const userId = successors.find(({ orgId }) => orgId === team.orgId)?.userId;
   if (!userId || !team.successors.some((candidate) => candidate.userId === userId)) {
     throw new ApiError('successor_required', `Name an active guard to supervise ${team.name}`);
@@ -63,19 +70,26 @@ async function promoteSuccessor(
     .update(members)
     .set({ role: 'supervisor' })
     .where(matchMember(team.orgId, userId));
+  const teamMembers = await listMembers(transaction, team.orgId);
+  return {
+    email: findMember(teamMembers, userId).email,
+    predecessorName: findMember(teamMembers, predecessorId).displayName,
+    organizationName: team.name,
+  };
 }
 
 /**
  * Deletes the caller's account, and each organization that never had another member.
  * Records in other organizations stay. Throws `successor_required` and changes nothing when
- * `successors` lacks one for a team whose last supervisor is the caller.
+ * `successors` lacks one for a team whose last supervisor is the caller. Returns who was promoted.
  */
 export async function deleteAccount(
   database: Database,
   mediaDirectory: string,
   caller: Caller,
   successors: Successor[],
-): Promise<void> {
+): Promise<Promotion[]> {
+  const promotions: Promotion[] = [];
   const deletedFacilities = await runTransaction(database, async (transaction) => {
     await lockOrganizations(
       transaction,
@@ -85,7 +99,7 @@ export async function deleteAccount(
     for (const team of await listDeletionEffects(transaction, caller.userId)) {
       if (team.effect === 'delete') deletedOrgIds.push(team.orgId);
       if (team.effect === 'successor_required') {
-        await promoteSuccessor(transaction, team, successors);
+        promotions.push(await promoteSuccessor(transaction, caller.userId, team, successors));
       }
     }
     const rows = await transaction
@@ -100,4 +114,5 @@ export async function deleteAccount(
 
   await Promise.all(deletedFacilities.map(({ id }) => removeFacilityPhotos(mediaDirectory, id)));
   await closeOpenShift(database, caller, caller.userId, listReadableFacilityIds(caller));
+  return promotions;
 }

@@ -36,7 +36,8 @@ export function listMembers(database: Queryable, orgId: string): Promise<Member[
     .orderBy(asc(members.createdAt));
 }
 
-function findMember(team: Member[], userId: string): Member {
+/** Throws `not_found` when `team` lacks `userId`. */
+export function findMember(team: Member[], userId: string): Member {
   const member = team.find((candidate) => candidate.userId === userId);
   if (!member) throw new ApiError('not_found', 'No member has this userId');
   return member;
