@@ -4,6 +4,7 @@ import { Provider } from 'react-redux';
 import { ServicesContext, useEnvironment } from '../hooks/useEnvironment';
 import { SessionActionsContext, useSessionState } from '../hooks/useSession';
 import { PersistorContext } from '../hooks/useStore';
+import { SignInDraftProvider } from '../screens/auth/SignInDraftProvider';
 import { PrimerProvider } from '../screens/capture/PrimerProvider';
 import { CrashBoundary } from '../screens/startup/CrashBoundary';
 import { StartupFailure } from '../screens/startup/StartupFailure';
@@ -36,19 +37,21 @@ export function SessionGate() {
   return (
     <SessionActionsContext value={actions}>
       <CrashBoundary>
-        {session ? (
-          <Provider key={session.id} store={session.store}>
-            <ServicesContext value={session.services}>
-              <PersistorContext value={session.persistor}>
-                <PrimerProvider>
-                  <SignedInNavigator />
-                </PrimerProvider>
-              </PersistorContext>
-            </ServicesContext>
-          </Provider>
-        ) : (
-          <SignedOutNavigator />
-        )}
+        <SignInDraftProvider key={session?.id}>
+          {session ? (
+            <Provider key={session.id} store={session.store}>
+              <ServicesContext value={session.services}>
+                <PersistorContext value={session.persistor}>
+                  <PrimerProvider>
+                    <SignedInNavigator />
+                  </PrimerProvider>
+                </PersistorContext>
+              </ServicesContext>
+            </Provider>
+          ) : (
+            <SignedOutNavigator />
+          )}
+        </SignInDraftProvider>
       </CrashBoundary>
     </SessionActionsContext>
   );

@@ -14,17 +14,20 @@ import type { ScreenProps } from '../../navigation/routes';
 import { hasErrorCode } from '../../services/api/errors';
 import type { Registration } from '../../services/auth/signInRequests';
 import { useSignIn } from './useSignIn';
+import { useSaveSignInDraft, useSignInDraft } from './useSignInDraft';
 
 /** With `verifiedCode` in its parameters, the address is already proven and is not asked for. */
 export function CreateAccountScreen({ navigation, route }: ScreenProps<'CreateAccount'>) {
-  const { email: initialEmail = '', verifiedCode } = route.params ?? {};
+  const draft = useSignInDraft();
+  const { email: initialEmail = draft.getValues().email, verifiedCode } = route.params ?? {};
   const { t } = useTranslation('auth');
   const { sendCode, signInWithCode } = useSignIn();
   const { runAction, isBusy, errorMessage } = useAction();
-  const { control, handleSubmit, setFocus } = useForm({
+  const { control, handleSubmit, setFocus, subscribe } = useForm({
     resolver: zodResolver(registrationSchema),
-    defaultValues: { displayName: '', email: initialEmail, organizationName: '' },
+    defaultValues: { ...draft.getValues(), email: initialEmail },
   });
+  useSaveSignInDraft(subscribe);
 
   async function registerAccount(email: string, registration: Registration): Promise<void> {
     if (verifiedCode) {

@@ -11,15 +11,18 @@ import { signInSchema } from '../../domain/accountForms';
 import { useAction } from '../../hooks/useAction';
 import type { ScreenProps } from '../../navigation/routes';
 import { useSignIn } from './useSignIn';
+import { useSaveSignInDraft, useSignInDraft } from './useSignInDraft';
 
 export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
   const { t } = useTranslation('auth');
   const { sendCode } = useSignIn();
   const { runAction, isBusy, errorMessage } = useAction();
-  const { control, handleSubmit } = useForm({
+  const draft = useSignInDraft();
+  const { control, handleSubmit, subscribe } = useForm({
     resolver: zodResolver(signInSchema),
-    defaultValues: { email: route.params?.email ?? '' },
+    defaultValues: { email: route.params?.email ?? draft.getValues().email },
   });
+  useSaveSignInDraft(subscribe);
 
   const submitForm = handleSubmit(({ email }) =>
     runAction(async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import {
   addMember,
@@ -185,6 +185,46 @@ describe('Create account', () => {
     await enterLatestCode(email);
 
     expect(await screen.findByText(CONSENT_TITLE)).toBeOnTheScreen();
+  });
+});
+
+describe('typed text', () => {
+  async function leaveFilledRegistration() {
+    await launchSignedOutApp();
+    await pressButton('Create account');
+    await fillField('Your name', 'Night porter');
+    await fillField('E-mail', 'gate@example.com');
+    await pressButton('Back');
+    await waitFor(() =>
+      expect(screen.queryByLabelText('Your name', { includeHiddenElements: true })).toBeNull(),
+    );
+  }
+
+  it('is still in Create account after going back', async () => {
+    await leaveFilledRegistration();
+
+    await pressButton('Create account');
+
+    expect(await screen.findByLabelText('Your name')).toHaveDisplayValue('Night porter');
+  });
+
+  it('carries the address from Create account to Sign in', async () => {
+    await leaveFilledRegistration();
+
+    await pressButton('Sign in');
+
+    expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue('gate@example.com');
+  });
+
+  it('is gone for the next user after a sign-out', async () => {
+    const { email } = await openCodeScreen();
+    await enterLatestCode(email);
+    await pressButton('Decline and sign out');
+    await pressButton('Sign out');
+
+    await pressButton('Sign in');
+
+    expect(await screen.findByLabelText('E-mail')).toHaveDisplayValue('');
   });
 });
 
