@@ -11,6 +11,7 @@ import {
   pressButton,
   putRecord,
   test,
+  updateMember,
   waitForText,
   type Phone,
 } from '../support/playwright';
@@ -158,4 +159,19 @@ test('history during its first load and after a failed read', async ({ openPhone
   await phone.runOnDevice(({ storage }) => storage.failNextRead());
   await pressButton(phone, 'Shift history');
   await captureOnceVisible(phone, "That didn't work", 'shift-history-error');
+});
+
+test('a shift at a former facility', async ({ openPhone }) => {
+  const team = await createTeam();
+  const { id: facilityId } = await addFacility(team, 'Depot');
+  const guard = await addMember(team);
+  await putShift(guard, '2026-10-24T07:00', '2026-10-24T15:00');
+  await updateMember(team, guard, { facilityIds: [facilityId] });
+  const phone = await openPhone({
+    member: guard,
+    facilityId,
+    preparePhone: setClock('2026-10-27T12:00'),
+  });
+  await openFromMore(phone, 'Shift history', /Saturday 24 October/);
+  await captureOnceVisible(phone, 'You no longer have access', 'shift-detail-former-facility');
 });

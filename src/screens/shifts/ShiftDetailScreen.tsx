@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, View } from 'react-native';
 
+import { Banner } from '../../components/Banner';
 import { Card } from '../../components/Card';
 import { getRowPosition } from '../../components/RowFrame';
 import { Screen } from '../../components/Screen';
@@ -15,6 +16,7 @@ import { useSharePdf } from '../../hooks/useSharePdf';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
 import { renderShiftReport } from '../../services/reports/shiftReport';
+import { selectHasFacilityAccess } from '../../store/selectors/account';
 import { selectLatestVersion } from '../../store/selectors/records';
 import { loadShiftReport } from '../../store/thunks/reports';
 import { RecordRow } from '../records/RecordRow';
@@ -34,6 +36,7 @@ export function ShiftDetailScreen({ navigation, route }: ScreenProps<'ShiftDetai
   const styles = useListStyles();
   const dispatch = useAppDispatch();
   const shift = useAppSelector((state) => selectLatestVersion(state, route.params.shift));
+  const hasAccess = useAppSelector((state) => selectHasFacilityAccess(state, shift.facilityId));
   const { activity, ...query } = useShiftActivity(shift);
   const { sharePdf, isBusy, errorMessage } = useSharePdf();
   const [pane, setPane] = useState<(typeof PANES)[number]>('summary');
@@ -49,8 +52,9 @@ export function ShiftDetailScreen({ navigation, route }: ScreenProps<'ShiftDetai
       ].filter(({ data }) => data.length > 0),
     [activity, t],
   );
-  // Zero counts would be wrong while an old shift's records are still downloading.
   const isPending = sections.length === 0 && query.isLoading && !query.errorMessage;
+  // Zero counts would be wrong while the shift's records are not on the phone.
+  const areCountsKnown = !isPending && (sections.length > 0 || !query.isIncomplete);
 
   function shareReport(): void {
     void sharePdf(async (context) =>
@@ -63,7 +67,13 @@ export function ShiftDetailScreen({ navigation, route }: ScreenProps<'ShiftDetai
       title={t('detail.title')}
       onBack={navigation.goBack}
       body="plain"
-      banner={<QueryBanner query={query} incompleteMessage={t('detail.incomplete')} />}
+      banner={
+        query.isIncomplete && !hasAccess ? (
+          <Banner icon="lock-outline" message={t('detail.noAccess')} />
+        ) : (
+          <QueryBanner query={query} incompleteMessage={t('detail.incomplete')} />
+        )
+      }
       footer={
         <SubmitFooter
           icon="file-pdf-box"
@@ -103,7 +113,7 @@ export function ShiftDetailScreen({ navigation, route }: ScreenProps<'ShiftDetai
             {isPending && <Skeleton rowCount={2} />}
             {pane === 'summary' && (
               <>
-                {activity && !isPending && (
+                {activity && areCountsKnown && (
                   <SummaryGrid summary={activity.summary} isInProgress={shift.endAt === null} />
                 )}
                 {shift.handoverNote ? (

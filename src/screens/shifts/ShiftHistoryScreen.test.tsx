@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import {
   addFacility,
@@ -14,6 +14,17 @@ import {
   updateMember,
 } from '../../../e2e/support/jest';
 import { putShift, putShiftCorrectedWhileOpen, VOIDED_FIELDS } from '../../../e2e/support/shifts';
+import { HOUR_MS, toIsoTime } from '../../domain/time';
+
+/** Launches a new phone for a guard who worked one shift and then moved to another facility. */
+async function launchTransferredGuard() {
+  const team = await createTeam();
+  const { id: facilityId } = await addFacility(team, 'Depot');
+  const member = await addMember(team);
+  await putShift(member, '2026-10-24T07:00', '2026-10-24T15:00');
+  await updateMember(team, member, { facilityIds: [facilityId] });
+  await launchAt('2026-10-27T12:00', { member, facilityId });
+}
 
 it('is empty for a user with no shift of their own', async () => {
   const team = await createTeam();
@@ -138,15 +149,52 @@ it('keeps the shifts at a facility from which the guard was removed', async () =
   expect(row).toHaveTextContent(/Harbour View Towers/);
 });
 
-it('does not show a deactivated guard’s last shift as in progress', async () => {
-  const team = await createTeam();
-  const member = await addMember(team);
-  await putRecord(member, 'shift');
-  const { restartApp } = await launchApp({ member });
-  await updateMember(team, member, { active: false });
-  await restartApp();
+it('downloads to a new phone the shifts at a facility from which the guard was removed', async () => {
+  await launchTransferredGuard();
 
   await openFromMore('Shift history');
 
-  expect(await screen.findByText('End unknown')).toBeOnTheScreen();
+  const row = await screen.findByRole('button', { name: /Saturday 24 October/ });
+  expect(row).toHaveTextContent(/Harbour View Towers/);
+});
+
+it('says why a shift at a former facility shows no records', async () => {
+  await launchTransferredGuard();
+  await openFromMore('Shift history');
+
+  await pressButton(/Saturday 24 October/);
+
+  expect(await screen.findByText(/^You no longer have access/)).toBeOnTheScreen();
+  expect(screen.queryByText('Entries')).toBeNull();
+});
+
+describe('a shift that was open when its guard was deactivated', () => {
+  async function launchDeactivatedGuard() {
+    const team = await createTeam();
+    const member = await addMember(team);
+    await putRecord(member, 'shift', { startAt: toIsoTime(Date.now() - 2 * HOUR_MS) });
+    const app = await launchApp({ member });
+    await updateMember(team, member, { active: false });
+    const device = await app.restartApp();
+    await screen.findByText(/^Your account is deactivated/);
+    await waitFor(() => expect(screen.queryByText(/^On shift since/)).toBeNull());
+    return device;
+  }
+
+  it('shows its duration', async () => {
+    await launchDeactivatedGuard();
+
+    await openFromMore('Shift history');
+
+    expect(await screen.findByRole('button', { name: /2 h 0\d min/ })).toBeOnTheScreen();
+  });
+
+  it('is not shown as in progress while its end cannot be downloaded', async () => {
+    const device = await launchDeactivatedGuard();
+    device.network.setOnline(false);
+
+    await openFromMore('Shift history');
+
+    expect(await screen.findByText('End unknown')).toBeOnTheScreen();
+  });
 });

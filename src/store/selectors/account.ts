@@ -14,7 +14,7 @@ export function selectFacilityById(state: RootState, facilityId: string | null) 
   return state.account.facilities.find((facility) => facility.id === facilityId);
 }
 
-export function selectFormerFacility(state: RootState, facilityId: string) {
+function selectFormerFacility(state: RootState, facilityId: string) {
   return state.account.formerFacilities.find((facility) => facility.id === facilityId);
 }
 
@@ -33,12 +33,17 @@ export function selectMembershipAt(state: RootState, facilityId: string | null) 
   return state.account.memberships.find((membership) => membership.orgId === orgId);
 }
 
+/** Tells whether the server still lets the user read the facility's records. */
+export function selectHasFacilityAccess(state: RootState, facilityId: string): boolean {
+  return selectMembershipAt(state, facilityId)?.active ?? false;
+}
+
 /**
- * Tells whether `shift` was open when the user lost access to its facility. The server no longer
- * sends them its revisions, so the phone cannot learn its end.
+ * Tells whether `shift` was open when the user lost access to its facility. The server has closed
+ * it, and the phone has not downloaded that revision.
  */
 export function selectIsShiftEndUnknown(state: RootState, shift: Shift): boolean {
-  return shift.endAt === null && !selectMembershipAt(state, shift.facilityId)?.active;
+  return shift.endAt === null && !selectHasFacilityAccess(state, shift.facilityId);
 }
 
 /** Returns the user's membership in the organization of the selected facility. */

@@ -9,12 +9,14 @@ export interface AccountDetails {
   subscriptions: Subscription[];
 }
 
+type FormerFacility = Pick<Facility, 'id' | 'name'>;
+
 interface AccountState extends AccountDetails {
   userId: string;
   /** False until the details have arrived from the server once. */
   isLoaded: boolean;
-  /** Facilities that the user has lost. The phone still holds the shifts worked there. */
-  formerFacilities: Facility[];
+  /** Facilities that the user has lost. The shifts worked there stay in their history. */
+  formerFacilities: FormerFacility[];
   selectedFacilityId: string | null;
   consentAcceptedAt: string | null;
 }
@@ -45,6 +47,13 @@ export const accountSlice = createSlice({
       );
       return { ...state, ...payload, formerFacilities, isLoaded: true };
     },
+    /** Adds those of `payload` that the phone does not know, as a current or a former facility. */
+    addFormerFacilities(state, { payload }: PayloadAction<FormerFacility[]>) {
+      const knownIds = new Set(
+        [...state.facilities, ...state.formerFacilities].map(({ id }) => id),
+      );
+      state.formerFacilities.push(...payload.filter(({ id }) => !knownIds.has(id)));
+    },
     setSelectedFacilityId(state, { payload }: PayloadAction<string>) {
       state.selectedFacilityId = payload;
     },
@@ -54,5 +63,10 @@ export const accountSlice = createSlice({
   },
 });
 
-export const { setUserId, setAccountDetails, setSelectedFacilityId, setConsentAcceptedAt } =
-  accountSlice.actions;
+export const {
+  setUserId,
+  setAccountDetails,
+  addFormerFacilities,
+  setSelectedFacilityId,
+  setConsentAcceptedAt,
+} = accountSlice.actions;

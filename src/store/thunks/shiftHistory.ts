@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 
-import { compareNewestFirst } from '../../domain/records';
+import { compareNewestFirst, getEventTimeMs } from '../../domain/records';
 import {
   ACTIVITY_KINDS,
   getActivityRange,
@@ -9,7 +9,8 @@ import {
 } from '../../domain/shiftActivity';
 import { DAY_MS } from '../../domain/time';
 import type { RecordKind, Shift, TimeRange } from '../../domain/types';
-import { selectFormerFacility, selectUserId } from '../selectors/account';
+import { selectHasFacilityAccess, selectUserId } from '../selectors/account';
+import { addFormerFacilities } from '../slices/account';
 import type { AppThunk, RootState } from '../store';
 import { refreshCheckpoints } from './account';
 import { downloadRecords, readRecords, type LoadResult } from './history';
@@ -42,7 +43,7 @@ function downloadCurrentRecords(
   range: TimeRange,
 ): AppThunk<Promise<boolean>> {
   return async (dispatch, getState, { downloader, history }) => {
-    if (selectFormerFacility(getState(), facilityId)) {
+    if (!selectHasFacilityAccess(getState(), facilityId)) {
       // The server refuses it, so the range is complete only if it was downloaded in time.
       const indexes = await Promise.all(
         kinds.map((kind) => history.readIndex({ facilityId, kind })),
@@ -59,16 +60,42 @@ function downloadCurrentRecords(
   };
 }
 
+/** Downloads the user's own shifts at facilities they have lost, back to before `fromMs`. */
+function downloadFormerShifts(fromMs: number): AppThunk {
+  return async (dispatch, _getState, { api, history }) => {
+    let page: string | undefined;
+    do {
+      const { records, facilities, nextPage } = await api.sendJson('get', '/me/former-shifts', {
+        query: { page },
+      });
+      await history.saveRecords(records);
+      dispatch(addFormerFacilities(facilities));
+      const isPastRange = records.some((shift) => getEventTimeMs(shift) < fromMs);
+      page = isPastRange ? undefined : (nextPage ?? undefined);
+    } while (page);
+  };
+}
+
 /** Downloads the shifts of all the user's facilities from `fromMs` on. Being offline is no error. */
 export function downloadShifts(fromMs: number): AppThunk<Promise<LoadResult>> {
   return async (dispatch, getState) => {
+    const range = { fromMs, toMs: Infinity };
     const runLimited = pLimit(MAX_CONCURRENT_FACILITY_COUNT);
     const downloads = listFacilityIds(getState()).map((facilityId) =>
-      runLimited(() =>
-        dispatch(downloadCurrentRecords(facilityId, ['shift'], { fromMs, toMs: Infinity })),
-      ),
+      runLimited(async () => ({
+        hasAccess: selectHasFacilityAccess(getState(), facilityId),
+        isComplete: await dispatch(downloadCurrentRecords(facilityId, ['shift'], range)),
+      })),
     );
-    return { isComplete: (await Promise.all(downloads)).every(Boolean) };
+    const [isFormerComplete, results] = await Promise.all([
+      dispatch(tryRequest(() => dispatch(downloadFormerShifts(fromMs)))),
+      Promise.all(downloads),
+    ]);
+    return {
+      isComplete: results.every(
+        ({ hasAccess, isComplete }) => isComplete || (!hasAccess && isFormerComplete),
+      ),
+    };
   };
 }
 
