@@ -138,3 +138,12 @@ test('an entry made after the plan lapsed', async ({ openPhone }) => {
   await pressButton(phone, '1 pending');
   await captureOnceVisible(phone, 'once the plan is active', 'pending-lapsed');
 });
+
+test('an entry whose acknowledgement meets a full disk', async ({ openPhone }) => {
+  const phone = await openPhone({ member: (await createTeam()).supervisor, isOnline: false });
+  await queueEntry(phone);
+  await phone.runOnDevice(({ storage }) => storage.setDiskFull(true));
+  await phone.setOnline(true);
+  await pressButton(phone, '1 pending');
+  await captureOnceVisible(phone, 'Phone storage is full', 'pending-disk-full');
+});
