@@ -18,13 +18,18 @@ interface CameraModalProps {
 export function CameraModal({ permissionStatus, onUsePhoto, onClose }: CameraModalProps) {
   const { t } = useTranslation('capture');
   const [hasFailed, setHasFailed] = useState(false);
+  const [photoUri, setPhotoUri] = useState<string | undefined>();
   const deniedCause = permissionStatus === 'unavailable' ? 'unavailable' : 'blocked';
   const isGranted = permissionStatus === 'granted';
+  // A photo under review needs no camera, so a failure shows only after Retake.
+  const isFailureShown = hasFailed && photoUri === undefined;
   return (
     <ThemeProvider preference="dark">
       <FullScreenModal label={t('camera.title')} onClose={onClose}>
-        {isGranted && !hasFailed ? (
+        {isGranted && !isFailureShown ? (
           <PhotoCamera
+            photoUri={photoUri}
+            onPhotoChange={setPhotoUri}
             onUsePhoto={onUsePhoto}
             onCameraError={() => setHasFailed(true)}
             onClose={onClose}

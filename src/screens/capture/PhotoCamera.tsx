@@ -18,14 +18,23 @@ import { TorchButton } from './TorchButton';
 const CONTROLS_MIN_HEIGHT = 124;
 
 interface PhotoCameraProps {
-  /** Receives the camera's temporary file. After a rejection the photo stays, with the cause. */
+  /** The camera's temporary file while it is under review. */
+  photoUri: string | undefined;
+  onPhotoChange: (photoUri: string | undefined) => void;
+  /** After a rejection the photo stays, with the cause. */
   onUsePhoto: (uri: string) => Promise<void>;
   onCameraError: () => void;
   onClose: () => void;
 }
 
 /** The viewfinder, then the review of its photo. Mount it only with the permission granted. */
-export function PhotoCamera({ onUsePhoto, onCameraError, onClose }: PhotoCameraProps) {
+export function PhotoCamera({
+  photoUri,
+  onPhotoChange,
+  onUsePhoto,
+  onCameraError,
+  onClose,
+}: PhotoCameraProps) {
   const { t } = useTranslation('capture');
   const styles = useStyles();
   const rowStyles = useControlRowStyles();
@@ -35,10 +44,9 @@ export function PhotoCamera({ onUsePhoto, onCameraError, onClose }: PhotoCameraP
   const cameraRef = useRef<PhotoCameraHandle>(null);
   const [capabilities, setCapabilities] = useState<{ hasTorch: boolean } | null>(null);
   const [isTorchOn, setIsTorchOn] = useState(false);
-  const [photoUri, setPhotoUri] = useState<string | undefined>();
 
   const takePhoto = () =>
-    runAction(async () => setPhotoUri(await cameraRef.current?.capturePhoto()));
+    runAction(async () => onPhotoChange(await cameraRef.current?.capturePhoto()));
   const torchButton = capabilities?.hasTorch && !photoUri && (
     <TorchButton isOn={isTorchOn} onChange={setIsTorchOn} />
   );
@@ -73,7 +81,7 @@ export function PhotoCamera({ onUsePhoto, onCameraError, onClose }: PhotoCameraP
               label={t('camera.retake')}
               variant="secondary"
               isDisabled={isBusy}
-              onPress={() => setPhotoUri(undefined)}
+              onPress={() => onPhotoChange(undefined)}
               style={rowStyles.control}
             />
             <Button

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import {
   attachPhoto,
@@ -87,6 +87,19 @@ describe('camera', () => {
     await pressButton('Turn torch on');
 
     expect(device.camera.getActiveView()).toEqual({ type: 'photo', isTorchOn: true });
+  });
+
+  it('keeps the photo under review when another app takes the camera', async () => {
+    const device = await openEntryForm();
+    await pressButton('Add photo');
+    await pressButton('Take photo');
+    await screen.findByRole('button', { name: 'Use photo' });
+    await act(async () => device.system.setForeground(false));
+
+    device.camera.setBroken(true);
+    await act(async () => device.system.setForeground(true));
+
+    expect(screen.getByRole('button', { name: 'Use photo' })).toBeOnTheScreen();
   });
 
   it('returns to the viewfinder on Retake', async () => {
