@@ -127,6 +127,24 @@ describe('an entry', () => {
     await waitForServerRecords(team, [{ revision: 3, plate: 'KLM4827', destination: 'Tower B' }]);
   });
 
+  it('is not corrected after a colleague voided it while the form was open', async () => {
+    const { team, guard, entry } = await createTeamWithEntry();
+    await openRecord('KLM4821', { team });
+    await pressButton('Correct');
+    await fillField('Plate', 'KLM4827');
+    await putRecord(guard, 'access', {
+      ...entry,
+      revision: 2,
+      isVoided: true,
+      correctionReason: 'Recorded twice',
+    });
+    await screen.findByText('Voided: Recorded twice', { includeHiddenElements: true });
+
+    await saveCorrection('Plate mistyped');
+
+    expect(await screen.findByText(/^This record has been voided/)).toBeOnTheScreen();
+  });
+
   it('keeps the unfinished correction when the form is closed', async () => {
     const { team } = await createTeamWithEntry();
     await openRecord('KLM4821', { team });

@@ -14,7 +14,8 @@ import { readValidValues } from '../../hooks/readValidValues';
 import { useDraftForm } from '../../hooks/useDraftForm';
 import { useDevice } from '../../hooks/useEnvironment';
 import { useFormSave } from '../../hooks/useFormSave';
-import { useAppDispatch } from '../../hooks/useStore';
+import { useAppStore } from '../../hooks/useStore';
+import { selectLatestVersion } from '../../store/selectors/records';
 import { reviseRecord } from '../../store/thunks/records';
 import { getDraftName } from './getDraftName';
 
@@ -42,7 +43,7 @@ export function useCorrectionForm<Corrected extends CorrectableRecord>(
 ) {
   const { t } = useTranslation('corrections');
   const { clock } = useDevice();
-  const dispatch = useAppDispatch();
+  const store = useAppStore();
   const { saveForm, isSaving, errorMessage } = useFormSave();
   const [formError, setFormError] = useState<string | undefined>();
   const { form, isDraftRestored, resetForm, clearDraft } = useDraftForm(
@@ -52,6 +53,11 @@ export function useCorrectionForm<Corrected extends CorrectableRecord>(
   );
 
   async function saveCorrection(): Promise<void> {
+    // A void can arrive while the form is open, and a revision would replace its reason.
+    if (selectLatestVersion(store.getState(), record).isVoided) {
+      setFormError(t('error.voided'));
+      return;
+    }
     setFormError(undefined);
     const fields = kindForm ? await kindForm.readFields() : {};
     const values = fields && (await readValidValues(form));
@@ -65,7 +71,7 @@ export function useCorrectionForm<Corrected extends CorrectableRecord>(
     }
     await saveForm(async () => {
       const { correctionReason } = values;
-      await dispatch(reviseRecord(record, { ...changes, correctionReason }));
+      await store.dispatch(reviseRecord(record, { ...changes, correctionReason }));
       clearDraft();
       kindForm?.clearDraft();
     }, t('saved'));
