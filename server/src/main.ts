@@ -24,8 +24,10 @@ const server = await startServer({
     environments: config.RECEIPT_ENVIRONMENTS,
   }),
 });
+// Subscribed first, because a process manager may send a signal as soon as it reads the next line.
+const stopSignal = waitForStopSignal();
 logger.info({ port: server.port }, 'Listening');
 
-await waitForStopSignal();
+await stopSignal;
 logger.info('Shutting down');
 await server.close();
