@@ -103,6 +103,21 @@ describe('delivery', () => {
     expect(await screen.findByRole('heading', { name: 'Pending sync' })).toBeOnTheScreen();
   });
 
+  it('closes the detail of a record that was discarded in Pending sync', async () => {
+    const refusal = respondWith(422, { code: 'validation_failed', message: 'Invalid' });
+    await openNewNote({
+      prepareDevice: ({ network }) => network.addInterceptor(refusal, { match: /^PUT \/records/ }),
+    });
+    await pressButton(/Not accepted/);
+    await pressButton(/^Discard: /);
+    await pressButton('Discard');
+    await screen.findByText('Everything is synced');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('No recent records')).toBeOnTheScreen();
+  });
+
   it('says "uploaded later" for a record that waited offline', async () => {
     const { device } = await openNewNote({ isOnline: false, clockOffsetMs: -2.5 * HOUR_MS });
 

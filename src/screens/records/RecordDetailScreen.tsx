@@ -15,12 +15,14 @@ import { getTypeLabel } from './describeRecord';
 import { RecordFields } from './RecordFields';
 import { RecordPhoto } from './RecordPhoto';
 import { RecordSummary } from './RecordSummary';
+import { useCloseWhenDiscarded } from './useCloseWhenDiscarded';
 
 export function RecordDetailScreen({ navigation, route }: ScreenProps<'RecordDetail'>) {
   const { t } = useTranslation('records');
   const record = useAppSelector((state) => selectLatestVersion(state, route.params.record));
   const hasPhoto = useAppSelector((state) => selectHasPhoto(state, record));
   const canCorrect = useAppSelector((state) => selectCanCorrect(state, record));
+  useCloseWhenDiscarded(record);
   return (
     <Screen
       title={getTypeLabel(record, t)}
