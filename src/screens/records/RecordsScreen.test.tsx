@@ -254,23 +254,28 @@ describe('search', () => {
     expect(screen.queryByText('Courier')).toBeNull();
   });
 
-  /** The notes fill the list, so the entry of 100 days ago is not in memory. */
+  /**
+   * The notes fill the list and span more days than one load of older records, so the entry of
+   * 100 days ago is not in memory. Resolves once the search covers the last 30 days.
+   */
   async function searchForOldEntry() {
     const team = await createTeam();
-    await putNotes(team.supervisor, 60, 30);
+    await putNotes(team.supervisor, 200, 20);
     await putRecord(team.supervisor, 'access', {
       plate: 'ABC-123',
       occurredAt: getTimeDaysAgo(100),
     });
-    await openRecords({ team });
+    const app = await openRecords({ team });
     await waitFor(() => expect(countListedDays()).toBe(2));
     searchFor('abc 123');
-    await screen.findByText('No matches');
+    await screen.findByRole('button', { name: /^Search before \d+ Sept? 2026$/ });
+    return app;
   }
 
   it('says which period it covered', async () => {
     await searchForOldEntry();
 
+    expect(screen.getByText('No matches')).toBeOnTheScreen();
     expect(screen.getByText(/^Searched from \d+ Sept? 2026 to today$/)).toBeOnTheScreen();
   });
 
@@ -296,5 +301,21 @@ describe('search', () => {
     await pressButton('Back');
 
     expect(await screen.findByText('Voided · Entry')).toBeOnTheScreen();
+  });
+
+  it('drops a match from an older period once an unsent correction no longer matches', async () => {
+    const { device } = await searchForOldEntry();
+    await pressButton(/^Search before /);
+    await pressText('ABC-123');
+    device.network.setOnline(false);
+    await pressButton('Correct');
+    await fillField('Plate', 'XYZ789');
+    await fillField('Reason', 'Wrong vehicle');
+    await pressButton('Save correction');
+    await screen.findByText('Correction saved');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('No matches')).toBeOnTheScreen();
   });
 });

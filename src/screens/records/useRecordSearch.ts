@@ -32,10 +32,12 @@ export function useRecordSearch(filter: RecordFilter, query: string) {
     if (!older) {
       return loadedLists;
     }
-    const loadedIds = new Set(loadedLists.flat().map(({ id }) => id));
+    // A match may have been corrected since the search, and its latest version decides.
+    const loadedIds = new Set(lists.flat().map(({ id }) => id));
     const olderMatches = older.matches
       .filter(({ id }) => !loadedIds.has(id))
-      .map((match) => (olderRevisions[match.id] ?? match) as typeof match);
+      .map((match) => (olderRevisions[match.id] ?? match) as typeof match)
+      .filter(isMatch);
     return [...loadedLists, olderMatches.sort(compareNewestFirst)];
   }, [isMatch, lists, older, olderRevisions]);
 
