@@ -269,10 +269,11 @@ describe('suggestions', () => {
     });
   });
 
-  async function recordEntryAndLooseExit() {
+  async function recordEntryAndUnseparatedExit() {
     const team = await createTeam();
     await launchApp({ team });
     await recordVehicleEntry('ABC-123');
+    await screen.findByText('0 people · 1 vehicle');
     await pressButton('New exit');
     await fillField('Plate', 'abc123');
     await saveAccessForm();
@@ -280,13 +281,13 @@ describe('suggestions', () => {
   }
 
   it('clears the entry ABC-123 from On site with the exit abc123', async () => {
-    await recordEntryAndLooseExit();
+    await recordEntryAndUnseparatedExit();
 
     expect(await screen.findByText('0 people · 0 vehicles')).toBeOnTheScreen();
   });
 
   it('stores the plates ABC-123 and abc123 with their own separators', async () => {
-    const team = await recordEntryAndLooseExit();
+    const team = await recordEntryAndUnseparatedExit();
 
     expect(await getSyncedRecords(team)).toMatchObject([{ plate: 'ABC-123' }, { plate: 'ABC123' }]);
   });

@@ -16,6 +16,7 @@ import {
   sendMessage,
   submitMessage,
   waitForStoredDraft,
+  waitForStoredSlice,
   type SignedInLaunchOptions,
   type TestMember,
 } from '../../../e2e/support/jest';
@@ -213,6 +214,8 @@ describe('the unread badge', () => {
     const { team, colleague } = await createChatTeam();
     await postMessage(colleague, 'History', Date.now() - 5 * DAY_MS);
     const app = await launchApp({ team, isOnline: false });
+    // Until the read marker exists, an arriving message counts as history.
+    await waitForStoredSlice(app.device, app.member.userId, 'preferences', team.facilityId);
     await postMessage(colleague, 'News');
     app.device.network.setOnline(true);
     await screen.findByRole('tab', { name: /unread/ });

@@ -1,16 +1,16 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   attachPhoto,
   createTeam,
   enterTime,
   fillDisk,
-  getServerRecords,
   launchApp,
   pressButton,
   putRecord,
+  waitForServerRecords,
+  waitForStoredDraft,
   type SignedInLaunchOptions,
-  type TestTeam,
 } from '../../../e2e/support/jest';
 
 const findTextField = () => screen.findByLabelText('What happened');
@@ -36,14 +36,6 @@ async function chooseTime(hour: string, minute: string) {
   await enterTime(hour, minute);
 }
 
-function waitForServerNote(team: TestTeam) {
-  return waitFor(async () => {
-    const notes = await getServerRecords(team, 'log-note');
-    expect(notes).toHaveLength(1);
-    return notes[0];
-  });
-}
-
 it('saves a note offline and syncs it with its location', async () => {
   const { device, team } = await openEditor('  Lift stuck\non floor 3 ', { isOnline: false });
 
@@ -51,10 +43,11 @@ it('saves a note offline and syncs it with its location', async () => {
   await screen.findByText('Note saved');
   device.network.setOnline(true);
 
-  expect(await waitForServerNote(team)).toMatchObject({
-    text: 'Lift stuck\non floor 3',
-    loc: { accuracyM: 8 },
-  });
+  await waitForServerRecords(
+    team,
+    [{ text: 'Lift stuck\non floor 3', loc: { accuracyM: 8 } }],
+    'log-note',
+  );
 });
 
 it('saves a note with its photo', async () => {
@@ -64,7 +57,7 @@ it('saves a note with its photo', async () => {
 
   await pressButton('Save note');
 
-  expect(await waitForServerNote(team)).toMatchObject({ photoKey: expect.any(String) });
+  await waitForServerRecords(team, [{ photoKey: expect.any(String) }], 'log-note');
 });
 
 it('puts a time of 23:50, set at 00:20, on the earlier day', async () => {
@@ -73,7 +66,7 @@ it('puts a time of 23:50, set at 00:20, on the earlier day', async () => {
   await chooseTime('23', '50');
   await pressButton('Save note');
 
-  expect(await waitForServerNote(team)).toMatchObject({ occurredAt: '2026-11-10T22:50:00.000Z' });
+  await waitForServerRecords(team, [{ occurredAt: '2026-11-10T22:50:00.000Z' }], 'log-note');
 });
 
 it('refuses a time outside the shift', async () => {
@@ -114,11 +107,8 @@ it('keeps the form filled and names the cause when the disk is full', async () =
 });
 
 it('restores the draft after the app is killed', async () => {
-  const { device, restartApp } = await openEditor('', { isOnline: false });
-  await screen.findByText(/^Location found/);
-  const byteCount = device.storage.getWrittenByteCount();
-  fireEvent.changeText(await findTextField(), 'Lift stuck');
-  await waitFor(() => expect(device.storage.getWrittenByteCount()).toBeGreaterThan(byteCount));
+  const { device, member, restartApp } = await openEditor('Lift stuck', { isOnline: false });
+  await waitForStoredDraft(device, member.userId, 'Lift stuck');
 
   await restartApp();
   await pressButton('Add log note');

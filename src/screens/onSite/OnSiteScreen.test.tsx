@@ -37,7 +37,7 @@ const listExitButtons = () =>
 it('groups a stay of over 24 hours', async () => {
   await openOnSite([{ plate: 'HJU2209', occurredAt: toIsoTime(Date.now() - 25 * HOUR_MS) }]);
 
-  expect(screen.getByRole('heading', { name: 'Over 24 hours' })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'Over 24 hours' })).toBeOnTheScreen();
 });
 
 it('filters by subject', async () => {
@@ -121,7 +121,8 @@ describe('a past instant', () => {
   const DOWNLOAD_PAGE_SIZE = 500;
   const getClockOffsetMs = () => Date.parse('2024-03-20T12:00:00+01:00') - Date.now();
 
-  async function pickThirdAtTwo() {
+  /** Picks 02:00 on the 3rd of the current month. */
+  async function pickPastInstant() {
     await pressButton('Who was here at…');
     await pressText('3');
     await enterTime('02', '00');
@@ -149,7 +150,7 @@ describe('a past instant', () => {
     ];
     await openOnSite(visit, { clockOffsetMs: getClockOffsetMs() });
 
-    await pickThirdAtTwo();
+    await pickPastInstant();
 
     expect(await screen.findByText('Entered 00:30')).toBeOnTheScreen();
     expect(listExitButtons()).toEqual([]);
@@ -158,7 +159,7 @@ describe('a past instant', () => {
   it('downloads the 30 days before the instant', async () => {
     await launchWithUndownloadedEntry(true);
 
-    await pickThirdAtTwo();
+    await pickPastInstant();
 
     expect(await screen.findByText('Entered 10 Feb, 09:00')).toBeOnTheScreen();
   });
@@ -166,7 +167,7 @@ describe('a past instant', () => {
   it('warns offline when those days are not on the phone', async () => {
     await launchWithUndownloadedEntry(false);
 
-    await pickThirdAtTwo();
+    await pickPastInstant();
 
     expect(await screen.findByText(/^This list may be incomplete/)).toBeOnTheScreen();
   });
