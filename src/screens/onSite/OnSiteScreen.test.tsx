@@ -3,6 +3,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   addMember,
   chooseOption,
+  createHold,
   createTeam,
   enterTime,
   fillField,
@@ -139,8 +140,9 @@ describe('a past instant', () => {
     for (let index = 0; index < DOWNLOAD_PAGE_SIZE; index++) {
       await putRecord(team.supervisor, 'access', laterExit);
     }
-    await launchApp({ team, isOnline, clockOffsetMs: getClockOffsetMs() });
+    const app = await launchApp({ team, isOnline, clockOffsetMs: getClockOffsetMs() });
     await pressButton(/^On site now/);
+    return app;
   }
 
   it('lists who was on site at 02:00 on the 3rd, with no Exit button', async () => {
@@ -162,6 +164,21 @@ describe('a past instant', () => {
     await pickPastInstant();
 
     expect(await screen.findByText('Entered 10 Feb, 09:00')).toBeOnTheScreen();
+  });
+
+  it('keeps the time being typed when the list finishes loading', async () => {
+    const { device } = await launchWithUndownloadedEntry(true);
+    const download = createHold('request');
+    device.network.addInterceptor(download.interceptor, { match: /\/history\?/ });
+    await pickPastInstant();
+    await download.reached;
+    await pressButton('Who was here at…');
+    await fillField('Hour', '05');
+
+    download.release();
+
+    await screen.findByText('Entered 10 Feb, 09:00', { includeHiddenElements: true });
+    expect(screen.getByLabelText('Hour')).toHaveDisplayValue('05');
   });
 
   it('warns offline when those days are not on the phone', async () => {

@@ -48,28 +48,31 @@ export function OnSiteScreen({ navigation }: ScreenProps<'OnSite'>) {
   );
 
   return (
-    <Screen
-      title={t(isPast ? 'pastTitle' : 'title')}
-      onBack={navigation.goBack}
-      actions={<IconButton icon="history" label={t('pickTime')} onPress={openPicker} />}
-      banner={isPast ? pastBanners : <StatusBanner />}
-      body={entries ? 'plain' : 'scroll'}
-      footer={
-        entries?.length ? (
-          <RollCallButton entries={entries} pastMs={pastMs} isIncomplete={isIncomplete} />
-        ) : null
-      }
-    >
-      {entries && (
-        <OnSiteList
-          entries={entries}
-          atMs={pastMs ?? nowMs}
-          emptyState={<OnSiteEmptyState isPast={isPast} onPickTime={openPicker} />}
-          onExit={isPast ? undefined : logExit}
-        />
-      )}
-      {errorMessage && <ErrorState message={errorMessage} onRetry={reloadEntries} />}
-      {!entries && !errorMessage && <Skeleton />}
+    <>
+      <Screen
+        title={t(isPast ? 'pastTitle' : 'title')}
+        onBack={navigation.goBack}
+        actions={<IconButton icon="history" label={t('pickTime')} onPress={openPicker} />}
+        banner={isPast ? pastBanners : <StatusBanner />}
+        body={entries ? 'plain' : 'scroll'}
+        footer={
+          entries?.length ? (
+            <RollCallButton entries={entries} pastMs={pastMs} isIncomplete={isIncomplete} />
+          ) : null
+        }
+      >
+        {entries && (
+          <OnSiteList
+            entries={entries}
+            atMs={pastMs ?? nowMs}
+            emptyState={<OnSiteEmptyState isPast={isPast} onPickTime={openPicker} />}
+            onExit={isPast ? undefined : logExit}
+          />
+        )}
+        {errorMessage && <ErrorState message={errorMessage} onRetry={reloadEntries} />}
+        {!entries && !errorMessage && <Skeleton />}
+      </Screen>
+      {/* Outside `Screen`, which remounts its children when `body` changes. */}
       {isPickerOpen && (
         <DateTimeSheet
           title={t('pickTime')}
@@ -79,6 +82,6 @@ export function OnSiteScreen({ navigation }: ScreenProps<'OnSite'>) {
           onClose={() => setIsPickerOpen(false)}
         />
       )}
-    </Screen>
+    </>
   );
 }
