@@ -109,11 +109,10 @@ describe('Privacy', () => {
   });
 
   it("discloses the scanner's diagnostics on Android", async () => {
-    await launchApp();
-    await openFromMore();
     jest.replaceProperty(Platform, 'OS', 'android');
+    await launchApp();
 
-    await pressButton('Privacy');
+    await openFromMore('Privacy');
 
     expect(await screen.findByText(/may send Google diagnostics/)).toBeOnTheScreen();
   });
