@@ -35,10 +35,7 @@ export function useDisplaySettingsState(device: Device): DisplaySettingsState {
   const updateDisplaySettings = useCallback(
     async (changes: Partial<DisplaySettings>) => {
       setDisplaySettings((current) => ({ ...current, ...changes }));
-      await deviceStore.saveDisplaySettings({
-        ...(await deviceStore.readDisplaySettings()),
-        ...changes,
-      });
+      await deviceStore.updateDisplaySettings(changes);
     },
     [deviceStore],
   );

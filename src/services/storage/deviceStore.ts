@@ -1,3 +1,5 @@
+import pLimit from 'p-limit';
+
 import type { Device } from '../../device';
 import { reportError } from '../reportError';
 import { createJsonStore } from './jsonStore';
@@ -25,6 +27,12 @@ interface Credentials {
  */
 export function createDeviceStore({ storage, keychain }: Pick<Device, 'storage' | 'keychain'>) {
   const store = createJsonStore(storage.openStore(STORE_NAME));
+  const runExclusively = pLimit(1);
+
+  async function readDisplaySettings(): Promise<DisplaySettings> {
+    const settings = await store.readValue<DisplaySettings>(DISPLAY_SETTINGS_KEY);
+    return settings ?? DEFAULT_DISPLAY_SETTINGS;
+  }
 
   return {
     readActiveUserId: () => store.readValue<string>(ACTIVE_USER_KEY),
@@ -46,12 +54,14 @@ export function createDeviceStore({ storage, keychain }: Pick<Device, 'storage' 
       await keychain.clearToken().catch(reportError);
     },
 
-    async readDisplaySettings(): Promise<DisplaySettings> {
-      const settings = await store.readValue<DisplaySettings>(DISPLAY_SETTINGS_KEY);
-      return settings ?? DEFAULT_DISPLAY_SETTINGS;
-    },
+    readDisplaySettings,
 
-    saveDisplaySettings: (settings: DisplaySettings) =>
-      store.writeValues({ [DISPLAY_SETTINGS_KEY]: settings }),
+    /** Merges `changes` into the stored settings. Calls run in turn, so none undoes another. */
+    updateDisplaySettings: (changes: Partial<DisplaySettings>) =>
+      runExclusively(async () =>
+        store.writeValues({
+          [DISPLAY_SETTINGS_KEY]: { ...(await readDisplaySettings()), ...changes },
+        }),
+      ),
   };
 }
