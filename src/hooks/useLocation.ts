@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
+import { MINUTE_MS } from '../domain/time';
 import type { Loc } from '../domain/types';
 import { useDevice } from './useEnvironment';
 import { useShowPrimer } from './usePermission';
@@ -14,6 +15,9 @@ interface LocationRequest {
 
 export type LocationState =
   { status: 'searching' | 'not-found' | 'off' } | { status: 'found'; loc: Loc };
+
+/** A form can stay open while its user walks on, so an older fix is not saved. */
+const MAX_FIX_AGE_MS = 2 * MINUTE_MS;
 
 const NO_LOCATION: LocationRequest = { isAllowed: false, location: Promise.resolve(null) };
 
@@ -41,19 +45,29 @@ export function useLocationRequest() {
 
 /** Starts a fix when a form opens. Pass `getLocation()` to the thunk that saves the form. */
 export function useFormLocation() {
+  const { clock, locator } = useDevice();
   const requestLocation = useLocationRequest();
   const [locationState, setLocationState] = useState<LocationState>({ status: 'searching' });
   const locationRef = useRef(NO_LOCATION.location);
+  // Null until a permitted request has ended.
+  const fixedAtMsRef = useRef<number | null>(null);
 
   useEffect(() => {
     locationRef.current = requestLocation().then(async ({ isAllowed, location }) => {
       const loc = await location;
+      fixedAtMsRef.current = isAllowed ? clock.getTimeMs() : null;
       setLocationState(
         loc ? { status: 'found', loc } : { status: isAllowed ? 'not-found' : 'off' },
       );
       return loc;
     });
-  }, [requestLocation]);
+  }, [clock, requestLocation]);
 
-  return { locationState, getLocation: () => locationRef.current };
+  function getLocation(): Promise<Loc | null> {
+    const fixedAtMs = fixedAtMsRef.current;
+    const isStale = fixedAtMs !== null && Math.abs(clock.getTimeMs() - fixedAtMs) > MAX_FIX_AGE_MS;
+    return isStale ? locator.getFix() : locationRef.current;
+  }
+
+  return { locationState, getLocation };
 }

@@ -12,6 +12,7 @@ import {
   waitForStoredDraft,
   type SignedInLaunchOptions,
 } from '../../../e2e/support/jest';
+import { HOUR_MS } from '../../domain/time';
 
 const findTextField = () => screen.findByLabelText('What happened');
 
@@ -48,6 +49,17 @@ it('saves a note offline and syncs it with its location', async () => {
     [{ text: 'Lift stuck\non floor 3', loc: { accuracyM: 8 } }],
     'log-note',
   );
+});
+
+it('takes a new location for a note that stayed open for an hour', async () => {
+  const { device, team } = await openEditor('Fence cut');
+  await screen.findByText(/^Location found/);
+  device.locator.setPosition({ lat: 48.1, lng: 11.5, accuracyM: 20 });
+  device.clock.advanceBy(HOUR_MS);
+
+  await pressButton('Save note');
+
+  await waitForServerRecords(team, [{ loc: { lat: 48.1, lng: 11.5 } }], 'log-note');
 });
 
 it('saves a note with its photo', async () => {
