@@ -5,10 +5,13 @@ import {
   addMember,
   chooseOption,
   createTeam,
+  dropRequest,
+  launchApp,
   launchAt,
   openFromMore,
   pressButton,
   putRecord,
+  respondWith,
   shareDocument,
   uploadPhoto,
 } from '../../../e2e/support/jest';
@@ -18,6 +21,7 @@ import {
   putShiftCorrectedWhileOpen,
   toUtc,
 } from '../../../e2e/support/shifts';
+import { HOUR_MS } from '../../domain/time';
 
 async function openNightShift(addRecords?) {
   const team = await createTeam({ facilityName: '<b>Dock</b> & yard' });
@@ -130,4 +134,31 @@ it('leads a supervisor from a guard’s forgotten shift to its correction', asyn
   await pressButton('Set end time');
 
   expect(await screen.findByRole('heading', { name: 'Correct shift times' })).toBeOnTheScreen();
+});
+
+it('says in the report of a colleague’s open shift that its latest records did not download', async () => {
+  const team = await createTeam();
+  await putShift(await addMember(team), '2026-10-27T07:00', null);
+  const { device } = await launchAt('2026-10-27T12:00', { team });
+  await pressButton(/North gate/);
+  device.network.addInterceptor(dropRequest, { match: /^GET \/facilities\/.*\/records/ });
+  device.clock.advanceBy(HOUR_MS);
+
+  const { text } = await shareDocument(device, 'Share report');
+
+  expect(text).toContain('may be incomplete');
+});
+
+it('closes the detail of a clock-in that was discarded in Pending sync', async () => {
+  const { device } = await launchApp();
+  const refusal = respondWith(422, { code: 'shift_already_open', message: 'Shift already open' });
+  device.network.addInterceptor(refusal, { match: /^PUT \/records/ });
+  await pressButton('Clock in');
+  await screen.findByRole('button', { name: 'Clock out' });
+  await openFromMore('Shift history', /In progress/, /Not accepted/, /^Discard: /, 'Discard');
+  await screen.findByText('Everything is synced');
+
+  await pressButton('Back');
+
+  expect(await screen.findByText('No shifts yet')).toBeOnTheScreen();
 });

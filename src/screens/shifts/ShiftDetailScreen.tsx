@@ -20,6 +20,7 @@ import { selectHasFacilityAccess } from '../../store/selectors/account';
 import { selectLatestVersion } from '../../store/selectors/records';
 import { loadShiftReport } from '../../store/thunks/reports';
 import { RecordRow } from '../records/RecordRow';
+import { useCloseWhenDiscarded } from '../records/useCloseWhenDiscarded';
 import { ForgottenShiftBanner } from './ForgottenShiftBanner';
 import { NoteBlock } from './NoteBlock';
 import { QueryBanner } from './QueryBanner';
@@ -36,6 +37,7 @@ export function ShiftDetailScreen({ navigation, route }: ScreenProps<'ShiftDetai
   const styles = useListStyles();
   const dispatch = useAppDispatch();
   const shift = useAppSelector((state) => selectLatestVersion(state, route.params.shift));
+  useCloseWhenDiscarded(shift);
   const hasAccess = useAppSelector((state) => selectHasFacilityAccess(state, shift.facilityId));
   const { activity, ...query } = useShiftActivity(shift);
   const { sharePdf, isBusy, errorMessage } = useSharePdf();

@@ -1,4 +1,4 @@
-import { getShiftEndMs, groupShifts, isCountedShift } from '../../domain/shiftHours';
+import { groupShifts, isCountedShift } from '../../domain/shiftHours';
 import { sortByName } from '../../domain/text';
 import type { Shift, TimeRange } from '../../domain/types';
 import type { HoursStatement } from '../../services/reports/hoursStatement';
@@ -10,7 +10,6 @@ import {
   selectIsShiftEndUnknown,
   selectMembership,
   selectMembershipAt,
-  selectUserId,
 } from '../selectors/account';
 import { selectOutboxItems } from '../selectors/outbox';
 import { selectHasPhoto } from '../selectors/recordDetails';
@@ -24,16 +23,6 @@ import {
 
 function selectUnsyncedIds(state: RootState): Set<string> {
   return new Set(selectOutboxItems(state).map(({ payload }) => payload.id));
-}
-
-/** Tells whether a colleague may have added to `shift` since the phone last heard from the server. */
-function selectIsShiftOutdated(state: RootState, shift: Shift, nowMs: number): boolean {
-  const pulledAtMs = state.syncTimes.pulledAtMs[shift.facilityId] ?? 0;
-  return (
-    shift.userId !== selectUserId(state) &&
-    !state.connection.isOnline &&
-    pulledAtMs < getShiftEndMs(shift, nowMs)
-  );
 }
 
 /** Collects the data of a shift report. Offline, it uses what the phone holds. */
@@ -54,8 +43,7 @@ export function loadShiftReport(shift: Shift): AppThunk<Promise<ShiftReport>> {
       photosById: await loadReportPhotos(services, recordsWithPhoto),
       unsyncedIds: selectUnsyncedIds(state),
       isEndUnknown: selectIsShiftEndUnknown(state, shift),
-      isComplete:
-        isComplete && !selectIsShiftOutdated(state, shift, services.device.clock.getTimeMs()),
+      isComplete,
     };
   };
 }

@@ -7,6 +7,7 @@ import {
   isRecordOfShift,
   type ActivityRecord,
 } from '../../domain/shiftActivity';
+import { getShiftEndMs } from '../../domain/shiftHours';
 import { DAY_MS } from '../../domain/time';
 import type { RecordKind, Shift, TimeRange } from '../../domain/types';
 import { selectHasFacilityAccess, selectUserId } from '../selectors/account';
@@ -36,13 +37,20 @@ function listFacilityIds({ account }: RootState): string[] {
   return [...account.facilities, ...account.formerFacilities].map((facility) => facility.id);
 }
 
-/** Pulls the feed too, because a supervisor's other facilities do not sync in the background. */
-function downloadCurrentRecords(
+/** Resolves with whether the feed was pulled. A supervisor's other facilities do not sync unasked. */
+function tryPullFeed(facilityId: string): AppThunk<Promise<boolean>> {
+  return async (dispatch, getState, { downloader }) =>
+    selectHasFacilityAccess(getState(), facilityId) &&
+    dispatch(tryRequest(() => downloader.pullFeed(facilityId)));
+}
+
+/** Resolves with whether the phone then holds all of `range`. */
+function downloadRange(
   facilityId: string,
   kinds: readonly RecordKind[],
   range: TimeRange,
 ): AppThunk<Promise<boolean>> {
-  return async (dispatch, getState, { downloader, history }) => {
+  return async (dispatch, getState, { history }) => {
     if (!selectHasFacilityAccess(getState(), facilityId)) {
       // The server refuses it, so the range is complete only if it was downloaded in time.
       const indexes = await Promise.all(
@@ -52,7 +60,6 @@ function downloadCurrentRecords(
         ({ downloadedFromMs }) => (downloadedFromMs ?? Infinity) <= range.fromMs,
       );
     }
-    await dispatch(tryRequest(() => downloader.pullFeed(facilityId)));
     const results = await Promise.all(
       kinds.map((kind) => dispatch(downloadRecords({ facilityId, kind }, range))),
     );
@@ -82,10 +89,13 @@ export function downloadShifts(fromMs: number): AppThunk<Promise<LoadResult>> {
     const range = { fromMs, toMs: Infinity };
     const runLimited = pLimit(MAX_CONCURRENT_FACILITY_COUNT);
     const downloads = listFacilityIds(getState()).map((facilityId) =>
-      runLimited(async () => ({
-        hasAccess: selectHasFacilityAccess(getState(), facilityId),
-        isComplete: await dispatch(downloadCurrentRecords(facilityId, ['shift'], range)),
-      })),
+      runLimited(async () => {
+        await dispatch(tryPullFeed(facilityId));
+        return {
+          hasAccess: selectHasFacilityAccess(getState(), facilityId),
+          isComplete: await dispatch(downloadRange(facilityId, ['shift'], range)),
+        };
+      }),
     );
     const [isFormerComplete, results] = await Promise.all([
       dispatch(tryRequest(() => dispatch(downloadFormerShifts(fromMs)))),
@@ -122,14 +132,23 @@ export function readOwnShifts(range: TimeRange): AppThunk<Promise<OwnShifts>> {
   };
 }
 
+/** Tells whether a colleague may have added to `shift` since the facility last synced. */
+function selectIsShiftOutdated(state: RootState, shift: Shift, nowMs: number): boolean {
+  const pulledAtMs = state.syncTimes.pulledAtMs[shift.facilityId] ?? 0;
+  return shift.userId !== selectUserId(state) && pulledAtMs < getShiftEndMs(shift, nowMs);
+}
+
 /** Downloads the records and checkpoints that `shift` needs. Being offline is no error. */
 export function downloadShiftActivity(shift: Shift): AppThunk<Promise<LoadResult>> {
-  return async (dispatch) => {
-    const [isComplete] = await Promise.all([
-      dispatch(downloadCurrentRecords(shift.facilityId, ACTIVITY_KINDS, getActivityRange(shift))),
+  return async (dispatch, getState, { device }) => {
+    const [isFeedPulled, isRangeComplete] = await Promise.all([
+      dispatch(tryPullFeed(shift.facilityId)),
+      dispatch(downloadRange(shift.facilityId, ACTIVITY_KINDS, getActivityRange(shift))),
       dispatch(tryRequest(() => dispatch(refreshCheckpoints(shift.facilityId)))),
     ]);
-    return { isComplete };
+    const isOutdated =
+      !isFeedPulled && selectIsShiftOutdated(getState(), shift, device.clock.getTimeMs());
+    return { isComplete: isRangeComplete && !isOutdated };
   };
 }
 
