@@ -40,10 +40,12 @@ export function FacilityPickerScreen({ navigation }: ScreenProps<'FacilityPicker
   }
 
   if (facilities.length === 0) {
+    // A guard who has lost every facility may still need the hours worked there.
+    const isGuard = isLoaded && !isSupervisor;
     return (
       <Screen title={t('picker.title')} banner={<ConnectionBanner />}>
         <NoFacilities {...accountRefresh} />
-        <AccountLinks canStartOrganization={isLoaded && !isSupervisor} />
+        <AccountLinks canStartOrganization={isGuard} hasShiftHistory={isGuard} />
       </Screen>
     );
   }

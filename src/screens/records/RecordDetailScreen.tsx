@@ -4,6 +4,7 @@ import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
 import { useAppSelector } from '../../hooks/useStore';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectFacility } from '../../store/selectors/account';
 import { selectCanCorrect } from '../../store/selectors/corrections';
 import { selectHasPhoto } from '../../store/selectors/recordDetails';
 import { selectLatestVersion } from '../../store/selectors/records';
@@ -22,6 +23,8 @@ export function RecordDetailScreen({ navigation, route }: ScreenProps<'RecordDet
   const record = useAppSelector((state) => selectLatestVersion(state, route.params.record));
   const hasPhoto = useAppSelector((state) => selectHasPhoto(state, record));
   const canCorrect = useAppSelector((state) => selectCanCorrect(state, record));
+  // Who is on site is known for the selected facility only, and there may be none.
+  const isAtSelectedFacility = useAppSelector(selectFacility)?.id === record.facilityId;
   useCloseWhenDiscarded(record);
   return (
     <Screen
@@ -39,7 +42,9 @@ export function RecordDetailScreen({ navigation, route }: ScreenProps<'RecordDet
       )}
       <RecordSummary record={record} />
       {hasPhoto && <RecordPhoto record={record} />}
-      {record.kind === 'access' && record.direction === 'in' && <OpenVisitCard entry={record} />}
+      {isAtSelectedFacility && record.kind === 'access' && record.direction === 'in' && (
+        <OpenVisitCard entry={record} />
+      )}
       <RecordFields record={record} />
       <DeliveryDetails record={record} />
       <VersionHistory record={record} />

@@ -13,6 +13,7 @@ import {
   putRecord,
   respondWith,
   shareDocument,
+  updateMember,
   uploadPhoto,
 } from '../../../e2e/support/jest';
 import {
@@ -161,4 +162,23 @@ it('closes the detail of a clock-in that was discarded in Pending sync', async (
   await pressButton('Back');
 
   expect(await screen.findByText('No shifts yet')).toBeOnTheScreen();
+});
+
+it('opens an entry of a past shift for a guard who has no facility left', async () => {
+  const team = await createTeam();
+  const member = await addMember(team);
+  const { id: shiftId } = await putShift(member, '2026-10-24T07:00', '2026-10-24T15:00');
+  const occurredAt = toUtc('2026-10-24T08:00');
+  await putRecord(member, 'access', { shiftId, occurredAt, plate: 'KLM4821' });
+  const { restartApp } = await launchAt('2026-10-27T12:00', { member });
+  await updateMember(team, member, { facilityIds: [] });
+  await restartApp();
+  await screen.findByText('Ask your supervisor to add you');
+  await pressButton('Shift history');
+  await pressButton(/Saturday 24 October/);
+  await chooseOption('Timeline');
+
+  await pressButton(/^KLM4821/);
+
+  expect(await screen.findByRole('heading', { name: 'Entry' })).toBeOnTheScreen();
 });

@@ -11,6 +11,7 @@ import {
   openTab,
   pressButton,
   putRecord,
+  shareDocument,
   updateMember,
 } from '../../../e2e/support/jest';
 import { putShift, putShiftCorrectedWhileOpen, VOIDED_FIELDS } from '../../../e2e/support/shifts';
@@ -166,6 +167,30 @@ it('says why a shift at a former facility shows no records', async () => {
 
   expect(await screen.findByText(/^You no longer have access/)).toBeOnTheScreen();
   expect(screen.queryByText('Entries')).toBeNull();
+});
+
+it('gives an hours statement on a new phone to a guard who has no facility left', async () => {
+  const team = await createTeam();
+  const member = await addMember(team);
+  await putShift(member, '2026-10-24T07:00', '2026-10-24T15:00');
+  await updateMember(team, member, { active: false });
+  const { device } = await launchAt('2026-10-27T12:00', { member, facilityId: null });
+  await pressButton('Shift history');
+  await pressButton('Hours statement');
+
+  const { text } = await shareDocument(device, 'Share PDF');
+
+  expect(text).toMatch(/North gate.*Harbour View Towers.*Total 8 h 00 min/);
+});
+
+it('offers no way to Home to a guard who has no facility and no shift', async () => {
+  const member = await addMember(await createTeam(), 'guard', { facilityIds: [] });
+  await launchApp({ member, facilityId: null });
+
+  await pressButton('Shift history');
+
+  await screen.findByText('No shifts yet');
+  expect(screen.queryByRole('button', { name: 'Go to Home' })).toBeNull();
 });
 
 describe('a shift that was open when its guard was deactivated', () => {

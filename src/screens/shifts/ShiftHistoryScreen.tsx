@@ -15,8 +15,10 @@ import { useListStyles } from '../../components/useListStyles';
 import { listOverlappingShifts, type TotalsPeriod } from '../../domain/shiftHours';
 import { HOUR_MS } from '../../domain/time';
 import { useNow } from '../../hooks/useNow';
+import { useAppSelector } from '../../hooks/useStore';
 import { useFormat } from '../../i18n/FormatProvider';
 import type { ScreenProps } from '../../navigation/routes';
+import { selectFacility } from '../../store/selectors/account';
 import { PeriodTotals } from './PeriodTotals';
 import { QueryBanner } from './QueryBanner';
 import { ShiftRow } from './ShiftRow';
@@ -29,6 +31,7 @@ export function ShiftHistoryScreen({ navigation }: ScreenProps<'ShiftHistory'>) 
   const styles = useListStyles();
   const { formatDateRange, formatDuration, formatMonth } = useFormat();
   const nowMs = useNow(HOUR_MS);
+  const hasFacility = useAppSelector((state) => selectFacility(state) !== undefined);
   const [period, setPeriod] = useState<TotalsPeriod>('week');
   const { shifts, groups, hasOlder, loadOlderShifts, query } = useShiftHistory(period, nowMs);
 
@@ -47,6 +50,10 @@ export function ShiftHistoryScreen({ navigation }: ScreenProps<'ShiftHistory'>) 
   );
   const overlappingShifts = useMemo(() => new Set(listOverlappingShifts(shifts)), [shifts]);
   const frameProps = { title: t('history.title'), onBack: navigation.goBack };
+  const homeAction = {
+    label: t('history.emptyAction'),
+    onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
+  };
   const banner = <QueryBanner query={query} incompleteMessage={t('history.incomplete')} />;
 
   if (sections.length === 0 && query.errorMessage) {
@@ -66,10 +73,7 @@ export function ShiftHistoryScreen({ navigation }: ScreenProps<'ShiftHistory'>) 
             illustration="shifts"
             title={t('history.emptyTitle')}
             message={t('history.emptyMessage')}
-            action={{
-              label: t('history.emptyAction'),
-              onPress: () => navigation.popTo('Tabs', { screen: 'Home' }),
-            }}
+            action={hasFacility ? homeAction : undefined}
           />
         )}
       </Screen>

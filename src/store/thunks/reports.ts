@@ -67,7 +67,9 @@ export function loadHoursStatement(
       shifts: group.shifts,
     }));
     return {
-      workerName: (membership ?? selectMembership(state))?.displayName ?? state.account.email,
+      workerName:
+        (membership ?? selectMembership(state) ?? state.account.memberships[0])?.displayName ??
+        state.account.email,
       // Hours worked for several organizations are issued by none of them.
       organizationName: memberships.size > 1 ? undefined : membership?.organizationName,
       range,
