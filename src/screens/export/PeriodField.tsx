@@ -30,7 +30,7 @@ export function PeriodField({ presets, period, nowMs, onChange }: PeriodFieldPro
   return (
     <>
       <SectionHeader isSubtle title={t('period')} />
-      <View role="radiogroup" aria-label={t('period')} style={styles.presets}>
+      <View role="radiogroup" aria-label={t('period')} collapsable={false} style={styles.presets}>
         {presets.map((preset) => (
           <Chip
             key={preset}
