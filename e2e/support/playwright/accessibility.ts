@@ -12,10 +12,24 @@ const BROWSER_ONLY_RULES = ['aria-hidden-focus', 'scrollable-region-focusable'];
 const CONTROL_SELECTOR =
   'button, input, textarea, [role=button], [role=checkbox], [role=link], [role=radio], [role=tab]';
 const MIN_TARGET_SIZE_PX = 48;
+/** An Animated.View has an inline opacity. A busy element is a skeleton, which pulses forever. */
+const ANIMATED_VIEW_SELECTOR = 'div[style*=opacity]:not([aria-busy] *)';
+
+/** Half-transparent text would fail the contrast rule. */
+async function waitForFadesToEnd(page: Page): Promise<void> {
+  await page.waitForFunction(
+    (selector) =>
+      [...document.querySelectorAll<HTMLElement>(selector)].every(({ style }) =>
+        [0, 1].includes(Number(style.opacity)),
+      ),
+    ANIMATED_VIEW_SELECTOR,
+  );
+}
 
 /** Returns one line for each element with a serious or critical axe-core violation. */
 export async function findAccessibilityViolations(page: Page): Promise<string[]> {
   if (await page.evaluate(() => !window.axe)) await page.evaluate(axe.source);
+  await waitForFadesToEnd(page);
   return page.evaluate(async (disabledRules) => {
     const { violations } = await window.axe.run(
       { exclude: '#system-ui' },
