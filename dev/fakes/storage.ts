@@ -66,6 +66,10 @@ export function createFakeStorage({ appProcess, disk, settings }: FakeContext) {
     failNextRead() {
       failingReadCount += 1;
     },
+    /** While true, every read of this launch fails. Use it where background reads can come first. */
+    setUnreadable(isUnreadable: boolean) {
+      failingReadCount = isUnreadable ? Infinity : 0;
+    },
     /** While true, every write to storage and to files fails. */
     setDiskFull: (isDiskFull: boolean) => settings.update({ isDiskFull }),
     /** The UTF-8 size of all keys and values written since this launch. */

@@ -100,14 +100,12 @@ it('offers Retry after a failed read at start-up, and then has every record', as
     isOnline: false,
     prepareDevice: (device) => queueNotes(device, 2),
   });
-  // The first read is of the display settings, whose failure is only logged.
+  // The failed read of the display settings is only logged.
   const warningSpy = jest.spyOn(console, 'warn').mockImplementation();
-  await restartApp(({ storage }) => {
-    storage.failNextRead();
-    storage.failNextRead();
-  });
+  const device = await restartApp(({ storage }) => storage.setUnreadable(true));
   warningSpy.mockRestore();
   await screen.findByText("Couldn't open your records");
+  device.storage.setUnreadable(false);
 
   await pressButton('Retry');
 

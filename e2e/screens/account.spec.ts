@@ -14,6 +14,7 @@ import {
   registerSupervisor,
   test,
   updateMember,
+  waitForText,
 } from '../support/playwright';
 
 test('sign-in with a new address', async ({ openPhone }) => {
@@ -137,6 +138,7 @@ test('sign-out and deletion with an unsynced item', async ({ openPhone }) => {
   await phone.setOnline(false);
   await phone.reload();
   await pressButton(phone, 'Clock in');
+  await waitForText(phone, '1 pending');
   await openFromMore(phone, 'Sign out');
   await captureOnceVisible(phone, '1 item has not synced', 'account-sign-out');
   await pressButton(phone, 'Cancel');
@@ -151,12 +153,7 @@ test('sign-out and deletion with an unsynced item', async ({ openPhone }) => {
 test('a failed read at start-up', async ({ openPhone }) => {
   const phone = await openPhone({
     member: 'guard',
-    preparePhone: ({ runOnDevice }) =>
-      runOnDevice(({ storage }) => {
-        // The first read is of the display settings, which have defaults.
-        storage.failNextRead();
-        storage.failNextRead();
-      }),
+    preparePhone: ({ runOnDevice }) => runOnDevice(({ storage }) => storage.setUnreadable(true)),
   });
   await captureOnceVisible(phone, "Couldn't open your records", 'startup-failure');
 });
