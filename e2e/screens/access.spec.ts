@@ -11,6 +11,7 @@ import {
   pressButton,
   putRecord,
   test,
+  waitForText,
   type Phone,
 } from '../support/playwright';
 
@@ -63,8 +64,10 @@ test('new access', async ({ openPhone }) => {
   const phone = await openPhone({ member: await createBusyGuard() });
   await pressButton(phone, 'New entry');
   await fillField(phone, 'Plate', 'KLM');
+  await expect(phone.page.getByRole('button', { name: /^KLM0937/ })).toBeVisible();
   await captureScreen(phone, 'access-suggestions');
   await pressButton(phone, 'Add photo');
+  await expect(phone.page.getByRole('button', { name: 'Take photo' })).toBeEnabled();
   await captureScreen(phone, 'capture-camera');
   await pressButton(phone, 'Take photo');
   await expect(phone.page.getByRole('button', { name: 'Use photo' })).toBeVisible();
@@ -75,7 +78,7 @@ test('new access', async ({ openPhone }) => {
   await pressButton(phone, 'Close');
   await pressButton(phone, 'New entry');
   await pressButton(phone, 'Save entry');
-  await captureScreen(phone, 'access-draft-invalid');
+  await captureOnceVisible(phone, 'Enter the plate', 'access-draft-invalid');
 });
 
 test('new access filled from a suggestion', async ({ openPhone }) => {
@@ -108,13 +111,13 @@ test('primers and the blocked camera', async ({ openPhone }) => {
   const permissions = { camera: 'requestable', location: 'requestable' } as const;
   const phone = await openPhone({ member: 'guard', permissions, promptAnswer: 'block' });
   await pressButton(phone, 'New exit');
-  await captureScreen(phone, 'capture-primer-location');
+  await captureOnceVisible(phone, 'Add location to records?', 'capture-primer-location');
   await pressButton(phone, 'Not now');
-  await captureScreen(phone, 'access-exit');
+  await captureOnceVisible(phone, 'Location is off', 'access-exit');
   await pressButton(phone, 'Add photo');
-  await captureScreen(phone, 'capture-primer-camera');
+  await captureOnceVisible(phone, 'Use the camera?', 'capture-primer-camera');
   await pressButton(phone, 'Continue');
-  await captureScreen(phone, 'capture-blocked');
+  await captureOnceVisible(phone, 'Camera access is off', 'capture-blocked');
 });
 
 test('on site', async ({ openPhone }) => {
@@ -134,10 +137,10 @@ test('on site', async ({ openPhone }) => {
 test('empty lists', async ({ openPhone }) => {
   const phone = await openPhone({ member: (await createTeam()).supervisor });
   await pressButton(phone, /^On site now/);
-  await captureScreen(phone, 'on-site-empty');
+  await captureOnceVisible(phone, 'Nobody is on site', 'on-site-empty');
   await pressButton(phone, 'Back');
   await pressButton(phone, 'Synced');
-  await captureScreen(phone, 'pending-empty');
+  await captureOnceVisible(phone, 'Everything is synced', 'pending-empty');
 });
 
 test('pending sync', async ({ openPhone }) => {
@@ -145,6 +148,7 @@ test('pending sync', async ({ openPhone }) => {
   const phone = await openPhone({ member: supervisor, isOnline: false });
   await putRecord(supervisor, 'shift');
   await pressButton(phone, 'Clock in');
+  await waitForText(phone, '1 pending');
   await phone.setOnline(true);
   await pressButton(phone, '1 pending');
   await expect(phone.page.getByText('Server rejected: Shift already open')).toBeVisible();

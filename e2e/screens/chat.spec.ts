@@ -10,6 +10,7 @@ import {
   putRecord,
   queryDatabase,
   test,
+  waitForText,
 } from '../support/playwright';
 
 async function createConversation() {
@@ -42,6 +43,10 @@ test('a conversation', async ({ openPhone }) => {
   const phone = await openPhone({ member: guard });
   const { page } = phone;
   const composer = page.getByRole('textbox', { name: 'Message the team' });
+  // A message that arrives before the history has loaded would count as part of it, and as read.
+  await openTab(phone, 'Chat');
+  await waitForText(phone, 'Second time today.');
+  await openTab(phone, 'Home');
   await putRecord(team.supervisor, 'chat-message', { text: 'Can someone take a look?' });
   await openTab(phone, 'Chat, 1 unread');
   await phone.setOnline(false);

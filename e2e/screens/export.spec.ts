@@ -8,13 +8,19 @@ import {
   putRecord,
   test,
   waitForText,
+  type Phone,
 } from '../support/playwright';
+import { toUtc } from '../support/shifts';
+
+// The default period is the phone's current month, so the note and the clock are both fixed.
+const NOTE_FIELDS = { occurredAt: toUtc('2026-10-24T21:52') };
+const setClock = (phone: Phone) => phone.setTime(new Date('2026-10-27T12:00'));
 
 test('export', async ({ openPhone }) => {
   const team = await createTeam();
   await addFacility(team, 'Riverside Logistics Park, Depot 4');
-  await putRecord(team.supervisor, 'log-note');
-  const phone = await openPhone({ member: team.supervisor });
+  await putRecord(team.supervisor, 'log-note', NOTE_FIELDS);
+  const phone = await openPhone({ member: team.supervisor, preparePhone: setClock });
   await openFromMore(phone, 'Export');
   await captureScreen(phone, 'export');
 
@@ -45,8 +51,8 @@ test('empty export in Portuguese', async ({ openPhone }) => {
 
 test('export whose download fails', async ({ openPhone }) => {
   const team = await createTeam();
-  await putRecord(team.supervisor, 'log-note');
-  const phone = await openPhone({ member: team.supervisor });
+  await putRecord(team.supervisor, 'log-note', NOTE_FIELDS);
+  const phone = await openPhone({ member: team.supervisor, preparePhone: setClock });
   await phone.page.route('**/checkpoints', (route) => route.abort());
   await openFromMore(phone, 'Export', 'Share CSV');
   await captureOnceVisible(phone, 'Some records may be missing', 'export-incomplete');

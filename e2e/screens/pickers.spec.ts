@@ -1,4 +1,11 @@
-import { captureScreen, createTeam, openFromMore, pressButton, test } from '../support/playwright';
+import {
+  captureScreen,
+  createTeam,
+  openFromMore,
+  pressButton,
+  test,
+  waitForText,
+} from '../support/playwright';
 
 test('date range picker', async ({ openPhone }) => {
   const phone = await openPhone({ member: (await createTeam()).supervisor });
@@ -24,6 +31,7 @@ test('date range picker in Portuguese', async ({ openPhone }) => {
 test('time picker', async ({ openPhone }) => {
   const phone = await openPhone({ member: (await createTeam()).supervisor });
   await pressButton(phone, 'Clock in');
+  await waitForText(phone, 'On shift since');
   await pressButton(phone, 'Add log note');
   await pressButton(phone, /^Time, /);
   await captureScreen(phone, 'picker-time');

@@ -1,3 +1,4 @@
+import { DAY_MS } from '../../src/domain/time';
 import {
   addMember,
   captureOnceVisible,
@@ -22,10 +23,10 @@ test('trial and purchase', async ({ openPhone }) => {
   await openTab(phone, 'More');
   await captureScreen(phone, 'subscription-card');
   await pressButton(phone, /Subscription$/);
-  await captureScreen(phone, 'subscription-trial');
+  await captureOnceVisible(phone, 'Monthly', 'subscription-trial');
 
   await pressButton(phone, 'Subscribe');
-  await captureScreen(phone, 'subscription-pending');
+  await captureOnceVisible(phone, 'The store is waiting', 'subscription-pending');
 
   await phone.updateSettings({ purchaseStatus: 'purchased' });
   await pressButton(phone, 'Subscribe');
@@ -35,7 +36,7 @@ test('trial and purchase', async ({ openPhone }) => {
 
 test('trial ended offline', async ({ openPhone }) => {
   const phone = await openPhone({ member: (await createTeam()).supervisor, isOnline: false });
-  await phone.advanceClockBy(15 * 24 * 3_600_000);
+  await phone.advanceClockBy(15 * DAY_MS);
   await openFromMore(phone, /Subscription$/);
   await waitForText(phone, "The app store can't be reached.");
   await captureScreen(phone, 'subscription-trial-ended');

@@ -57,7 +57,7 @@ test('first invitation', async ({ openPhone }) => {
   const emailField = phone.page.getByRole('textbox', { name: 'E-mail' });
   await emailField.fill('north.gate@');
   await pressButton(phone, 'Send invitation');
-  await captureScreen(phone, 'team-invite-invalid');
+  await captureOnceVisible(phone, 'Enter an address like', 'team-invite-invalid');
 
   await emailField.fill(createEmail('guard'));
   await fillField(phone, 'Name', 'North gate');
