@@ -85,10 +85,15 @@ describe('network', () => {
     const device = createFakeDevice();
     device.network.addInterceptor(respondWith(500), { match: /^PUT /, maxCount: 1 });
     const client = createClient(device);
+    const config = { validateStatus: () => true };
 
-    const results = await Promise.allSettled([client.get('/'), client.put('/'), client.put('/')]);
+    const responses = [
+      await client.get('/', config),
+      await client.put('/', null, config),
+      await client.put('/', null, config),
+    ];
 
-    expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'rejected', 'fulfilled']);
+    expect(responses.map(({ status }) => status)).toEqual([200, 500, 200]);
   });
 
   it('uploads a photo as multipart form data', async () => {
