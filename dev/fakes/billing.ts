@@ -1,7 +1,7 @@
 import type { PurchaseResult, StoreBilling, StoreProduct } from '../../src/device/billing';
+import { DAY_MS } from '../../src/domain/time';
 import { createSettings } from './settings';
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 const DAY_COUNT_BY_PERIOD = { month: 30, year: 365 };
 
 const PRODUCTS: StoreProduct[] = [

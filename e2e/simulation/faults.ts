@@ -23,7 +23,7 @@ export function createFaultInjector(site: Site, countFault: () => void) {
   const interceptorByFailure: Record<RequestFault['failure'], Interceptor> = {
     lostRequest: dropRequest,
     lostResponse: dropResponse,
-    // The phone gives up, and the server receives the request later, after newer ones.
+    // The request fails on the phone, and the server receives it later, after newer ones.
     delayedRequest(request, forward) {
       if (typeof request.config.data === 'string') delayedRequests.push(request.config);
       return dropRequest(request, forward);

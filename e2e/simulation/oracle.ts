@@ -10,7 +10,7 @@ export interface SaveAttempt {
   photo: Uint8Array | null;
   /** The revision that the user was looking at; 0 for a new record. */
   baseRevision: number;
-  /** What the save resolved with. Null: the app was killed first, so either finalState is right. */
+  /** What the save resolved with. Null: the app was killed first, so it may be stored or not. */
   saved: { id: string; revision: number } | null;
 }
 

@@ -1,13 +1,13 @@
 import { format } from 'date-fns';
 import { LOCATION_TIMEOUT_MS } from '../../../src/device/location';
+import { DAY_MS, HOUR_MS } from '../../../src/domain/time';
 import type { FakeDevice } from '../../fakes';
 import { DEFAULT_POSITION } from '../../fakes/settings';
 import { useObservable } from '../useObservable';
 import { Card, Choice, Switch } from './controls';
 
-const HOUR_MS = 60 * 60 * 1000;
 const FIX_DELAYS_MS = { fast: 0, slow: 5_000, none: LOCATION_TIMEOUT_MS };
-const CLOCK_JUMPS_MS = { '−1 h': -HOUR_MS, '+1 h': HOUR_MS, '+15 days': 15 * 24 * HOUR_MS };
+const CLOCK_JUMPS_MS = { '−1 h': -HOUR_MS, '+1 h': HOUR_MS, '+15 days': 15 * DAY_MS };
 
 const PERMISSION_LABELS = {
   requestable: 'Not asked',

@@ -59,7 +59,7 @@ const CHAT: [author: Author, minutesAgo: number, text: string][] = [
 ];
 
 const formatTime = (timeMs: number) => new Date(timeMs).toISOString();
-const pickInTurn = <Item>(items: Item[], index: number) => items[index % items.length];
+const pickRoundRobin = <Item>(items: Item[], index: number) => items[index % items.length];
 
 function buildLoc(timeMs: number) {
   return { lat: 51.50512, lng: -0.02154, accuracyM: 8, capturedAt: formatTime(timeMs) };
@@ -82,7 +82,7 @@ function buildShift(index: number, startMs: number, references: References, isLa
   }
 
   for (const [visitIndex, minute] of [22, 147, 268, 395, 436].entries()) {
-    const visitor = pickInTurn(VISITORS, index * 3 + visitIndex);
+    const visitor = pickRoundRobin(VISITORS, index * 3 + visitIndex);
     const photoKey = visitor?.plate === VAN_PLATE ? photoKeys.van : null;
     const entryId = addObservation('access', minute, { ...visitor, direction: 'in', photoKey });
     const isStillOnSite = isLatest && visitIndex >= 2;
@@ -96,7 +96,7 @@ function buildShift(index: number, startMs: number, references: References, isLa
       addObservation('patrol-scan', minute, { checkpointId, method: 'qr' });
     }
   }
-  const text = pickInTurn(NOTES, index);
+  const text = pickRoundRobin(NOTES, index);
   const photoKey = text === FIRE_DOOR_NOTE ? photoKeys.fireDoor : null;
   addObservation('log-note', 412, { text, photoKey });
 
@@ -105,7 +105,7 @@ function buildShift(index: number, startMs: number, references: References, isLa
     endAt: formatTime(endMs),
     startLoc: buildLoc(startMs),
     endLoc: buildLoc(endMs),
-    handoverNote: pickInTurn(HANDOVER_NOTES, index + 1),
+    handoverNote: pickRoundRobin(HANDOVER_NOTES, index + 1),
   };
   return [...records, { author, kind: 'shift' as const, id: shiftId, timeMs: startMs, fields }];
 }
