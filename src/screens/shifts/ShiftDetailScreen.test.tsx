@@ -22,7 +22,6 @@ import {
   putShiftCorrectedWhileOpen,
   toUtc,
 } from '../../../e2e/support/shifts';
-import { HOUR_MS } from '../../domain/time';
 
 async function openNightShift(addRecords?) {
   const team = await createTeam({ facilityName: '<b>Dock</b> & yard' });
@@ -143,7 +142,6 @@ it('says in the report of a colleague’s open shift that its latest records did
   const { device } = await launchAt('2026-10-27T12:00', { team });
   await pressButton(/North gate/);
   device.network.addInterceptor(dropRequest, { match: /^GET \/facilities\/.*\/records/ });
-  device.clock.advanceBy(HOUR_MS);
 
   const { text } = await shareDocument(device, 'Share report');
 

@@ -7,7 +7,6 @@ import {
   isRecordOfShift,
   type ActivityRecord,
 } from '../../domain/shiftActivity';
-import { getShiftEndMs } from '../../domain/shiftHours';
 import { DAY_MS } from '../../domain/time';
 import type { RecordKind, Shift, TimeRange } from '../../domain/types';
 import { selectHasFacilityAccess, selectUserId } from '../selectors/account';
@@ -133,21 +132,21 @@ export function readOwnShifts(range: TimeRange): AppThunk<Promise<OwnShifts>> {
 }
 
 /** Tells whether a colleague may have added to `shift` since the facility last synced. */
-function selectIsShiftOutdated(state: RootState, shift: Shift, nowMs: number): boolean {
+function selectIsShiftOutdated(state: RootState, shift: Shift): boolean {
   const pulledAtMs = state.syncTimes.pulledAtMs[shift.facilityId] ?? 0;
-  return shift.userId !== selectUserId(state) && pulledAtMs < getShiftEndMs(shift, nowMs);
+  const wasPulledAfterEnd = shift.endAt !== null && pulledAtMs >= Date.parse(shift.endAt);
+  return shift.userId !== selectUserId(state) && !wasPulledAfterEnd;
 }
 
 /** Downloads the records and checkpoints that `shift` needs. Being offline is no error. */
 export function downloadShiftActivity(shift: Shift): AppThunk<Promise<LoadResult>> {
-  return async (dispatch, getState, { device }) => {
+  return async (dispatch, getState) => {
     const [isFeedPulled, isRangeComplete] = await Promise.all([
       dispatch(tryPullFeed(shift.facilityId)),
       dispatch(downloadRange(shift.facilityId, ACTIVITY_KINDS, getActivityRange(shift))),
       dispatch(tryRequest(() => dispatch(refreshCheckpoints(shift.facilityId)))),
     ]);
-    const isOutdated =
-      !isFeedPulled && selectIsShiftOutdated(getState(), shift, device.clock.getTimeMs());
+    const isOutdated = !isFeedPulled && selectIsShiftOutdated(getState(), shift);
     return { isComplete: isRangeComplete && !isOutdated };
   };
 }
