@@ -80,7 +80,7 @@ test('records after a failed read', async ({ openPhone }) => {
   const { supervisor } = await createTeamWithOldNotes();
   const phone = await openPhone({ member: supervisor, isOnline: false });
   await waitForText(phone, 'Dock door jammed');
-  await phone.runOnDevice(({ storage }) => storage.failNextRead());
+  await phone.runOnDevice(({ storage }) => storage.setUnreadable(true));
   await openTab(phone, 'Records');
   await captureOnceVisible(phone, "Earlier records didn't load", 'records-failed');
 });

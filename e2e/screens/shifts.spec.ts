@@ -156,7 +156,7 @@ test('history during its first load and after a failed read', async ({ openPhone
   await waitForText(phone, 'On shift since');
   await phone.setOnline(false);
   await openFromMore(phone);
-  await phone.runOnDevice(({ storage }) => storage.failNextRead());
+  await phone.runOnDevice(({ storage }) => storage.setUnreadable(true));
   await pressButton(phone, 'Shift history');
   await captureOnceVisible(phone, "That didn't work", 'shift-history-error');
 });

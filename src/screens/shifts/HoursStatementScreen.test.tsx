@@ -116,9 +116,10 @@ it('drops the error of one period when another is chosen', async () => {
   const { device } = await openLastMonth();
   await chooseOption('Last week');
   await screen.findByText('No hours in this period');
-  device.storage.failNextRead();
+  device.storage.setUnreadable(true);
   await chooseOption('Last month');
   await screen.findByText(/That didn't work/);
+  device.storage.setUnreadable(false);
 
   await chooseOption('Last week');
 

@@ -90,9 +90,10 @@ it('recovers from a failed read on Retry', async () => {
   const { device } = await launchApp({ team, isOnline: false });
   await openTab('More');
   const link = await screen.findByRole('button', { name: 'Shift history' });
-  device.storage.failNextRead();
+  device.storage.setUnreadable(true);
   fireEvent.press(link);
   await screen.findByText(/That didn't work/);
+  device.storage.setUnreadable(false);
 
   // Found and pressed in one step, because the button moves to a banner once the list is read.
   fireEvent.press(screen.getByRole('button', { name: 'Retry' }));

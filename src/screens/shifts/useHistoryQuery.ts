@@ -45,7 +45,9 @@ export function useHistoryQuery<Data>(query: HistoryQuery<Data>) {
       (loadResult) => {
         if (isCurrent) setDownload({ ...loadResult, query });
       },
-      (error: unknown) => setFailure({ query, error }),
+      (error: unknown) => {
+        if (isCurrent) setFailure({ query, error });
+      },
     );
     return () => {
       isCurrent = false;
@@ -59,7 +61,9 @@ export function useHistoryQuery<Data>(query: HistoryQuery<Data>) {
         (data) => {
           if (isCurrent) setResult({ query, data, isComplete });
         },
-        (error: unknown) => setFailure({ query, error }),
+        (error: unknown) => {
+          if (isCurrent) setFailure({ query, error });
+        },
       );
       return () => {
         isCurrent = false;
