@@ -6,6 +6,7 @@ export * from './deviceSteps';
 export * from './exportSteps';
 export * from './launchApp';
 export * from './patrolSteps';
+export * from './recordListSteps';
 export * from './recordSteps';
 export * from './shiftSteps';
 export * from './signInSteps';
